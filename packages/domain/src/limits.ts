@@ -1,0 +1,22 @@
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** Both ends are allowed. Text lengths count code points. */
+export const LIMITS = {
+  avgWeightKg: { min: 0.5, max: 6 },
+  totalKg: { min: 50, max: 100_000 },
+  requestedKg: { min: 1, max: 100_000 },
+  pricePerKgMad: { min: 5, max: 100 },
+  displayName: { min: 1, max: 60 },
+  freeText: { min: 0, max: 300 },
+  password: { min: 8, max: 128 },
+  pageSize: { min: 1, max: 100 },
+} as const satisfies Record<string, Range>;
+
+export const DEFAULT_PAGE_SIZE = 20;
+
+export function isWithin(value: number, range: Range): boolean {
+  return value >= range.min && value <= range.max;
+}

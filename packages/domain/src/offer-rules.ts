@@ -1,0 +1,76 @@
+import { isAvailableDateAllowed, type PlainDate } from './dates';
+import { allow, type Decision, refuse } from './errors';
+import type { NewOffer, OfferPatch } from './schemas/offers';
+import { soldKg, statusWithStock } from './stock';
+import type { OfferStatus } from './vocabulary';
+
+/** What a buyer agrees to. A change to any of them raises `termsVersion`. */
+export const TERM_FIELDS = ['pricePerKgMad', 'avgWeightKg', 'scaleType', 'region'] as const;
+export type TermField = (typeof TERM_FIELDS)[number];
+export type Terms = Pick<NewOffer, TermField>;
+
+export interface OfferState extends NewOffer {
+  readonly remainingKg: number;
+  readonly status: OfferStatus;
+  readonly termsVersion: number;
+}
+
+export interface OfferChange {
+  readonly offer: OfferState;
+  /** False when every field sent already had that value. */
+  readonly changed: boolean;
+  /** The code with which to reject the pending orders, when the change closes the offer. */
+  readonly rejectsPendingAs: 'offer_closed' | null;
+}
+
+export function changedTerms(before: Terms, after: Terms): TermField[] {
+  return TERM_FIELDS.filter((field) => before[field] !== after[field]);
+}
+
+/** While it holds, only the note, the date and the status may change. */
+export function isLockedByOrders(pendingOrders: number): boolean {
+  return pendingOrders > 0;
+}
+
+export function decideNewOffer(input: NewOffer, today: PlainDate): Decision<OfferState> {
+  if (!isAvailableDateAllowed(input.availableFrom, today)) {
+    return refuse('invalid_input', { availableFrom: 'date_range' });
+  }
+  return allow({ ...input, remainingKg: input.totalKg, status: 'active', termsVersion: 1 });
+}
+
+export function decideOfferChange(
+  offer: OfferState,
+  pendingOrders: number,
+  patch: OfferPatch,
+  today: PlainDate,
+): Decision<OfferChange> {
+  const wanted = {
+    pricePerKgMad: patch.pricePerKgMad ?? offer.pricePerKgMad,
+    avgWeightKg: patch.avgWeightKg ?? offer.avgWeightKg,
+    scaleType: patch.scaleType ?? offer.scaleType,
+    region: patch.region ?? offer.region,
+    totalKg: patch.totalKg ?? offer.totalKg,
+    availableFrom: patch.availableFrom ?? offer.availableFrom,
+    note: patch.note === undefined ? offer.note : patch.note,
+    status: patch.status ?? offer.status,
+  };
+  if (!isAvailableDateAllowed(wanted.availableFrom, today, offer.availableFrom)) {
+    return refuse('invalid_input', { availableFrom: 'date_range' });
+  }
+  if (offer.status === 'closed') return refuse('offer_closed');
+
+  const termsMove = changedTerms(offer, wanted).length > 0;
+  if ((termsMove || wanted.totalKg !== offer.totalKg) && isLockedByOrders(pendingOrders)) {
+    return refuse('offer_has_pending_orders');
+  }
+  const remainingKg = wanted.totalKg - soldKg(offer);
+  if (remainingKg < 0) return refuse('total_below_sold');
+
+  const status = statusWithStock(wanted.status, remainingKg);
+  return allow({
+    offer: { ...wanted, remainingKg, status, termsVersion: offer.termsVersion + (termsMove ? 1 : 0) },
+    changed: (Object.keys(wanted) as (keyof typeof wanted)[]).some((field) => wanted[field] !== offer[field]),
+    rejectsPendingAs: status === 'closed' ? 'offer_closed' : null,
+  });
+}

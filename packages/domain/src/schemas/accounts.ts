@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { normaliseTyping, withoutInvisible } from '../typing/normalise';
+import { readPhone } from '../typing/phone';
+import { PLATFORMS, ROLES } from '../vocabulary';
+import { fail, problem, regionField, storableText, trimmedText } from './fields';
+
+const email = z.email().max(254);
+
+/** One spelling per account: a phone in E.164 or an e-mail address in lower case. */
+export const identifierField = z.string(problem('identifier_invalid')).transform((typed, context) => {
+  const identifier = typed.includes('@') ? email.safeParse(normaliseTyping(typed)).data : readPhone(typed);
+  return identifier ?? fail(context, 'identifier_invalid');
+});
+
+const phone = z
+  .string(problem('phone_invalid'))
+  .transform((typed, context) => readPhone(typed) ?? fail(context, 'phone_invalid'));
+
+const displayName = trimmedText(LIMITS.displayName, 'name_length').refine(
+  (name) => withoutInvisible(name).trim() !== '',
+  problem('name_length'),
+);
+
+const newPassword = storableText(LIMITS.password, 'password_length');
+/** One that is too short is merely wrong, like any other. */
+const existingPassword = z
+  .string(problem('required'))
+  .min(1)
+  .pipe(storableText({ ...LIMITS.password, min: 1 }, 'password_length'));
+
+const role = z.enum(ROLES, problem('role_invalid'));
+/** Printable ASCII, short enough for a database index. */
+const deviceToken = z.string().regex(/^[ -~]{1,1024}$/);
+
+export const registerBody = z.strictObject({ identifier: identifierField, password: newPassword });
+export const loginBody = z.strictObject({ identifier: identifierField, password: existingPassword });
+export const refreshBody = z.strictObject({ refreshToken: z.string().min(1) });
+export const profileBody = z.strictObject({ displayName, role: role.optional(), region: regionField, phone });
+export const onboardingBody = profileBody.extend({ role });
+export const passwordBody = z.strictObject({ currentPassword: existingPassword, newPassword });
+export const deviceTokenBody = z.strictObject({ token: deviceToken, platform: z.enum(PLATFORMS) });
+
+export type Credentials = z.output<typeof loginBody>;
+export type ProfileInput = z.output<typeof profileBody>;
+export type PasswordChange = z.output<typeof passwordBody>;
+export type DeviceTokenInput = z.output<typeof deviceTokenBody>;

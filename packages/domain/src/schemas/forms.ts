@@ -1,0 +1,72 @@
+// The API's own fields, each behind a reader of what people really type.
+import { z } from 'zod';
+import { isAvailableDateAllowed, type PlainDate } from '../dates';
+import { LIMITS } from '../limits';
+import { fitsStock, type Stock, totalForRemaining } from '../stock';
+import { readBirdWeight, readKilos, readPrice, type Reading } from '../typing/figures';
+import type { WeightRange } from '../weight';
+import { fail, problem, writtenText } from './fields';
+import { isOrderedRange, type NewOffer, offerFields } from './offers';
+import { type NewOrder, newOrderBody } from './orders';
+
+function typed<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
+  return z.string().transform((text, context) => {
+    const reading = read(text);
+    return 'value' in reading ? reading.value : fail(context, reading.problem);
+  });
+}
+
+export const typedPrice = typed<string | number>(readPrice).pipe(offerFields.pricePerKgMad);
+export const typedBirdWeight = typed<string | number>(readBirdWeight).pipe(offerFields.avgWeightKg);
+export const typedKilos = typed(readKilos);
+export const typedTotalKg = typedKilos.pipe(offerFields.totalKg);
+export const typedRequestedKg = typedKilos.pipe(newOrderBody.shape.requestedKg);
+
+/** A form holds text for every field, with '' for a choice not yet made. */
+export type FormText<T> = { [Field in keyof T]-?: string };
+export type FormSchema<T> = z.ZodType<T, FormText<T>>;
+
+export function offerForm(today: PlainDate, currentDate?: PlainDate): FormSchema<NewOffer> {
+  return z.object({
+    avgWeightKg: typedBirdWeight,
+    totalKg: typedTotalKg,
+    pricePerKgMad: typedPrice,
+    scaleType: z.string().pipe(offerFields.scaleType),
+    region: z.string().pipe(offerFields.region),
+    availableFrom: offerFields.availableFrom.refine(
+      (date) => isAvailableDateAllowed(date, today, currentDate),
+      problem('date_range'),
+    ),
+    note: writtenText,
+  });
+}
+
+export const priceForm: FormSchema<Pick<NewOffer, 'pricePerKgMad'>> = z.object({ pricePerKgMad: typedPrice });
+
+export function remainingForm(stock: Stock): FormSchema<{ remainingKg: number }> {
+  return z.object({
+    remainingKg: typedKilos
+      .refine((kg) => totalForRemaining(stock, kg) >= LIMITS.totalKg.min, problem('correction_too_low'))
+      .refine((kg) => totalForRemaining(stock, kg) <= LIMITS.totalKg.max, problem('correction_too_high')),
+  });
+}
+
+export type OrderRequest = Pick<NewOrder, 'requestedKg' | 'message'>;
+
+export function orderForm(stock: Pick<Stock, 'remainingKg'>): FormSchema<OrderRequest> {
+  return z.object({
+    requestedKg: typedKilos
+      .refine((kg) => fitsStock(kg, stock), problem('over_remaining'))
+      .pipe(newOrderBody.shape.requestedKg),
+    message: writtenText,
+  });
+}
+
+const optionalWeight = z
+  .string()
+  .transform((text) => text.trim() || undefined)
+  .pipe(typedBirdWeight.optional());
+
+export const weightRangeForm: FormSchema<WeightRange> = z
+  .object({ minKg: optionalWeight, maxKg: optionalWeight })
+  .refine(isOrderedRange, { ...problem('weight_order'), path: ['maxKg'] });

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { toHundredths } from '../money';
+import { OFFER_SORTS, OFFER_STATUSES, SCALE_TYPES } from '../vocabulary';
+import type { WeightRange } from '../weight';
+import { decimalField, freeText, kilosField, pageQuery, problem, regionField } from './fields';
+
+export const offerFields = {
+  avgWeightKg: decimalField(LIMITS.avgWeightKg, 'weight_range', 'weight_decimals'),
+  totalKg: kilosField(LIMITS.totalKg, 'total_range'),
+  scaleType: z.enum(SCALE_TYPES, problem('scale_invalid')),
+  pricePerKgMad: decimalField(LIMITS.pricePerKgMad, 'price_range', 'price_decimals'),
+  region: regionField,
+  availableFrom: z.iso.date(problem('date_invalid')),
+  note: freeText,
+};
+
+export const newOfferBody = z.strictObject({ ...offerFields, note: freeText.default(null) });
+export const offerPatchBody = z.strictObject({ ...offerFields, status: z.enum(OFFER_STATUSES) }).partial();
+
+export function isOrderedRange({ minKg, maxKg }: WeightRange): boolean {
+  return minKg === undefined || maxKg === undefined || toHundredths(minKg) <= toHundredths(maxKg);
+}
+
+/** A filter may reach past what any offer weighs: "from 0" is a fair thing to ask. */
+const weightBound = decimalField({ min: 0, max: 99.99 }, 'weight_range', 'weight_decimals').optional();
+
+export const browseQuery = pageQuery
+  .extend({
+    region: regionField.optional(),
+    minKg: weightBound,
+    maxKg: weightBound,
+    scale: offerFields.scaleType.optional(),
+    sort: z.enum(OFFER_SORTS).default('newest'),
+  })
+  .refine(isOrderedRange, { ...problem('weight_order'), path: ['maxKg'] });
+
+export const myOffersQuery = pageQuery.extend({ status: z.enum(OFFER_STATUSES).optional() });
+
+export type NewOffer = z.output<typeof newOfferBody>;
+export type OfferPatch = z.output<typeof offerPatchBody>;
+export type BrowseQuery = z.output<typeof browseQuery>;
+export type BrowseFilters = Omit<BrowseQuery, 'cursor' | 'limit'>;
+export type MyOffersQuery = z.output<typeof myOffersQuery>;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { READY_REASONS } from '../rejections';
+import { ORDER_STATUSES } from '../vocabulary';
+import { freeText, kilosField, pageQuery } from './fields';
+
+export const newOrderBody = z.strictObject({
+  /** Any string: an id that is malformed is "not found", like one that is absent. */
+  offerId: z.string(),
+  requestedKg: kilosField(LIMITS.requestedKg, 'requested_range'),
+  message: freeText.default(null),
+  termsVersion: z.int().nonnegative().nullish(),
+});
+
+export const rejectBody = z.strictObject({
+  reason: freeText.optional(),
+  reasonCode: z.enum(READY_REASONS).nullish(),
+});
+
+export const ordersQuery = pageQuery.extend({
+  status: z
+    .string()
+    .transform((list) => [...new Set(list.split(','))])
+    .pipe(z.array(z.enum(ORDER_STATUSES)))
+    .optional(),
+  offerId: z.string().optional(),
+});
+
+export type NewOrder = z.output<typeof newOrderBody>;
+export type RejectInput = z.output<typeof rejectBody>;
+export type OrdersQuery = z.output<typeof ordersQuery>;

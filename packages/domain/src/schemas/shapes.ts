@@ -1,0 +1,155 @@
+// What the API answers. The server imports these schemas; the app imports only their types.
+import { z } from 'zod';
+import { REGION_CODES } from '../regions';
+import { REJECT_CODES } from '../rejections';
+import { NOTIFICATION_TYPES, OFFER_STATUSES, ORDER_STATUSES, ROLES, SCALE_TYPES } from '../vocabulary';
+import { WEIGHT_CLASSES } from '../weight';
+
+const id = z.string().meta({ format: 'uuid' });
+const instant = z.string().meta({ format: 'date-time' });
+const plainDate = z.string().meta({ format: 'date' });
+const decimal = z.string().meta({ examples: ['14.50'] });
+const region = z.enum(REGION_CODES);
+const scaleType = z.enum(SCALE_TYPES);
+const offerStatus = z.enum(OFFER_STATUSES);
+const orderStatus = z.enum(ORDER_STATUSES);
+const rejectCode = z.enum(REJECT_CODES).nullable();
+const forItsFarmer = z.int().nullable().describe('Null for anyone but the farmer');
+
+export const meShape = z.object({
+  id,
+  identifier: z.string(),
+  role: z.enum(ROLES).nullable(),
+  displayName: z.string().nullable(),
+  region: region.nullable(),
+  phone: z.string().nullable(),
+  createdAt: instant,
+});
+
+export const sessionShape = z.object({ accessToken: z.string(), refreshToken: z.string(), user: meShape });
+
+export const partyShape = z.object({
+  id,
+  displayName: z.string(),
+  region,
+  deleted: z.boolean(),
+  memberSince: instant.optional().describe('Only when one offer or order is fetched'),
+  completedDeals: z.int().optional().describe('Only when one offer or order is fetched'),
+});
+
+export const offerShape = z.object({
+  id,
+  farmer: partyShape,
+  avgWeightKg: decimal,
+  totalKg: z.int(),
+  remainingKg: z.int(),
+  scaleType,
+  pricePerKgMad: decimal,
+  region,
+  availableFrom: plainDate,
+  note: z.string().nullable(),
+  status: offerStatus,
+  termsVersion: z.int(),
+  createdAt: instant,
+  updatedAt: instant,
+  pendingOrders: forItsFarmer,
+  pendingKg: forItsFarmer,
+  myPendingOrderId: id
+    .nullable()
+    .optional()
+    .describe('Only when a wholesaler fetches one offer: their pending order on it'),
+});
+
+const orderParty = partyShape.extend({
+  phone: z.string().nullable().describe('Null until the order is accepted'),
+});
+
+export const orderShape = z.object({
+  id,
+  offerId: id,
+  buyer: orderParty,
+  farmer: orderParty,
+  offer: z
+    .object({
+      avgWeightKg: decimal,
+      scaleType,
+      region,
+      availableFrom: plainDate,
+      remainingKg: z.int(),
+      status: offerStatus,
+      pendingOrders: forItsFarmer,
+    })
+    .describe('Weight, scale and region as when ordered; the rest as they are now'),
+  orderedAvailableFrom: plainDate,
+  requestedKg: z.int(),
+  unitPriceMad: decimal,
+  totalMad: decimal,
+  message: z.string().nullable(),
+  status: orderStatus,
+  rejectReason: z.string().nullable().describe('rejectNote, or else rejectCode in English'),
+  rejectCode,
+  rejectNote: z.string().nullable().describe("The farmer's own words"),
+  rejectRemainingKg: z.int().nullable().describe('The kg left when it was rejected with not_enough_left'),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+  completedAt: instant.nullable(),
+});
+
+export const notificationShape = z.object({
+  id,
+  orderId: id,
+  type: z.enum(NOTIFICATION_TYPES),
+  read: z.boolean(),
+  createdAt: instant,
+  from: partyShape.pick({ displayName: true, deleted: true }).describe("The order's other party"),
+  requestedKg: z.int(),
+  totalMad: decimal,
+});
+
+export const groupShape = z.object({
+  region,
+  scaleType,
+  weightClass: z.enum(WEIGHT_CLASSES),
+  offers: z.int(),
+  remainingKg: z.int(),
+  minPriceMad: decimal,
+  maxPriceMad: decimal,
+});
+
+const nextCursor = z.string().nullable();
+export const offerPageShape = z.object({ items: z.array(offerShape), nextCursor });
+export const orderPageShape = z.object({ items: z.array(orderShape), nextCursor });
+export const inboxPageShape = z.object({ items: z.array(notificationShape), nextCursor, unread: z.int() });
+export const groupsShape = z.object({ items: z.array(groupShape) });
+export const countsShape = z.object({
+  offers: z.record(offerStatus, z.int()),
+  orders: z.record(orderStatus, z.int()),
+});
+export const infoShape = z.object({ version: z.string(), supportContact: z.string().nullable() });
+
+export const errorShape = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional().describe('Each bad field and its message'),
+  fieldCodes: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe('Codes by which to translate those messages'),
+});
+
+export type Me = z.infer<typeof meShape>;
+export type Session = z.infer<typeof sessionShape>;
+export type Party = z.infer<typeof partyShape>;
+export type Offer = z.infer<typeof offerShape>;
+export type Order = z.infer<typeof orderShape>;
+export type Notification = z.infer<typeof notificationShape>;
+export type Group = z.infer<typeof groupShape>;
+export type InboxPage = z.infer<typeof inboxPageShape>;
+export type Counts = z.infer<typeof countsShape>;
+export type Info = z.infer<typeof infoShape>;
+export type ErrorBody = z.infer<typeof errorShape>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

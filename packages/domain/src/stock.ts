@@ -1,0 +1,37 @@
+import type { OfferStatus } from './vocabulary';
+
+export interface Stock {
+  readonly totalKg: number;
+  readonly remainingKg: number;
+}
+
+/** Kilos of accepted and completed orders. A pending order reserves nothing. */
+export function soldKg(stock: Stock): number {
+  return stock.totalKg - stock.remainingKg;
+}
+
+export function fitsStock(requestedKg: number, stock: Pick<Stock, 'remainingKg'>): boolean {
+  return requestedKg <= stock.remainingKg;
+}
+
+/** An offer with nothing left is closed, whatever else was asked. */
+export function statusWithStock(status: OfferStatus, remainingKg: number): OfferStatus {
+  return remainingKg === 0 ? 'closed' : status;
+}
+
+export interface StockShares {
+  readonly soldKg: number;
+  readonly askedKg: number;
+  readonly freeKg: number;
+}
+
+/** Three parts that add up to the total. Pending orders may ask for more than remains. */
+export function stockShares(stock: Stock, pendingKg: number): StockShares {
+  const askedKg = Math.min(pendingKg, stock.remainingKg);
+  return { soldKg: soldKg(stock), askedKg, freeKg: stock.remainingKg - askedKg };
+}
+
+/** The total that leaves `remainingKg`: how a farmer records kilos sold elsewhere or lost. */
+export function totalForRemaining(stock: Stock, remainingKg: number): number {
+  return soldKg(stock) + remainingKg;
+}

@@ -1,0 +1,78 @@
+import type { FieldProblem } from '../problems';
+import { normaliseTyping } from './normalise';
+
+/** A figure as the API takes it, not yet checked against its range, or why it cannot be read. */
+export type Reading<T> = { readonly value: T } | { readonly problem: FieldProblem };
+
+const KILO = '(?:kgs?|kilos?|kilogram(?:me)?s?|كلغ|كغ|كجم|كغم|كيلو|كيلو ?[غج]رام)';
+const GRAM = '(?:gr?|gram(?:me)?s?|غ|[غج]رام)';
+const TONNE = '(?:t|ton(?:ne)?s?|طن|[أا]طنان)';
+const DIRHAM = '(?:dhs?|mad|dirhams?|درهما?|دراهم|د\\.? ?م)';
+const PER_KILO = `(?:(?:/|per|par|le|لل|لكل) ?${KILO})`;
+
+/** Digits and their separators, with the unit optional on either side. */
+function figureIn(unit: string, suffix = ''): RegExp {
+  return new RegExp(`^(?:${unit}\\.? ?)?([\\d., ]*\\d[.,]?) ?(?:${unit}\\.?)? ?${suffix}$`);
+}
+
+const IN_DIRHAMS = figureIn(DIRHAM, `${PER_KILO}?`);
+const IN_KILOS = figureIn(KILO);
+const IN_TONNES = new RegExp(`^(\\d*)(?:[.,](\\d{1,3}))? ?${TONNE}\\.?$`);
+const IN_GRAMS = new RegExp(`^(\\d)?[ .,]?(\\d{3}) ?${GRAM}\\.?$`);
+const DIRHAMS_THEN_CENTIMES = new RegExp(`^(\\d+) ?${DIRHAM} ?(\\d\\d)$`);
+const KILOS_THEN_GRAMS = new RegExp(`^(\\d) ?${KILO} ?(\\d{3}) ?${GRAM}?$`);
+
+const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
+const THOUSANDS = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+function clean(typed: string): string {
+  return normaliseTyping(typed)
+    .replace(/[٫،]/g, ',')
+    .replace(/[٬'’]/g, ' ')
+    .replace(/(\d) ?([.,]) ?(?=\d)/g, '$1$2');
+}
+
+function twoPlaces(whole = '', fraction = '', tooFine: FieldProblem): Reading<string> {
+  return fraction.length > 2
+    ? { problem: tooFine }
+    : { value: `${Number(whole)}.${fraction.padEnd(2, '0')}` };
+}
+
+function decimalIn(unit: RegExp, text: string): RegExpExecArray | null {
+  const figure = unit.exec(text)?.[1];
+  return figure === undefined ? null : DECIMAL.exec(figure);
+}
+
+/** Three decimals are refused even when the last is 0: "14.500" may be a count of centimes. */
+export function readPrice(typed: string): Reading<string> {
+  const text = clean(typed);
+  if (text === '') return { problem: 'required' };
+  const parts = DIRHAMS_THEN_CENTIMES.exec(text) ?? decimalIn(IN_DIRHAMS, text);
+  return parts ? twoPlaces(parts[1], parts[2], 'price_decimals') : { problem: 'price_unreadable' };
+}
+
+/** No bird weighs thousands of kilos, so "2,200" is 2.2 kg. */
+export function readBirdWeight(typed: string): Reading<string> {
+  const text = clean(typed);
+  if (text === '') return { problem: 'required' };
+  const parts = KILOS_THEN_GRAMS.exec(text) ?? IN_GRAMS.exec(text) ?? decimalIn(IN_KILOS, text);
+  if (!parts) return { problem: 'weight_unreadable' };
+  return twoPlaces(parts[1], parts[2]?.replace(/0+$/, ''), 'weight_decimals');
+}
+
+/** Kilos are whole, so a separator before three digits marks thousands: "3.000" is 3,000. */
+export function readKilos(typed: string): Reading<number> {
+  const text = clean(typed);
+  if (text === '') return { problem: 'required' };
+
+  const [, tonnes, thousandths] = IN_TONNES.exec(text) ?? [];
+  if (tonnes || thousandths) return { value: Number(`${tonnes}${(thousandths ?? '').padEnd(3, '0')}`) };
+
+  const figure = IN_KILOS.exec(text)?.[1] ?? '';
+  const grouped = THOUSANDS.exec(figure);
+  const [, whole, fraction = ''] = grouped ? [figure, grouped[1], grouped[3]] : (DECIMAL.exec(figure) ?? []);
+  if (!whole) return { problem: fraction ? 'kg_whole' : 'kg_unreadable' };
+  // "3.0000" is more likely a slip in the thousands than 3 kg.
+  if (!/^0{0,3}$/.test(fraction)) return { problem: 'kg_whole' };
+  return { value: Number(whole.replace(/\D/g, '')) };
+}
