@@ -4,11 +4,13 @@ import { normaliseTyping } from './normalise';
 /** A figure as the API takes it, not yet checked against its range, or why it cannot be read. */
 export type Reading<T> = { readonly value: T } | { readonly problem: FieldProblem };
 
-const KILO = '(?:kgs?|kilos?|kilogram(?:me)?s?|كلغ|كغ|كجم|كغم|كيلو|كيلو ?[غج]رام)';
-const GRAM = '(?:gr?|gram(?:me)?s?|غ|[غج]رام)';
-const TONNE = '(?:t|ton(?:ne)?s?|طن|[أا]طنان)';
-const DIRHAM = '(?:dhs?|mad|dirhams?|درهما?|دراهم|د\\.? ?م)';
-const PER_KILO = `(?:(?:/|per|par|le|لل|لكل) ?${KILO})`;
+const KILO = '(?:kgs?|kilos?|kilogram(?:me)?s?|كل?[غج]م?|كيلو|كيلو ?[غج]راما?)';
+const GRAM = '(?:gr?|gram(?:me)?s?|غ|[غج]راما?)';
+const TONNE = '(?:t|ton(?:ne)?s?|طنا?|طون|[أا]طنان)';
+const DIRHAM = '(?:dhs?|mad|d[ie]?rh[ae]?ms?|درهما?|دراهم|د\\.? ?م)';
+const PER_KILO = `(?:(?:/|per|par|le|لل|لكل|ال) ?${KILO})`;
+/** Between a unit and its remainder: "2 kg et 200 g". */
+const AND = ' ?(?:et|and|و)? ?';
 
 /** Digits and their separators, with the unit optional on either side. */
 function figureIn(unit: string, suffix = ''): RegExp {
@@ -19,14 +21,17 @@ const IN_DIRHAMS = figureIn(DIRHAM, `${PER_KILO}?`);
 const IN_KILOS = figureIn(KILO);
 const IN_TONNES = new RegExp(`^(\\d*)(?:[.,](\\d{1,3}))? ?${TONNE}\\.?$`);
 const IN_GRAMS = new RegExp(`^(\\d)?[ .,]?(\\d{3}) ?${GRAM}\\.?$`);
-const DIRHAMS_THEN_CENTIMES = new RegExp(`^(\\d+) ?${DIRHAM} ?(\\d\\d)$`);
-const KILOS_THEN_GRAMS = new RegExp(`^(\\d) ?${KILO} ?(\\d{3}) ?${GRAM}?$`);
+const DIRHAMS_THEN_CENTIMES = new RegExp(`^(\\d+) ?${DIRHAM}${AND}(\\d\\d)$`);
+const KILOS_THEN_GRAMS = new RegExp(`^(\\d) ?${KILO}${AND}(\\d{3}) ?${GRAM}?$`);
+const TONNES_THEN_KILOS = new RegExp(`^(\\d+) ?${TONNE}${AND}(\\d{3}) ?${KILO}?$`);
 
+const ARABIC_VOWEL_MARK = /[\u064b-\u0652]/g;
 const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 const THOUSANDS = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function clean(typed: string): string {
   return normaliseTyping(typed)
+    .replace(ARABIC_VOWEL_MARK, '')
     .replace(/[٫،]/g, ',')
     .replace(/[٬'’]/g, ' ')
     .replace(/(\d) ?([.,]) ?(?=\d)/g, '$1$2');
@@ -65,7 +70,7 @@ export function readKilos(typed: string): Reading<number> {
   const text = clean(typed);
   if (text === '') return { problem: 'required' };
 
-  const [, tonnes, thousandths] = IN_TONNES.exec(text) ?? [];
+  const [, tonnes, thousandths] = TONNES_THEN_KILOS.exec(text) ?? IN_TONNES.exec(text) ?? [];
   if (tonnes || thousandths) return { value: Number(`${tonnes}${(thousandths ?? '').padEnd(3, '0')}`) };
 
   const figure = IN_KILOS.exec(text)?.[1] ?? '';

@@ -1,7 +1,8 @@
 import { normaliseTyping } from './normalise';
 
-const LABEL = /^[a-zà-ÿ\u0621-\u064a .:]*/;
-const PUNCTUATION = /[ .,\-\u2010-\u2015\u2212/()+]/g;
+/** Whatever is pasted ahead of the number: a word, "N°", an emoji. */
+const LABEL = /^[^\d+]*/;
+const PUNCTUATION = /[ .,،_\-\u2010-\u2015\u2212/()+]/g;
 /** Landlines start with 5 and mobiles with 6 or 7. Finer ranges are left open, since operators keep adding them. */
 const MOROCCAN = /^(?:(?:00)?212)?0?([5-7]\d{8})$/;
 

@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { isAvailableDateAllowed } from './dates';
+
+it.each([
+  ['2027-01-06', '2026-01-05', false],
+  ['2027-01-06', '2026-01-06', true],
+  ['2027-01-06', '2028-01-06', true],
+  ['2027-01-06', '2028-01-07', false],
+  ['2028-02-29', '2027-02-28', false],
+  ['2028-02-29', '2027-03-01', true],
+  ['2028-02-29', '2029-02-28', true],
+  ['2028-02-29', '2029-03-01', false],
+])('on %s, %s is allowed: %s', (today, date, allowed) => {
+  expect(isAvailableDateAllowed(date, today)).toBe(allowed);
+});
+
+it('lets an offer keep an old date, but not move to another', () => {
+  expect(isAvailableDateAllowed('2020-05-01', '2027-01-06', '2020-05-01')).toBe(true);
+  expect(isAvailableDateAllowed('2020-05-02', '2027-01-06', '2020-05-01')).toBe(false);
+});

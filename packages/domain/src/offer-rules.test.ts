@@ -1,0 +1,110 @@
+import { describe, expect, it } from 'vitest';
+import { changedTerms, decideNewOffer, decideOfferChange, type OfferState } from './offer-rules';
+import type { NewOffer, OfferPatch } from './schemas/offers';
+
+const TODAY = '2027-01-06';
+const posted: NewOffer = {
+  avgWeightKg: '2.20',
+  totalKg: 3000,
+  scaleType: 'public_weighbridge',
+  pricePerKgMad: '14.50',
+  region: 'MA-09',
+  availableFrom: TODAY,
+  note: 'Ross 308',
+};
+const partlySold: OfferState = { ...posted, remainingKg: 2000, status: 'active', termsVersion: 1 };
+const TERM_CHANGES: OfferPatch[] = [
+  { pricePerKgMad: '14.51' },
+  { avgWeightKg: '2.21' },
+  { scaleType: 'farm_scale' },
+  { region: 'MA-06' },
+];
+const BAD_DATE = { ok: false, code: 'invalid_input', fields: { availableFrom: 'date_range' } };
+
+function edit(patch: OfferPatch, pendingOrders = 0, offer = partlySold) {
+  return decideOfferChange(offer, pendingOrders, patch, TODAY);
+}
+
+function becomes(fields: Partial<OfferState>, rejectsPendingAs: string | null = null) {
+  return { ok: true, value: { offer: { ...partlySold, ...fields }, changed: true, rejectsPendingAs } };
+}
+
+describe('a new offer', () => {
+  it('starts active with all of its kilos', () => {
+    expect(decideNewOffer(posted, TODAY)).toEqual({ ok: true, value: { ...partlySold, remainingKg: 3000 } });
+  });
+
+  it('needs a date within a year', () => {
+    expect(decideNewOffer({ ...posted, availableFrom: '2028-01-07' }, TODAY)).toEqual(BAD_DATE);
+  });
+});
+
+describe('editing the terms', () => {
+  it.each(TERM_CHANGES)('%j raises the version', (patch) => {
+    expect(edit(patch)).toEqual(becomes({ ...patch, termsVersion: 2 }));
+    expect(changedTerms(posted, { ...posted, ...patch })).toEqual(Object.keys(patch));
+  });
+
+  it('raises it once for several terms', () => {
+    const patch = Object.assign({}, ...TERM_CHANGES) as OfferPatch;
+    expect(edit(patch)).toEqual(becomes({ ...patch, termsVersion: 2 }));
+  });
+});
+
+describe('editing the total', () => {
+  it.each([
+    [5000, 4000],
+    [1001, 1],
+  ])('to %i leaves %i kg', (totalKg, remainingKg) => {
+    expect(edit({ totalKg })).toEqual(becomes({ totalKg, remainingKg }));
+  });
+
+  it.each([undefined, 'active', 'paused'] as const)('to what is sold closes it, with status %s', (status) => {
+    expect(edit({ totalKg: 1000, status })).toEqual(
+      becomes({ totalKg: 1000, remainingKg: 0, status: 'closed' }, 'offer_closed'),
+    );
+  });
+
+  it('to less than is sold is refused', () => {
+    expect(edit({ totalKg: 999 })).toEqual({ ok: false, code: 'total_below_sold' });
+  });
+});
+
+describe('with pending orders', () => {
+  it.each<OfferPatch>([
+    ...TERM_CHANGES,
+    { totalKg: 3001 },
+    { totalKg: 999 },
+    { totalKg: 50, status: 'closed' },
+  ])('%j is refused', (patch) => {
+    expect(edit(patch, 1)).toEqual({ ok: false, code: 'offer_has_pending_orders' });
+  });
+
+  it.each<OfferPatch>([{ note: null }, { availableFrom: '2027-01-09' }, { status: 'paused' }])(
+    '%j is allowed beside unchanged fields',
+    (patch) => {
+      expect(edit({ ...posted, ...patch }, 1)).toEqual(becomes(patch));
+    },
+  );
+
+  it('closing rejects them', () => {
+    expect(edit({ status: 'closed' }, 2)).toEqual(becomes({ status: 'closed' }, 'offer_closed'));
+  });
+});
+
+it.each([{}, posted])('reports no change for %j', (patch) => {
+  expect(edit(patch)).toMatchObject({ value: { offer: partlySold, changed: false } });
+});
+
+it.each<OfferPatch>([{}, { status: 'active' }, { status: 'closed' }, { note: 'Again' }])(
+  'refuses %j on a closed offer',
+  (patch) => {
+    expect(edit(patch, 0, { ...partlySold, status: 'closed' })).toEqual({ ok: false, code: 'offer_closed' });
+  },
+);
+
+it('refuses a far date before any conflict, unless the offer already has it', () => {
+  const availableFrom = '2020-01-01';
+  expect(edit({ availableFrom }, 0, { ...partlySold, status: 'closed' })).toEqual(BAD_DATE);
+  expect(edit({ availableFrom, note: null }, 0, { ...partlySold, availableFrom }).ok).toBe(true);
+});
