@@ -1,0 +1,59 @@
+import { mkdirSync } from 'node:fs';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import { inRoot, run, tool } from './run.mjs';
+
+const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
+
+/** @type {(outDir: string) => Promise<void>} One file, with all but the root package's own dependencies inside. */
+export async function server(outDir) {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
+  await build({
+    absWorkingDir: inRoot(),
+    entryPoints: ['apps/server/src/main.ts'],
+    outdir: outDir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    external: [...Object.keys(dependencies), 'pg-native'],
+    // The bundled CommonJS packages still call require() for Node's own modules.
+    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
+  });
+}
+
+/** @type {(args: string[], outDir: string) => Promise<void>} */
+export async function expoExport(args, outDir) {
+  // A developer's EXPO_PUBLIC_ values would be written into the bundle. They could also come from a
+  // .env file, or from code that Metro cached in the shared temporary folder.
+  const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
+  const TMPDIR = inRoot('node_modules/.cache/expo-export');
+  mkdirSync(TMPDIR, { recursive: true });
+  const env = {
+    ...Object.fromEntries(inherited),
+    TMPDIR,
+    NODE_ENV: 'production',
+    EXPO_NO_DOTENV: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  };
+  await run(tool('expo'), ['export', ...args, '--output-dir', outDir], { cwd: inRoot('apps/mobile'), env });
+}
+
+/** @type {(outDir: string) => Promise<void>} */
+export async function web(outDir) {
+  await expoExport(['--platform', 'web'], outDir);
+  const files = (await readdir(outDir, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(
+    files.map(async (name) => {
+      const file = path.join(outDir, name);
+      const content = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+      await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+    }),
+  );
+}
