@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { isOnline, onConnectivityChange } from '@/lib/connectivity';
+
+/** Whether our server answers. AccountQueryProvider keeps looking for it while it does not. */
+export function useOnline(): boolean {
+  return useSyncExternalStore(onConnectivityChange, isOnline);
+}

@@ -1,0 +1,17 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createQueryClient, followSession } from '@/lib/cache/query-client';
+import { watchConnectivity } from '@/lib/connectivity';
+import { onVisibilityChange } from '@/lib/visibility';
+
+focusManager.setEventListener(onVisibilityChange);
+
+/** One client for the app's whole life, holding the data of whoever is signed in. */
+export function AccountQueryProvider({ children }: PropsWithChildren): ReactElement {
+  const [client] = useState(createQueryClient);
+  // A layout effect runs before the children's first requests start.
+  useLayoutEffect(() => followSession(client), [client]);
+  useEffect(watchConnectivity, []);
+
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,3 @@
+export function apiOrigin(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,58 @@
+import type { DeviceTokenInput, Notification } from '@poultry-market/domain';
+import { Platform } from 'react-native';
+import { api } from '../api';
+import { newId } from '../ids';
+import { createListeners } from '../listeners';
+import { readAccountValue, readPreference, writeAccountValue, writePreference } from '../preferences';
+import { permissionState } from './permission';
+import type { PushGateway } from './types';
+
+export type { PermissionState, PushGateway } from './types';
+
+const INSTALL_TOKEN = 'install-token';
+const REGISTERED = 'push.registered';
+const SEEN = 'push.seen';
+/** Several times the page that is fed in, so that an id is forgotten only long after it has left that page. */
+const MOST_REMEMBERED = 100;
+
+const received = createListeners<Notification>();
+
+/** A random id that stands for this install. No push service knows it. */
+export function installToken(): string {
+  const token = readPreference(INSTALL_TOKEN) ?? newId();
+  writePreference(INSTALL_TOKEN, token);
+  return token;
+}
+
+/** The local gateway: its events are the inbox's new rows, so it rings only while the app is open. */
+export const pushGateway: PushGateway = {
+  async register(token) {
+    if (readAccountValue(REGISTERED) === token) return;
+    const body: DeviceTokenInput = {
+      token,
+      platform: Platform.select({ android: 'android', ios: 'ios', default: 'web' }),
+    };
+    await api.send('PUT', '/me/device-token', { body });
+    writeAccountValue(REGISTERED, token);
+  },
+  onReceive: received.add,
+  permissionState,
+};
+
+/**
+ * Takes the inbox's newest rows and passes on, oldest first, the unread ones not met before. The first
+ * rows of a session are history and pass silently. Ids decide, so no clock matters.
+ */
+export function feedPushGateway(newest: readonly Notification[]): void {
+  const seen = readAccountValue(SEEN)?.split(' ');
+  const unseen = newest.filter(({ id }) => !seen?.includes(id));
+  if (seen && unseen.length === 0) return;
+
+  const remembered = [...unseen.map(({ id }) => id), ...(seen ?? [])];
+  writeAccountValue(SEEN, remembered.slice(0, MOST_REMEMBERED).join(' '));
+  if (seen)
+    unseen
+      .filter(({ read }) => !read)
+      .reverse()
+      .forEach(received.notify);
+}

@@ -1,0 +1,45 @@
+import type { Credentials, Me, ProfileInput } from '@poultry-market/domain';
+import { api } from '../api';
+import { exchange } from '../api/transport';
+import { isUnauthenticated } from '../failures';
+import { newId } from '../ids';
+import { reloadSession, saveSession, type StoredSession } from './store';
+import { requestSession, requireSession } from './tokens';
+
+async function open(path: string, credentials: Credentials): Promise<void> {
+  saveSession({ ...(await requestSession(path, credentials)), id: newId() });
+}
+
+async function endOnServer({ accessToken, refreshToken }: StoredSession): Promise<void> {
+  const logOut = (token: string): Promise<unknown> =>
+    exchange({ method: 'POST', path: '/auth/logout' }, token);
+  try {
+    await logOut(accessToken);
+  } catch (error) {
+    if (!isUnauthenticated(error)) throw error;
+    await logOut((await requestSession('/auth/refresh', { refreshToken })).accessToken);
+  }
+}
+
+export const sessionActions = {
+  signIn: (credentials: Credentials): Promise<void> => open('/auth/login', credentials),
+
+  register: (credentials: Credentials): Promise<void> => open('/auth/register', credentials),
+
+  async saveProfile(profile: ProfileInput): Promise<void> {
+    const user = await api.send<Me>('PUT', '/me', { body: profile });
+    saveSession({ ...requireSession(), user });
+  },
+
+  /** Does not wait for the server. Offline it is never told, but the only copy of the tokens is gone. */
+  async signOut(): Promise<void> {
+    const ended = reloadSession();
+    saveSession(null);
+    if (ended) endOnServer(ended).catch(() => undefined);
+  },
+
+  async deleteAccount(): Promise<void> {
+    await api.send('DELETE', '/me');
+    saveSession(null);
+  },
+};
