@@ -1,11 +1,111 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+import { version } from '../../package.json';
+
+const IDENTIFIER = 'ma.poultrymarket.app';
+/** Raise it for each upload to a store. */
+const BUILD_NUMBER = 1;
+const GREEN = '#117D39';
+const NAMES = { ar: 'سوق الدواجن', fr: 'Marché Avicole', en: 'Poultry Market' };
+
+/** Declared by the native template and by libraries for features that this app never calls. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // expo-notifications: remote push, scheduled notifications and launcher badges.
+  'android.permission.WAKE_LOCK',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/**
+ * Gradle and Xcode bundle a release through `expo export:embed --dev false`. A plain `expo export`
+ * makes nothing that can be installed, so it may leave the address out, but not give an unsafe one.
+ */
+function needsSecureServer(command: string, address: string | undefined): boolean {
+  if (/^export:embed .*--dev[ =]false|^run:\w+ .*release/i.test(command)) return true;
+  const webOnly = /(-p|--platform)[ =]web\b/.test(command) && !/[ =](android|ios|all)( |$)/.test(command);
+  return /^export( |$)/.test(command) && !webOnly && Boolean(address);
+}
+
+function checkServerAddress(): void {
+  const address = process.env.EXPO_PUBLIC_API_URL;
+  if (!needsSecureServer(process.argv.slice(2).join(' '), address)) return;
+  if (address?.startsWith('https://') && URL.canParse(address) && !/\/api\/*$|[?#]/.test(address)) return;
+  throw new Error(
+    'A release for phones needs EXPO_PUBLIC_API_URL set to the https:// address of the server, without /api, ' +
+      `such as https://market.example.org. It is ${address ? `"${address}"` : 'not set'}.`,
+  );
+}
+
+checkServerAddress();
 
 const config: ExpoConfig = {
-  name: 'Poultry Market',
+  name: NAMES.en,
   slug: 'poultry-market',
   scheme: 'poultry-market',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
+  version,
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(NAMES).map(([language, name]) => [
+      language,
+      { android: { app_name: name }, ios: { CFBundleDisplayName: name } },
+    ]),
+  ),
+  android: {
+    package: IDENTIFIER,
+    versionCode: BUILD_NUMBER,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: GREEN,
+    },
+    permissions: ['INTERNET', 'ACCESS_NETWORK_STATE', 'POST_NOTIFICATIONS', 'VIBRATE'],
+    blockedPermissions: UNUSED_PERMISSIONS,
+  },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    buildNumber: String(BUILD_NUMBER),
+    // The app sets light or dark itself, which a fixed style here would forbid.
+    userInterfaceStyle: 'automatic',
+    config: { usesNonExemptEncryption: false },
+  },
+  web: { output: 'single', name: NAMES.ar, lang: 'ar', themeColor: GREEN, favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: GREEN }],
+  ],
 };
 
-export default config;
+// expo-notifications asks for remote push, which needs a paid certificate and is not used. Changes to
+// the entitlements run in reverse order, so this one, added first, has the last word.
+export default withEntitlementsPlist(config, (withEntitlements) => {
+  delete withEntitlements.modResults['aps-environment'];
+  return withEntitlements;
+});

@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* Screens scroll inside themselves, as on a phone. */
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>
+      <p lang="ar" dir="rtl">فعّل JavaScript لاستعمال سوق الدواجن.</p>
+      <p lang="fr" dir="ltr">Activez JavaScript pour utiliser Marché Avicole.</p>
+      <p lang="en" dir="ltr">Turn on JavaScript to use Poultry Market.</p>
+    </noscript>
+    <div id="root"></div>
+  </body>
+</html>
