@@ -1,0 +1,163 @@
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { createTestDatabase } from '../../test/support/postgres';
+import type { Database } from '../db/database';
+import { openMemoryDatabase } from '../db/embedded';
+import { migrate } from '../db/migrate';
+import { openPostgres } from '../db/postgres';
+import { auditDatabase, NAMED_PER_CHECK } from './audit-database';
+import { CHECKS } from './checks';
+
+const ROW_NAMES = `farmer buyer goneFarmer goneBuyer open closed
+  pending accepted rejected cancelled completed`.split(/\s+/);
+const idOf = (name: string) => `00000000-0000-4000-8000-${String(ROW_NAMES.indexOf(name)).padStart(12, '0')}`;
+/** `@name` stands for that row's id. */
+const withIds = (sql: string) => sql.replace(/@(\w+)/g, (_, name) => `'${idOf(name)}'::uuid`);
+
+const SOUND_MARKET = `
+  insert into users (id, role, region, identifier, password_hash, display_name, phone, deleted_at) values
+    (@farmer, 'farmer', 'MA-09', 'f', 'hash', 'F', '+212600000001', null),
+    (@buyer, 'wholesaler', 'MA-09', 'b', 'hash', 'B', '+212600000002', null),
+    (@goneFarmer, 'farmer', 'MA-09', null, null, null, null, now()),
+    (@goneBuyer, 'wholesaler', 'MA-09', null, null, null, null, now());
+  insert into offers (id, farmer_id, remaining_kg, status, total_kg, avg_weight_kg, scale_type,
+      price_per_kg_mad, region, available_from)
+    select id, farmer, remaining, status::offer_status, 300, 2.2, 'farm_scale', 14.5, 'MA-09', now()
+    from (values (@open, @farmer, 100, 'active'), (@closed, @goneFarmer, 300, 'closed'))
+      as offer (id, farmer, remaining, status);
+  insert into orders (id, offer_id, farmer_id, buyer_id, status, decided_at, completed_at, requested_kg,
+      total_mad, unit_price_mad, avg_weight_kg, scale_type, region, ordered_available_from)
+    select id, offer, farmer, buyer, status::order_status, decided, completed, 100,
+      1450, 14.5, 2.2, 'farm_scale', 'MA-09', now()
+    from (values
+      (@pending, @open, @farmer, @buyer, 'pending', null, null),
+      (@accepted, @open, @farmer, @buyer, 'accepted', now(), null),
+      (@completed, @open, @farmer, @goneBuyer, 'completed', now(), now()),
+      (@cancelled, @open, @farmer, @goneBuyer, 'cancelled', now(), null),
+      (@rejected, @closed, @goneFarmer, @buyer, 'rejected', now(), null)
+    ) as placed (id, offer, farmer, buyer, status, decided, completed);
+  insert into notifications (user_id, order_id, type) values
+    (@farmer, @pending, 'order_created'), (@farmer, @accepted, 'order_created'),
+    (@farmer, @completed, 'order_created'), (@farmer, @cancelled, 'order_created'),
+    (@farmer, @cancelled, 'order_cancelled'),
+    (@buyer, @accepted, 'order_accepted'), (@buyer, @rejected, 'order_rejected');
+  insert into idempotency_keys values (@farmer, 'a', '', @open), (@buyer, 'a', '', @pending)`;
+
+const DROP_SAFEGUARDS = `do $$ declare found record; begin
+  for found in select conrelid::regclass as owner, conname from pg_constraint
+    where connamespace = 'public'::regnamespace and contype in ('c', 'f', 'u') order by contype
+  loop execute format('alter table %s drop constraint %I', found.owner, found.conname); end loop;
+  drop index orders_one_pending;
+end $$`;
+
+const set = (table: string, row: string, change: string) =>
+  [row, `update ${table} set ${change} where id = @${row}`] as const;
+const notify = (values: string) => `insert into notifications (user_id, order_id, type) values (${values})`;
+
+const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
+  ['stock', ...set('offers', 'open', 'remaining_kg = 101')],
+  ['stock', ...set('offers', 'closed', 'remaining_kg = 299')],
+  ['oversold', ...set('offers', 'open', 'total_kg = 150, remaining_kg = -50')],
+  ['empty offer open', ...set('offers', 'open', "total_kg = 200, remaining_kg = 0, status = 'paused'")],
+  ['pending on closed offer', ...set('offers', 'open', "status = 'closed'")],
+  ['offer limits', ...set('offers', 'closed', 'total_kg = 49, remaining_kg = 49')],
+  ['offer limits', ...set('offers', 'closed', 'price_per_kg_mad = 100.01')],
+  ['offer limits', ...set('offers', 'closed', 'avg_weight_kg = 0.49')],
+  ['order total', ...set('orders', 'accepted', 'total_mad = 1450.01')],
+  ['order limits', ...set('orders', 'pending', 'requested_kg = 0, total_mad = 0')],
+  ['order terms', ...set('offers', 'open', 'price_per_kg_mad = 15, terms_version = 2')],
+  ['order terms', ...set('orders', 'accepted', "scale_type = 'buyer_scale'")],
+  ['one pending order', ...set('orders', 'accepted', "status = 'pending'")],
+  ['order timeline', ...set('orders', 'accepted', 'decided_at = null')],
+  ['order timeline', ...set('orders', 'completed', 'completed_at = null')],
+  ['rejection reason', ...set('orders', 'accepted', "reject_note = 'No'")],
+  ['rejection reason', ...set('orders', 'rejected', "reject_code = 'sold_out'")],
+  ['rejection reason', ...set('orders', 'pending', "status = 'rejected', reject_code = 'offer_closed'")],
+  ['offer owner', ...set('offers', 'open', 'farmer_id = @buyer')],
+  ['order buyer', ...set('orders', 'pending', 'buyer_id = gen_random_uuid()')],
+  ['order offer', ...set('orders', 'pending', 'farmer_id = @goneFarmer')],
+  ['order offer', 'rejected', 'delete from offers where id = @closed'],
+  ['idempotency key', 'accepted', "insert into idempotency_keys values (@farmer, 'b', '', @accepted)"],
+  ['missing notification', 'pending', 'delete from notifications where order_id = @pending'],
+  ['missing notification', 'accepted', "delete from notifications where type = 'order_accepted'"],
+  ['missing notification', 'rejected', 'update notifications set user_id = @farmer'],
+  ['stray notification', 'pending', notify("@buyer, @pending, 'order_accepted'")],
+  ['stray notification', 'goneBuyer', notify("@goneBuyer, @completed, 'order_accepted'")],
+  ['repeated notification', 'pending', notify("@farmer, @pending, 'order_created'")],
+  ['deleted user trading', ...set('offers', 'closed', "status = 'paused'")],
+  ['deleted user trading', ...set('orders', 'cancelled', "status = 'pending'")],
+  ['erasure', ...set('offers', 'closed', "note = 'Call me'")],
+  ['erasure', ...set('orders', 'completed', "message = 'Call me'")],
+  ['erasure', ...set('orders', 'rejected', "reject_note = 'Call me'")],
+  ['erasure', ...set('users', 'goneBuyer', "phone = '+212600000003'")],
+  ['erasure', 'goneBuyer', 'insert into sessions (user_id) values (@goneBuyer)'],
+  [
+    'erasure',
+    'goneBuyer',
+    "insert into device_tokens (user_id, token, platform) values (@goneBuyer, 't', 'web')",
+  ],
+  ['erasure', 'goneBuyer', "insert into idempotency_keys values (@goneBuyer, 'a', '', @completed)"],
+];
+
+let database: Database;
+const run = (sql: string) => database.pool.query(withIds(sql));
+
+beforeAll(async () => {
+  database = await openPostgres(await createTestDatabase());
+  await migrate(database);
+  await run(DROP_SAFEGUARDS);
+});
+afterAll(() => database.close());
+beforeEach(async () => {
+  const tables = [
+    'orders',
+    'offers',
+    'notifications',
+    'idempotency_keys',
+    'sessions',
+    'device_tokens',
+    'users',
+  ];
+  await run(tables.map((table) => `delete from ${table};`).join('') + SOUND_MARKET);
+});
+
+it('finds nothing in a sound market, on either database', async () => {
+  const embedded = await openMemoryDatabase();
+  await migrate(embedded);
+  await embedded.pool.query(withIds(SOUND_MARKET));
+
+  expect(await auditDatabase(database)).toEqual([]);
+  expect(await auditDatabase(embedded)).toEqual([]);
+  await embedded.close();
+});
+
+it.each(DAMAGE)('reports "%s" naming the row "%s" after: %s', async (rule, row, sql) => {
+  await run(sql);
+  expect(await auditDatabase(database)).toContainEqual({ rule, message: expect.stringContaining(idOf(row)) });
+});
+
+it('has damage above for every rule', () => {
+  expect(new Set(DAMAGE.map(([rule]) => rule))).toEqual(new Set(CHECKS.map(({ rule }) => rule)));
+});
+
+it('names the first breaches of a check and counts the rest', async () => {
+  await run(
+    `insert into sessions (user_id) select @goneBuyer from generate_series(1, ${NAMED_PER_CHECK + 7})`,
+  );
+  const violations = await auditDatabase(database);
+
+  expect(violations).toHaveLength(NAMED_PER_CHECK + 1);
+  expect(violations.at(-1)).toEqual({ rule: 'erasure', message: 'And 7 more like these' });
+});
+
+it('reports on one moment, whatever is committed while it runs', async () => {
+  const writer = await database.pool.connect();
+  await writer.query('begin; lock table sessions');
+  const audit = auditDatabase(database);
+  const waiting = "select from pg_locks where relation = 'sessions'::regclass and not granted";
+  await expect.poll(async () => (await run(waiting)).rowCount, { timeout: 60_000 }).toBe(1);
+  await writer.query(withIds('insert into sessions (user_id) values (@goneBuyer); commit'));
+  writer.release();
+
+  expect(await audit).toEqual([]);
+  expect(await auditDatabase(database)).toHaveLength(1);
+});

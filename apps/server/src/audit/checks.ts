@@ -1,0 +1,207 @@
+// Each check reads the stored rows afresh and trusts no constraint: a restored or hand-mended database may lack one.
+import {
+  DEAL_STATUSES,
+  LIMITS,
+  NOTIFICATION_RECIPIENT,
+  ORDER_TRANSITIONS,
+  type Range,
+} from '@poultry-market/domain';
+
+export interface Check {
+  readonly rule: string;
+  /** Gives one row, with a `message`, for each breach. */
+  readonly query: string;
+}
+
+function list(values: readonly string[]): string {
+  return `(${values.map((value) => `'${value}'`).join(', ')})`;
+}
+
+function outside(column: string, { min, max }: Range): string {
+  return `${column} not between ${min} and ${max}`;
+}
+
+/** `message` is a `format()` template, filled in from `values`. */
+function check(rule: string, message: string, values: string, from: string): Check {
+  return { rule, query: `select format('${message}', ${values}) as message from ${from}` };
+}
+
+const WITH_OFFER = 'orders o join offers f on f.id = o.offer_id';
+
+const STOCK = [
+  check(
+    'stock',
+    'Offer %s has %s kg left, but its total is %s kg and its deals hold %s kg',
+    'id, remaining_kg, total_kg, coalesce(sold_kg, 0)',
+    `offers left join (
+       select offer_id, sum(requested_kg) as sold_kg from orders
+       where status in ${list(DEAL_STATUSES)} group by offer_id
+     ) deals on offer_id = id
+     where remaining_kg <> total_kg - coalesce(sold_kg, 0)`,
+  ),
+  check('oversold', 'Offer %s has %s kg left', 'id, remaining_kg', 'offers where remaining_kg < 0'),
+  check(
+    'empty offer open',
+    'Offer %s has nothing left but is %s',
+    'id, status',
+    "offers where remaining_kg = 0 and status <> 'closed'",
+  ),
+  check(
+    'pending on closed offer',
+    'Order %s is pending on the closed offer %s',
+    'o.id, f.id',
+    `${WITH_OFFER} where o.status = 'pending' and f.status = 'closed'`,
+  ),
+  check(
+    'offer limits',
+    'Offer %s is out of range: %s kg of %s kg birds at %s MAD',
+    'id, total_kg, avg_weight_kg, price_per_kg_mad',
+    `offers where ${outside('total_kg', LIMITS.totalKg)} or ${outside('avg_weight_kg', LIMITS.avgWeightKg)}
+       or ${outside('price_per_kg_mad', LIMITS.pricePerKgMad)}`,
+  ),
+];
+
+const ORDERS = [
+  check(
+    'order total',
+    'Order %s totals %s MAD for %s kg at %s MAD',
+    'id, total_mad, requested_kg, unit_price_mad',
+    'orders where total_mad <> requested_kg * unit_price_mad',
+  ),
+  check(
+    'order limits',
+    'Order %s is out of range: %s kg at %s MAD',
+    'id, requested_kg, unit_price_mad',
+    `orders where ${outside('requested_kg', LIMITS.requestedKg)}
+       or ${outside('unit_price_mad', LIMITS.pricePerKgMad)}`,
+  ),
+  check(
+    'order terms',
+    'Order %s has other terms than its offer %s, which cannot have changed since',
+    'o.id, f.id',
+    `${WITH_OFFER} where (o.status = 'pending' or f.terms_version = 1)
+       and (o.unit_price_mad, o.avg_weight_kg, o.scale_type, o.region)
+         <> (f.price_per_kg_mad, f.avg_weight_kg, f.scale_type, f.region)`,
+  ),
+  check(
+    'one pending order',
+    'Buyer %s has several pending orders on offer %s: %s',
+    "buyer_id, offer_id, string_agg(id::text, ', ')",
+    "orders where status = 'pending' group by offer_id, buyer_id having count(*) > 1",
+  ),
+  check(
+    'order timeline',
+    'Order %s is %s, which its decision and completion times do not show',
+    'id, status',
+    `orders where (status = 'pending') <> (decided_at is null)
+       or (status = 'completed') <> (completed_at is not null)`,
+  ),
+  check(
+    'rejection reason',
+    'Order %s is %s on an offer that is %s with %s kg left, which its rejection reason does not fit',
+    'o.id, o.status, f.status, f.remaining_kg',
+    `${WITH_OFFER} where (o.status <> 'rejected' and num_nonnulls(reject_code, reject_note) > 0)
+       or (reject_code = 'sold_out' and f.remaining_kg <> 0)
+       or (reject_code = 'offer_closed' and f.status <> 'closed')`,
+  ),
+];
+
+const PARTIES = [
+  check(
+    'offer owner',
+    'Offer %s belongs to %s, who is not a farmer',
+    'f.id, farmer_id',
+    "offers f left join users u on u.id = farmer_id where u.role is distinct from 'farmer'",
+  ),
+  check(
+    'order buyer',
+    'Order %s was placed by %s, who is not a wholesaler',
+    'o.id, buyer_id',
+    "orders o left join users u on u.id = buyer_id where u.role is distinct from 'wholesaler'",
+  ),
+  check(
+    'order offer',
+    'Order %s is on offer %s of farmer %s, who has no such offer',
+    'o.id, o.offer_id, o.farmer_id',
+    'orders o left join offers f on f.id = o.offer_id where f.farmer_id is distinct from o.farmer_id',
+  ),
+  check(
+    'idempotency key',
+    'A request key of user %s stands for %s, which is no offer or order of theirs',
+    'user_id, resource_id',
+    `idempotency_keys k
+     where not exists (select from offers where id = k.resource_id and farmer_id = k.user_id)
+       and not exists (select from orders where id = k.resource_id and buyer_id = k.user_id)`,
+  ),
+];
+
+const { accept, reject, cancel } = ORDER_TRANSITIONS;
+const TO_FARMER = Object.entries(NOTIFICATION_RECIPIENT).flatMap(([type, to]) =>
+  to === 'farmer' ? [type] : [],
+);
+
+/** Each order's history, read from its status, says who must have been told what. A deleted user has no inbox. */
+const DUE_NOTIFICATIONS = `(
+  select order_id, type, user_id from (
+    select o.id as order_id, type,
+      case when type in ${list(TO_FARMER)} then farmer_id else buyer_id end as user_id
+    from orders o, unnest(array['order_created', case
+      when status in ${list(DEAL_STATUSES)} then '${accept.notifies}'
+      when status = '${reject.to}' then '${reject.notifies}'
+      when status = '${cancel.to}' then '${cancel.notifies}' end]::notification_type[]) as type
+  ) events join users u on u.id = user_id where type is not null and u.deleted_at is null)`;
+
+const NOTIFICATIONS = [
+  check(
+    'missing notification',
+    'User %s has no %s notification for order %s',
+    'user_id, type, order_id',
+    `${DUE_NOTIFICATIONS} due left join notifications n using (order_id, type, user_id) where n.id is null`,
+  ),
+  check(
+    'stray notification',
+    'User %s has an %s notification that order %s does not call for',
+    'user_id, type, order_id',
+    `notifications left join (select *, true as is_due from ${DUE_NOTIFICATIONS} due) due
+       using (order_id, type, user_id) where is_due is null`,
+  ),
+  check(
+    'repeated notification',
+    'Order %s has %s %s notifications',
+    'order_id, count(*), type',
+    'notifications group by order_id, type having count(*) > 1',
+  ),
+];
+
+function leftBehind(rule: string, what: string, table: string, owner: string, condition = 'true'): Check {
+  return check(
+    rule,
+    `Deleted user %s still has ${what} %s`,
+    'u.id, t.id',
+    `users u join ${table} t on t.${owner} = u.id where u.deleted_at is not null and ${condition}`,
+  );
+}
+
+const DELETION = [
+  leftBehind('deleted user trading', 'the open offer', 'offers', 'farmer_id', "t.status <> 'closed'"),
+  leftBehind('deleted user trading', 'the pending order', 'orders', 'buyer_id', "t.status = 'pending'"),
+  leftBehind('erasure', 'a note on offer', 'offers', 'farmer_id', 't.note is not null'),
+  leftBehind('erasure', 'a message on order', 'orders', 'buyer_id', 't.message is not null'),
+  leftBehind('erasure', 'a written reason on order', 'orders', 'farmer_id', 't.reject_note is not null'),
+  leftBehind('erasure', 'the session', 'sessions', 'user_id'),
+  leftBehind('erasure', 'the device token', 'device_tokens', 'user_id'),
+  check(
+    'erasure',
+    'Deleted user %s still has a request key for %s',
+    'id, resource_id',
+    'users join idempotency_keys on user_id = id where deleted_at is not null',
+  ),
+  check(
+    'erasure',
+    'Deleted user %s still has a name, phone, identifier or password',
+    'id',
+    'users where deleted_at is not null and num_nonnulls(display_name, phone, identifier, password_hash) > 0',
+  ),
+];
+
+export const CHECKS: readonly Check[] = [...STOCK, ...ORDERS, ...PARTIES, ...NOTIFICATIONS, ...DELETION];
