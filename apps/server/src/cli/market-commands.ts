@@ -1,0 +1,25 @@
+import { auditDatabase } from '../audit/audit-database';
+import { migrate } from '../db/migrate';
+import { resetPassword } from '../modules/accounts';
+import { OperatorError } from '../operator-error';
+import { nameOf, type Place, withExistingDatabase } from './databases';
+
+export async function checkCommand(place: Place): Promise<void> {
+  const violations = await withExistingDatabase(place, async (database) => {
+    await migrate(database);
+    return auditDatabase(database);
+  });
+  for (const { rule, message } of violations) console.log(`${rule}: ${message}`);
+  if (violations.length > 0) throw new OperatorError(`Violations in ${nameOf(place)}: ${violations.length}`);
+  console.log(`No violations in ${nameOf(place)}`);
+}
+
+export async function resetPasswordCommand(place: Place, identifier: string): Promise<void> {
+  const password = await withExistingDatabase(place, async (database) => {
+    await migrate(database);
+    return resetPassword(database, identifier);
+  });
+  if (!password) throw new OperatorError('No account has that phone number or e-mail address.');
+  console.log(`New password: ${password}`);
+  console.log('It is not shown again. The account is signed out on every device.');
+}

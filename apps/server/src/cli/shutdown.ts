@@ -1,0 +1,23 @@
+import type { FastifyInstance } from 'fastify';
+
+// Both are under the 10 seconds after which many supervisors kill.
+const REQUESTS_GRACE_MS = 6000;
+const EXIT_DEADLINE_MS = 9000;
+
+/** A repeated signal changes nothing: npm passes on the one that the terminal has already sent. */
+export function stopRequested(): Promise<void> {
+  return new Promise<void>((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+  }).then(() => {
+    setTimeout(() => {
+      console.error('poultry-market: Could not stop in time. No acknowledged write is lost.');
+      process.exit(1);
+    }, EXIT_DEADLINE_MS).unref();
+  });
+}
+
+/** Finishes the requests in flight, but does not wait long for a stalled sender. */
+export async function closeGracefully(app: FastifyInstance): Promise<void> {
+  const cut = setTimeout(() => app.server.closeAllConnections(), REQUESTS_GRACE_MS);
+  await app.close().finally(() => clearTimeout(cut));
+}
