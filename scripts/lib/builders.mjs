@@ -26,8 +26,8 @@ export async function server(outDir) {
   });
 }
 
-/** @type {(args: string[], outDir: string) => Promise<void>} */
-export async function expoExport(args, outDir) {
+/** @type {(args: string[], outDir: string, options?: import('node:child_process').SpawnOptions) => Promise<void>} */
+export async function expoExport(args, outDir, options) {
   // A developer's EXPO_PUBLIC_ values would be written into the bundle. They could also come from a
   // .env file, or from code that Metro cached in the shared temporary folder.
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
@@ -41,7 +41,11 @@ export async function expoExport(args, outDir) {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   };
-  await run(tool('expo'), ['export', ...args, '--output-dir', outDir], { cwd: inRoot('apps/mobile'), env });
+  await run(tool('expo'), ['export', ...args, '--output-dir', outDir], {
+    ...options,
+    cwd: inRoot('apps/mobile'),
+    env,
+  });
 }
 
 /** @type {(outDir: string) => Promise<void>} */

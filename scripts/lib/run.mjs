@@ -33,7 +33,8 @@ export async function run(command, args, options = {}) {
   const [code] = await once(child, 'exit').finally(() => {
     for (const signal of SIGNALS) process.off(signal, forward);
   });
-  if (received) process.kill(process.pid, received);
+  // Nothing goes on from here: the signal ends this process once its last child has ended.
+  if (received) await new Promise(() => process.kill(process.pid, received));
   if (code !== 0) throw new Error(`${path.basename(command)} ${args.join(' ')} failed`);
 }
 
