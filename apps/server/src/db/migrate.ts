@@ -1,0 +1,52 @@
+// Drizzle's migrator takes no lock and cannot stop at a given migration, which a restore needs. Its files are used as they are.
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import type { ClientBase } from 'pg';
+import { OperatorError } from '../operator-error';
+import { migrationsDir, version } from '../paths';
+import type { Database } from './database';
+
+const LEDGER = 'drizzle.__drizzle_migrations';
+
+/** How many migrations the database has had. */
+export async function appliedMigrations(client: Pick<ClientBase, 'query'>): Promise<number> {
+  const ledger = await client.query(`select 1 where to_regclass('${LEDGER}') is not null`);
+  if (ledger.rowCount === 0) return 0;
+  return (await client.query(`select 1 from ${LEDGER}`)).rows.length;
+}
+
+/**
+ * Brings the schema to the first `count` migrations, inside the caller's transaction.
+ * Servers that start together take turns, and the later ones find nothing left to do.
+ */
+export async function applyMigrations(client: ClientBase, count?: number): Promise<void> {
+  const known = readMigrationFiles({ migrationsFolder: migrationsDir });
+  await client.query("select pg_advisory_xact_lock(hashtext('poultry-market migrations'))");
+  const applied = await appliedMigrations(client);
+  if (Math.max(applied, count ?? 0) > known.length) {
+    throw new OperatorError(
+      `This data is from a newer release than this one (${version}). Upgrade to open it.`,
+    );
+  }
+  if (applied === 0) {
+    await client.query(`create schema if not exists drizzle;
+      create table if not exists ${LEDGER} (id serial primary key, hash text not null, created_at bigint)`);
+  }
+  for (const { sql, hash, folderMillis } of known.slice(applied, count)) {
+    for (const statement of sql) await client.query(statement);
+    await client.query(`insert into ${LEDGER} (hash, created_at) values ($1, $2)`, [hash, folderMillis]);
+  }
+}
+
+export async function migrate(database: Database): Promise<void> {
+  const client = await database.pool.connect();
+  try {
+    // At this level, what is read after the lock includes the work of whoever held it.
+    await client.query('begin isolation level read committed');
+    await applyMigrations(client);
+    await client.query('commit');
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
+  client.release();
+}

@@ -1,0 +1,277 @@
+import {
+  LIMITS,
+  NOTIFICATION_TYPES,
+  OFFER_STATUSES,
+  ORDER_STATUSES,
+  PLATFORMS,
+  type Range,
+  REGION_CODES,
+  REJECT_CODES,
+  ROLES,
+  SCALE_TYPES,
+} from '@poultry-market/domain';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  numeric,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+export const role = pgEnum('role', ROLES);
+export const region = pgEnum('region', REGION_CODES);
+export const scaleType = pgEnum('scale_type', SCALE_TYPES);
+export const offerStatus = pgEnum('offer_status', OFFER_STATUSES);
+export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
+export const rejectCode = pgEnum('reject_code', REJECT_CODES);
+export const notificationType = pgEnum('notification_type', NOTIFICATION_TYPES);
+export const platform = pgEnum('platform', PLATFORMS);
+
+/** Not `now()`, which is when the transaction began: perhaps before a change that it then waited for. */
+export const NOW = sql<string>`statement_timestamp()`;
+
+const INSTANT = { withTimezone: true, mode: 'string' } as const;
+const WEIGHT = { precision: 4, scale: 2 };
+const PRICE = { precision: 6, scale: 2 };
+
+function within(value: SQLWrapper, { min, max }: Range): SQL {
+  return sql`${value} between ${sql.raw(`${min} and ${max}`)}`;
+}
+
+function lengthWithin(value: SQLWrapper, range: Range): SQL {
+  return within(sql`char_length(${value})`, range);
+}
+
+/** A deleted user's row stays, emptied, so that the other party keeps their past orders. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    identifier: text('identifier'),
+    passwordHash: text('password_hash'),
+    role: role('role'),
+    displayName: text('display_name'),
+    region: region('region'),
+    phone: text('phone'),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+    deletedAt: timestamp('deleted_at', INSTANT),
+  },
+  (t) => [
+    // Being partial, it is no key to PostgreSQL, so erasing an identifier waits for no foreign-key lock.
+    uniqueIndex('users_identifier')
+      .on(t.identifier)
+      .where(sql`${t.identifier} is not null`),
+    check('users_name_length', lengthWithin(t.displayName, LIMITS.displayName)),
+    check(
+      'users_whole_or_erased',
+      sql`case when ${t.deletedAt} is null
+        then num_nulls(${t.identifier}, ${t.passwordHash}) = 0
+          and num_nulls(${t.role}, ${t.displayName}, ${t.region}, ${t.phone}) in (0, 4)
+        else num_nonnulls(${t.identifier}, ${t.passwordHash}, ${t.displayName}, ${t.phone}) = 0 end`,
+    ),
+  ],
+);
+
+/** Ending a session deletes its row. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    /** Of the latest refresh token presented. Each token is one generation after the one that it replaces. */
+    generation: integer('generation').notNull().default(0),
+    refreshedAt: timestamp('refreshed_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [index('sessions_of_user').on(t.userId)],
+);
+
+export const passwordAttempts = pgTable('password_attempts', {
+  /** A hash of the identifier tried, which may have no account. */
+  subject: text('subject').primaryKey(),
+  attempts: integer('attempts').notNull(),
+  lastAt: timestamp('last_at', INSTANT).notNull().default(NOW),
+});
+
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    token: text('token').notNull().unique(),
+    platform: platform('platform').notNull(),
+    updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [index('device_tokens_of_user').on(t.userId)],
+);
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    farmerId: uuid('farmer_id')
+      .notNull()
+      .references(() => users.id),
+    avgWeightKg: numeric('avg_weight_kg', WEIGHT).notNull(),
+    totalKg: integer('total_kg').notNull(),
+    remainingKg: integer('remaining_kg').notNull(),
+    scaleType: scaleType('scale_type').notNull(),
+    pricePerKgMad: numeric('price_per_kg_mad', PRICE).notNull(),
+    region: region('region').notNull(),
+    availableFrom: date('available_from').notNull(),
+    note: text('note'),
+    status: offerStatus('status').notNull().default('active'),
+    termsVersion: integer('terms_version').notNull().default(1),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+    updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => {
+    const active = sql`${t.status} = 'active'`;
+    // Lists read their indexes backwards, so cheapest first is by the negated price.
+    const cheapness = sql`(-${t.pricePerKgMad})`;
+    // The columns after the id let Browse filter without visiting the table.
+    const newest = [t.createdAt, t.id, t.avgWeightKg] as const;
+    const cheapest = [cheapness, ...newest, t.pricePerKgMad] as const;
+    return [
+      unique('offers_id_farmer').on(t.id, t.farmerId),
+      index('offers_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
+      index('offers_newest')
+        .on(...newest, t.scaleType)
+        .where(active),
+      index('offers_newest_in_region')
+        .on(t.region, ...newest)
+        .where(active),
+      index('offers_newest_in_region_scale')
+        .on(t.region, t.scaleType, ...newest)
+        .where(active),
+      index('offers_cheapest')
+        .on(...cheapest, t.scaleType)
+        .where(active),
+      index('offers_cheapest_in_region')
+        .on(t.region, ...cheapest)
+        .where(active),
+      index('offers_cheapest_in_region_scale')
+        .on(t.region, t.scaleType, ...cheapest)
+        .where(active),
+      index('offers_by_weight')
+        .on(t.region, t.scaleType, t.avgWeightKg, t.pricePerKgMad, t.createdAt, t.id)
+        .where(active),
+      check('offers_weight_range', within(t.avgWeightKg, LIMITS.avgWeightKg)),
+      check('offers_total_range', within(t.totalKg, LIMITS.totalKg)),
+      check('offers_price_range', within(t.pricePerKgMad, LIMITS.pricePerKgMad)),
+      check('offers_note_length', lengthWithin(t.note, LIMITS.freeText)),
+      check('offers_remaining_range', sql`${t.remainingKg} between 0 and ${t.totalKg}`),
+      check('offers_closed_when_empty', sql`${t.remainingKg} > 0 or ${t.status} = 'closed'`),
+    ];
+  },
+);
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    offerId: uuid('offer_id').notNull(),
+    buyerId: uuid('buyer_id')
+      .notNull()
+      .references(() => users.id),
+    farmerId: uuid('farmer_id').notNull(),
+    requestedKg: integer('requested_kg').notNull(),
+    totalMad: numeric('total_mad', { precision: 10, scale: 2 }).notNull(),
+    // The offer's terms and date when the order was placed.
+    unitPriceMad: numeric('unit_price_mad', PRICE).notNull(),
+    avgWeightKg: numeric('avg_weight_kg', WEIGHT).notNull(),
+    scaleType: scaleType('scale_type').notNull(),
+    region: region('region').notNull(),
+    orderedAvailableFrom: date('ordered_available_from').notNull(),
+    message: text('message'),
+    status: orderStatus('status').notNull().default('pending'),
+    rejectCode: rejectCode('reject_code'),
+    rejectNote: text('reject_note'),
+    rejectRemainingKg: integer('reject_remaining_kg'),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+    decidedAt: timestamp('decided_at', INSTANT),
+    completedAt: timestamp('completed_at', INSTANT),
+  },
+  (t) => [
+    foreignKey({
+      name: 'orders_offer_and_its_farmer',
+      columns: [t.offerId, t.farmerId],
+      foreignColumns: [offers.id, offers.farmerId],
+    }),
+    uniqueIndex('orders_one_pending')
+      .on(t.offerId, t.buyerId)
+      .where(sql`${t.status} = 'pending'`),
+    index('orders_of_offer').on(t.offerId, t.status, t.createdAt, t.id),
+    index('orders_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
+    index('orders_of_buyer').on(t.buyerId, t.status, t.createdAt, t.id),
+    check('orders_requested_range', within(t.requestedKg, LIMITS.requestedKg)),
+    check('orders_total_exact', sql`${t.totalMad} = ${t.requestedKg} * ${t.unitPriceMad}`),
+    check('orders_message_length', lengthWithin(t.message, LIMITS.freeText)),
+    check('orders_reject_note_length', lengthWithin(t.rejectNote, LIMITS.freeText)),
+    check('orders_decided_at', sql`(${t.status} = 'pending') = (${t.decidedAt} is null)`),
+    check('orders_completed_at', sql`(${t.status} = 'completed') = (${t.completedAt} is not null)`),
+    check(
+      'orders_reason_when_rejected',
+      sql`${t.status} = 'rejected' or num_nonnulls(${t.rejectCode}, ${t.rejectNote}, ${t.rejectRemainingKg}) = 0`,
+    ),
+  ],
+);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    orderId: uuid('order_id')
+      .notNull()
+      .references(() => orders.id),
+    type: notificationType('type').notNull(),
+    read: boolean('read').notNull().default(false),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [
+    unique('notifications_once').on(t.orderId, t.type),
+    index('notifications_of_user').on(t.userId, t.createdAt, t.id),
+    index('notifications_unread')
+      .on(t.userId)
+      .where(sql`not ${t.read}`),
+  ],
+);
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    key: text('key').notNull(),
+    /** A hash of the request's body. */
+    fingerprint: text('fingerprint').notNull(),
+    /** The offer or order that the request created. */
+    resourceId: uuid('resource_id').notNull(),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [primaryKey({ columns: [t.userId, t.key] })],
+);
+
+/** What every server on this database must agree on. */
+export const secrets = pgTable('secrets', {
+  name: text('name').primaryKey(),
+  value: text('value').notNull(),
+});

@@ -1,0 +1,93 @@
+// Drizzle writes each statement once; every connection then prepares it under a name and reuses its plan.
+import { createHash } from 'node:crypto';
+import { fillPlaceholders, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import pg, { type CustomTypesConfig, type QueryArrayResult } from 'pg';
+import type { Runner } from './store';
+
+/** Builds SQL. It has no connection. */
+export const db = drizzle.mock();
+
+/** Stand-ins, while a statement is written, for the values that it will be run with. */
+export type Slots<Values> = { readonly [Name in keyof Values]-?: SQL<Values[Name]> };
+export type Statement<Values, Result> = (on: Runner, values: Values) => Promise<Result>;
+
+interface Selection<Row> extends SQLWrapper {
+  readonly _: { readonly selectedFields: object; readonly result: Row[] };
+}
+
+const { DATE, TIMESTAMPTZ } = pg.types.builtins;
+
+/** Dates stay text, which no time zone shifts, and instants keep their microseconds. */
+const types: CustomTypesConfig = {
+  getTypeParser: (type) => (type === DATE || type === TIMESTAMPTZ ? String : pg.types.getTypeParser(type)),
+};
+
+function slots<Values>(): Slots<Values> {
+  return new Proxy({} as Slots<Values>, { get: (_, name: string) => sql`${sql.placeholder(name)}` });
+}
+
+function prepare<Values extends object>(query: SQLWrapper): Statement<Values, QueryArrayResult> {
+  // Constants go into the text, where the planner can match them to a partial index or a small limit.
+  const { sql: text, params } = new PgDialect().sqlToQuery(query.getSQL().inlineParams());
+  const name = createHash('sha256').update(text).digest('base64url').slice(0, 12);
+  return (on, values) =>
+    on.run({
+      name,
+      text,
+      types,
+      rowMode: 'array',
+      values: fillPlaceholders(params, values as Record<string, unknown>),
+    });
+}
+
+/** A SELECT with a flat list of fields. Drizzle's own row mapper is left out, as it costs more than the query. */
+export function rows<Values extends object, Row>(
+  build: (values: Slots<Values>) => Selection<Row>,
+): Statement<Values, Row[]> {
+  const query = build(slots());
+  const run = prepare<Values>(query);
+  const names = Object.keys(query._.selectedFields);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  const toRow = (cells: unknown[]): Row => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = cells[index]));
+    return row as Row;
+  };
+  return (on, values) => run(on, values).then((result) => result.rows.map(toRow));
+}
+
+export function row<Values extends object, Row>(
+  build: (values: Slots<Values>) => Selection<Row>,
+): Statement<Values, Row | undefined> {
+  const run = rows(build);
+  return (on, values) => run(on, values).then(([first]) => first);
+}
+
+/** For a SELECT that cannot come back empty: an aggregate, or a row that the transaction holds. */
+export function present<Row>(found: Row | undefined): Row {
+  if (found === undefined) throw new Error('A row that must exist is missing');
+  return found;
+}
+
+/** A write. Answers with the number of rows that it touched. */
+export function command<Values extends object>(
+  build: (values: Slots<Values>) => SQLWrapper,
+): Statement<Values, number> {
+  const run = prepare<Values>(build(slots()));
+  return (on, values) => run(on, values).then((result) => result.rowCount ?? 0);
+}
+
+/** A family of statements whose text depends on a few choices. Each is written when first needed. */
+export function variants<Choices extends object, Built>(
+  build: (choices: Choices) => Built,
+): (choices: Choices) => Built {
+  const built = new Map<string, Built>();
+  return (choices) => {
+    const key = JSON.stringify(choices);
+    const statement = built.get(key) ?? build(choices);
+    built.set(key, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
+import type { Runner } from '../../db/store';
+import { ApiError } from '../api-error';
+import { digest } from '../digest';
+import { countAttempt, findWait, forgetAttempts } from './attempt-queries';
+
+/** The library's algorithm is Argon2id. */
+const ARGON2 = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+/** Half of Node's worker threads, which leaves the rest to compress replies and serve files. */
+const hashing = pLimit(2);
+const MOST_WAITING = 200;
+
+const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
+const REPEATED_PATTERN = /^(.{1,2})\1+.?$/su;
+
+/** Checked when an identifier has no account, so that the answer takes as long as for one that has. */
+let decoyHash: Promise<string> | undefined;
+
+/** Keyboards differ in how they compose the same letters. */
+function canonical(password: string): string {
+  return password.normalize('NFKC');
+}
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (hashing.pendingCount >= MOST_WAITING) throw new ApiError('rate_limited', { retryAfterSeconds: 5 });
+  return hashing(work);
+}
+
+export function refuseIfCommon(password: string, field: string): void {
+  const plain = canonical(password).toLowerCase();
+  if (COMMON_PASSWORDS.has(plain) || REPEATED_PATTERN.test(plain)) {
+    throw new ApiError('invalid_input', { fields: { [field]: 'password_common' } });
+  }
+}
+
+export function hashPassword(password: string): Promise<string> {
+  return inTurn(() => hash(canonical(password), ARGON2));
+}
+
+/** Wrong guesses are counted against `guessedAt`, on every server alike, and a right one clears the count. */
+export function isRightPassword(
+  store: Runner,
+  guessedAt: string,
+  password: string,
+  passwordHash: string | undefined,
+): Promise<boolean> {
+  const subject = digest(guessedAt);
+  return inTurn(async () => {
+    if (!(await countAttempt(store, { subject }))) {
+      const wait = await findWait(store, { subject });
+      throw new ApiError('rate_limited', { retryAfterSeconds: Math.max(1, wait?.secondsLeft ?? 0) });
+    }
+    const stored = passwordHash ?? (await (decoyHash ??= hash(randomBytes(32), ARGON2)));
+    const isRight = await verify(stored, canonical(password));
+    if (isRight) await forgetAttempts(store, { subject });
+    return isRight;
+  });
+}
+
+/** Guesses at sign-in count against the identifier, and those from inside a session against the user's id. */
+export function forgetGuesses(on: Runner, account: { id: string; identifier: string }): Promise<unknown> {
+  return Promise.all(
+    [account.identifier, account.id].map((key) => forgetAttempts(on, { subject: digest(key) })),
+  );
+}

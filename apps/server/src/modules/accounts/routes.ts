@@ -1,0 +1,62 @@
+import { deviceTokenBody, passwordBody, profileBody } from '@poultry-market/domain';
+import { meShape } from '@poultry-market/domain/shapes';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Market } from '../context';
+import { noContent } from '../wire';
+import { deleteAccount } from './deletion';
+import { changePassword, confirmPassword, getMe, registerDevice, updateProfile } from './service';
+
+const config = { access: 'signed-in' } as const;
+const currentPasswordOnly = passwordBody.pick({ currentPassword: true }).loose();
+
+export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
+  const { store } = market;
+
+  app.get('/me', { config, schema: { summary: 'My account', response: { 200: meShape } } }, (request) =>
+    getMe(store, request.caller.userId),
+  );
+
+  app.put(
+    '/me',
+    { config, schema: { summary: 'Save my profile', body: profileBody, response: { 200: meShape } } },
+    (request) => updateProfile(store, request.caller.userId, request.body),
+  );
+
+  app.put(
+    '/me/password',
+    {
+      config,
+      attachValidation: true,
+      schema: {
+        summary: 'Change my password and end my other sessions',
+        body: passwordBody,
+        response: noContent,
+      },
+    },
+    async ({ caller, body, validationError }, reply) => {
+      if (validationError) {
+        // A wrong current password is answered before any fault in the rest.
+        const current = currentPasswordOnly.safeParse(body).data?.currentPassword;
+        if (current !== undefined) await confirmPassword(store, caller.userId, current);
+        throw validationError;
+      }
+      return reply.code(204).send(await changePassword(store, caller, body));
+    },
+  );
+
+  app.put(
+    '/me/device-token',
+    {
+      config,
+      schema: { summary: "Store this device's push token", body: deviceTokenBody, response: noContent },
+    },
+    async (request, reply) =>
+      reply.code(204).send(await registerDevice(store, request.caller.userId, request.body)),
+  );
+
+  app.delete(
+    '/me',
+    { config, schema: { summary: 'Delete my account', response: noContent } },
+    async (request, reply) => reply.code(204).send(await deleteAccount(market, request.caller.userId)),
+  );
+};

@@ -1,0 +1,51 @@
+import { loginBody, refreshBody, registerBody } from '@poultry-market/domain';
+import { sessionShape } from '@poultry-market/domain/shapes';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { ApiError } from '../api-error';
+import { noContent } from '../wire';
+import type { Sessions } from './sessions';
+
+export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = async (app, { sessions }) => {
+  app.post(
+    '/auth/register',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Create an account', body: registerBody, response: { 201: sessionShape } },
+    },
+    async (request, reply) => reply.code(201).send(await sessions.register(request.body)),
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Sign in', body: loginBody, response: { 200: sessionShape } },
+    },
+    (request) => sessions.signIn(request.body),
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      // Only the body says whose call this is, so the handler counts it, malformed or not.
+      config: { access: 'public', uncounted: true },
+      attachValidation: true,
+      schema: { summary: 'Get new tokens', body: refreshBody, response: { 200: sessionShape } },
+    },
+    async (request) => {
+      const claims = request.validationError
+        ? undefined
+        : sessions.tokens.readRefresh(request.body.refreshToken);
+      const session = claims && (await sessions.findLive(claims.sid));
+      await app.countCall(request, session?.userId);
+      if (!claims || !session) throw request.validationError ?? new ApiError('unauthenticated');
+      return sessions.refresh(session, claims);
+    },
+  );
+
+  app.post(
+    '/auth/logout',
+    { config: { access: 'signed-in' }, schema: { summary: 'End this session', response: noContent } },
+    async (request, reply) => reply.code(204).send(await sessions.signOut(request.caller.sessionId)),
+  );
+};

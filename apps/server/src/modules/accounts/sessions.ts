@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Credentials, Session } from '@poultry-market/domain';
+import { present } from '../../db/statement';
+import type { Store } from '../../db/store';
+import { ApiError } from '../api-error';
+import { batched } from '../batched';
+import type { Caller } from '../context';
+import { stillThere } from './locks';
+import { forgetGuesses, hashPassword, isRightPassword, refuseIfCommon } from './passwords';
+import { type Account, findAccount, findByIdentifier, insertUser, lockAccount } from './queries';
+import { endSession, findLiveSessions, insertSession, renewSession } from './session-queries';
+import type { RefreshClaims, Tokens } from './tokens';
+import { meView } from './views';
+
+export type LiveSession = Omit<Caller, 'expiresAt'>;
+
+export interface Sessions {
+  readonly tokens: Tokens;
+  /** Asks the database every time, so that an ended session fails on its very next call. */
+  findLive(sessionId: string): Promise<LiveSession | undefined>;
+  register(credentials: Credentials): Promise<Session>;
+  signIn(credentials: Credentials): Promise<Session>;
+  refresh(session: LiveSession, presented: RefreshClaims): Promise<Session>;
+  signOut(sessionId: string): Promise<void>;
+}
+
+export function createSessions(store: Store, tokens: Tokens): Sessions {
+  const findTogether = batched(nextTurn, async (sessionIds: string[]) => {
+    const live = await findLiveSessions(store, { sessionIds });
+    return new Map(live.map((session) => [session.sessionId, session]));
+  });
+
+  function issue(account: Account, sid: string, generation = 1): Session {
+    return {
+      accessToken: tokens.signAccess({ sub: account.id, sid, role: account.role }),
+      refreshToken: tokens.signRefresh({ sid, generation }),
+      user: meView(account),
+    };
+  }
+
+  return {
+    tokens,
+
+    findLive: async (sessionId) => (await findTogether(sessionId)).get(sessionId),
+
+    async register({ identifier, password }) {
+      refuseIfCommon(password, 'password');
+      const passwordHash = await hashPassword(password);
+      const [userId, sessionId] = [randomUUID(), randomUUID()];
+      return store.transaction(async (tx) => {
+        if (!(await insertUser(tx, { userId, identifier, passwordHash })))
+          throw new ApiError('identifier_taken');
+        const [account] = await tx.commitWith([
+          findAccount(tx, { userId }),
+          insertSession(tx, { sessionId, userId }),
+          forgetGuesses(tx, { id: userId, identifier }),
+        ]);
+        return issue(present(account), sessionId);
+      });
+    },
+
+    async signIn({ identifier, password }) {
+      const known = await findByIdentifier(store, { identifier });
+      const isRight = await isRightPassword(store, identifier, password, known?.passwordHash);
+      if (!known || !isRight) throw new ApiError('wrong_credentials');
+      return store.transaction(async (tx) => {
+        const account = await lockAccount(tx, { userId: known.id });
+        // The password may have been changed, or the account deleted, while the hash was being checked.
+        if (account?.passwordHash !== known.passwordHash) throw new ApiError('wrong_credentials');
+        const sessionId = randomUUID();
+        await tx.commitWith([insertSession(tx, { sessionId, userId: account.id })]);
+        return issue(account, sessionId);
+      });
+    },
+
+    async refresh({ sessionId, userId }, { generation }) {
+      if (!(await renewSession(store, { sessionId, generation }))) {
+        // Its successor is in use, so this is a copy in other hands. Nobody can tell which is the owner's.
+        await endSession(store, { sessionId });
+        throw new ApiError('unauthenticated');
+      }
+      return issue(stillThere(await findAccount(store, { userId })), sessionId, generation + 1);
+    },
+
+    async signOut(sessionId) {
+      await endSession(store, { sessionId });
+    },
+  };
+}

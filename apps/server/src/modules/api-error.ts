@@ -1,0 +1,27 @@
+import { type Decision, type ErrorCode, ERRORS, type FieldProblem } from '@poultry-market/domain';
+
+export interface ErrorDetails {
+  /** Each bad field with its FieldProblem key, or with English where the domain has no key for the fault. */
+  readonly fields?: Readonly<Record<string, FieldProblem | (string & {})>>;
+  readonly retryAfterSeconds?: number;
+}
+
+/** An expected refusal. Throwing one rolls back the transaction and answers the request. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(ERRORS[code].message);
+  }
+}
+
+export function allowed<Value>(decision: Decision<Value>): Value {
+  if (!decision.ok) throw new ApiError(decision.code, { fields: decision.fields });
+  return decision.value;
+}
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new ApiError('not_found');
+  return row;
+}

@@ -1,0 +1,81 @@
+import { browseQuery, myOffersQuery, newOfferBody, offerPatchBody } from '@poultry-market/domain';
+import { groupsShape, offerPageShape, offerShape } from '@poultry-market/domain/shapes';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Market } from '../context';
+import { idempotencyHeader } from '../idempotency/service';
+import { idParams } from '../wire';
+import { createGroupReader } from './groups';
+import { browse, changeOffer, createOffer, getOffer, listMyOffers } from './service';
+
+export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
+  const { store } = market;
+  const readGroups = createGroupReader(store);
+
+  app.get(
+    '/offers',
+    {
+      config: { access: 'wholesaler' },
+      schema: {
+        summary: 'Browse active offers',
+        querystring: browseQuery,
+        response: { 200: offerPageShape },
+      },
+    },
+    (request) => browse(store, request.query),
+  );
+
+  app.get(
+    '/offers/groups',
+    {
+      schema: {
+        summary: 'Active offers by region, scale type and weight class',
+        response: { 200: groupsShape },
+      },
+    },
+    async () => ({ items: await readGroups() }),
+  );
+
+  app.get(
+    '/me/offers',
+    {
+      config: { access: 'farmer' },
+      schema: { summary: 'My offers', querystring: myOffersQuery, response: { 200: offerPageShape } },
+    },
+    (request) => listMyOffers(store, request.caller.userId, request.query),
+  );
+
+  app.post(
+    '/offers',
+    {
+      config: { access: 'farmer' },
+      schema: {
+        summary: 'Post an offer',
+        headers: idempotencyHeader,
+        body: newOfferBody,
+        response: { 201: offerShape },
+      },
+    },
+    async ({ caller, body, headers }, reply) =>
+      reply.code(201).send(await createOffer(store, caller.userId, body, headers['idempotency-key'])),
+  );
+
+  app.get(
+    '/offers/:id',
+    { schema: { summary: 'One offer', params: idParams, response: { 200: offerShape } } },
+    (request) => getOffer(store, request.trader, request.params.id),
+  );
+
+  app.patch(
+    '/offers/:id',
+    {
+      config: { access: 'farmer' },
+      schema: {
+        summary: 'Edit, pause, resume or close my offer',
+        params: idParams,
+        body: offerPatchBody,
+        response: { 200: offerShape },
+      },
+    },
+    (request) => changeOffer(market, request.caller.userId, request.params.id, request.body),
+  );
+};

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type BrowseQuery,
+  decideNewOffer,
+  decideOfferChange,
+  LIMITS,
+  type MyOffersQuery,
+  type NewOffer,
+  type Offer,
+  OFFER_STATUSES,
+  type OfferPatch,
+  type Page,
+} from '@poultry-market/domain';
+import { fetchSize } from '../../db/fragments';
+import { present } from '../../db/statement';
+import type { Store } from '../../db/store';
+import { holdUser } from '../accounts/locks';
+import { standingView } from '../accounts/views';
+import { allowed, found } from '../api-error';
+import type { Market, Trader } from '../context';
+import { claimKey } from '../idempotency/service';
+import { rejectPending } from '../orders/transition-queries';
+import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
+import { today } from '../wire';
+import { browseOffers } from './browse-queries';
+import { findOfferForBuyer, findOwnOffer, insertOffer, listOwnOffers, lockOffer, saveOffer } from './queries';
+import { offerView } from './views';
+
+export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
+  const { sort, region, scale, minKg, maxKg, limit } = query;
+  const byPrice = sort === 'price';
+  const plan = { sort, byRegion: region !== undefined, byScale: scale !== undefined, size: fetchSize(limit) };
+  const values = {
+    ...positionOf(query.cursor, { byPrice }),
+    region,
+    scale,
+    minKg: minKg ?? String(LIMITS.avgWeightKg.min),
+    maxKg: maxKg ?? String(LIMITS.avgWeightKg.max),
+  };
+  const walked = await browseOffers({ ...plan, method: 'walk' })(store, values);
+  const mayHaveStoppedShort = walked.length <= limit && (scale ?? minKg ?? maxKg) !== undefined;
+  const rows = mayHaveStoppedShort
+    ? await browseOffers({ ...plan, method: 'gather' })(store, values)
+    : walked;
+  return pageOf(rows, limit, offerView, byPrice ? pricedCursorOf : cursorOf);
+}
+
+export async function listMyOffers(store: Store, userId: string, query: MyOffersQuery): Promise<Page<Offer>> {
+  const statuses = query.status ? [query.status] : OFFER_STATUSES;
+  const list = listOwnOffers({ size: fetchSize(query.limit) });
+  return pageOf(await list(store, { ...positionOf(query.cursor), userId, statuses }), query.limit, offerView);
+}
+
+export async function getOffer(store: Store, { userId, role }: Trader, offerId: string): Promise<Offer> {
+  const row = found(await (role === 'farmer' ? findOwnOffer : findOfferForBuyer)(store, { offerId, userId }));
+  const offer = offerView(row);
+  return {
+    ...offer,
+    farmer: { ...offer.farmer, ...standingView(row.farmerSince, row.farmerDeals) },
+    ...('myPendingOrderId' in row && { myPendingOrderId: row.myPendingOrderId }),
+  };
+}
+
+export async function createOffer(
+  store: Store,
+  userId: string,
+  body: NewOffer,
+  key?: string,
+): Promise<Offer> {
+  const offerId = randomUUID();
+  const row = await store.transaction(async (tx) => {
+    const [, earlierId] = await Promise.all([
+      holdUser(tx, userId),
+      claimKey(tx, { userId, key, body, resourceId: offerId }),
+    ]);
+    if (earlierId) return findOwnOffer(tx, { offerId: earlierId, userId });
+    const offer = allowed(decideNewOffer(body, today()));
+    const [, created] = await tx.commitWith([
+      insertOffer(tx, { ...offer, offerId, userId }),
+      findOwnOffer(tx, { offerId, userId }),
+    ]);
+    return created;
+  });
+  return offerView(present(row));
+}
+
+export async function changeOffer(
+  market: Market,
+  userId: string,
+  offerId: string,
+  patch: OfferPatch,
+): Promise<Offer> {
+  const own = { offerId, userId };
+  const [, rejected, row] = await market.store.transaction(async (tx) => {
+    const [, , loaded] = await Promise.all([holdUser(tx, userId), lockOffer(tx, own), findOwnOffer(tx, own)]);
+    const current = found(loaded);
+    const { offer, changed, rejectsPendingAs } = allowed(
+      decideOfferChange(current, current.pendingOrders, patch, today()),
+    );
+    return tx.commitWith([
+      changed && saveOffer(tx, { ...offer, offerId }),
+      rejectsPendingAs ? rejectPending(tx, 'offerId', offerId, rejectsPendingAs) : [],
+      findOwnOffer(tx, own),
+    ]);
+  });
+  market.announce(rejected);
+  return offerView(present(row));
+}

@@ -1,0 +1,42 @@
+import { isDeal, type Order, rejectReasonOf } from '@poultry-market/domain';
+import { partyView } from '../accounts/views';
+import { instant } from '../wire';
+import type { OrderRow } from './queries';
+
+export function orderView(row: OrderRow): Order {
+  const showsPhones = isDeal(row.status);
+  return {
+    id: row.id,
+    offerId: row.offerId,
+    buyer: {
+      ...partyView(row.buyerId, row.buyerName, row.buyerRegion),
+      phone: showsPhones ? row.buyerPhone : null,
+    },
+    farmer: {
+      ...partyView(row.farmerId, row.farmerName, row.farmerRegion),
+      phone: showsPhones ? row.farmerPhone : null,
+    },
+    offer: {
+      avgWeightKg: row.avgWeightKg,
+      scaleType: row.scaleType,
+      region: row.region,
+      availableFrom: row.availableFrom,
+      remainingKg: row.remainingKg,
+      status: row.offerStatus,
+      pendingOrders: row.pendingOrders,
+    },
+    orderedAvailableFrom: row.orderedAvailableFrom,
+    requestedKg: row.requestedKg,
+    unitPriceMad: row.unitPriceMad,
+    totalMad: row.totalMad,
+    message: row.message,
+    status: row.status,
+    rejectReason: rejectReasonOf(row),
+    rejectCode: row.rejectCode,
+    rejectNote: row.rejectNote,
+    rejectRemainingKg: row.rejectRemainingKg,
+    createdAt: instant(row.createdAt),
+    decidedAt: row.decidedAt && instant(row.decidedAt),
+    completedAt: row.completedAt && instant(row.completedAt),
+  };
+}

@@ -1,0 +1,38 @@
+import type { Info } from '@poultry-market/domain';
+import { infoShape } from '@poultry-market/domain/shapes';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Store } from '../../db/store';
+import { createHealthCheck } from './service';
+
+export const systemRoutes: FastifyPluginAsyncZod<{ store: Store; info: Info }> = async (
+  app,
+  { store, info },
+) => {
+  const checkHealth = createHealthCheck(store);
+
+  app.get(
+    '/health',
+    {
+      config: { access: 'public', uncounted: true },
+      schema: {
+        summary: 'Whether the database answers',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await checkHealth();
+      return { status: 'ok' as const };
+    },
+  );
+
+  app.get(
+    '/info',
+    { config: { access: 'public' }, schema: { summary: 'About this server', response: { 200: infoShape } } },
+    async () => info,
+  );
+
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { summary: 'This document' } }, async () =>
+    app.swagger(),
+  );
+};

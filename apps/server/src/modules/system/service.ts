@@ -1,0 +1,25 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import { command } from '../../db/statement';
+import type { Runner } from '../../db/store';
+import { deleteOldAttempts } from '../accounts/attempt-queries';
+import { deleteDeadSessions } from '../accounts/session-queries';
+import { batched } from '../batched';
+import { deleteOldKeys } from '../idempotency/queries';
+
+const ping = command(() => sql`select 1`);
+
+/** No rate limit guards it, so however many ask at once, they take one connection between them. */
+export function createHealthCheck(store: Runner): () => Promise<unknown> {
+  return batched<void, unknown>(nextTurn, () => ping(store, {}));
+}
+
+const ROWS_AT_A_TIME = 5000;
+
+/** Deletes lapsed sessions, old idempotency keys and old counts of wrong passwords. */
+export async function clearExpired(store: Runner): Promise<void> {
+  for (const deleteSome of [deleteDeadSessions, deleteOldKeys, deleteOldAttempts]) {
+    let deleted = ROWS_AT_A_TIME;
+    while (deleted === ROWS_AT_A_TIME) deleted = await deleteSome(store, { most: ROWS_AT_A_TIME });
+  }
+}

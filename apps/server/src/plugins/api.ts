@@ -1,0 +1,79 @@
+import fastifyCompress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../db/database';
+import { createStore } from '../db/store';
+import { accountRoutes } from '../modules/accounts/routes';
+import { sessionRoutes } from '../modules/accounts/session-routes';
+import { createSessions } from '../modules/accounts/sessions';
+import { createTokens, storedTokenSecret } from '../modules/accounts/tokens';
+import { createAnnouncer } from '../modules/events/announcer';
+import { CHANNEL } from '../modules/events/queries';
+import { eventRoutes } from '../modules/events/routes';
+import { createStreams } from '../modules/events/streams';
+import { notificationRoutes } from '../modules/notifications/routes';
+import { offerRoutes } from '../modules/offers/routes';
+import { orderRoutes } from '../modules/orders/routes';
+import { systemRoutes } from '../modules/system/routes';
+import { clearExpired } from '../modules/system/service';
+import { version } from '../paths';
+import { repeat } from '../repeat';
+import { access } from './access';
+import { answerNotFound } from './errors';
+import { apiHeaders } from './headers';
+import { json } from './json';
+import { openApi } from './openapi';
+import { rateLimit } from './rate-limit';
+
+export interface ApiSettings {
+  /** Unset, the secret kept in the database is used. */
+  readonly tokenSecret?: string;
+  readonly accessTokenSeconds: number;
+  readonly rateLimitPerMinute: number;
+  readonly supportContact: string | null;
+}
+
+const CLEARING_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Everything under /api. */
+export async function api(
+  app: FastifyInstance,
+  { database, settings }: { database: Database; settings: ApiSettings },
+): Promise<void> {
+  const warn = (message: string) => (err: unknown) => app.log.warn({ err }, message);
+  const store = createStore(database.pool);
+  const secret = settings.tokenSecret ?? (await storedTokenSecret(store));
+  const sessions = createSessions(store, createTokens(secret, settings.accessTokenSeconds));
+  const announcer = createAnnouncer(store, warn('Could not send live events'));
+  const market = { store, announce: announcer.announce };
+
+  const streams = createStreams(async (sessionId) => (await sessions.findLive(sessionId)) !== undefined);
+  await database.listen(CHANNEL, streams.hear, streams.resync);
+  app.addHook('preClose', async () => streams.endAll());
+
+  const clearingFailed = warn('Could not clear expired rows');
+  await clearExpired(store).catch(clearingFailed);
+  const stopClearing = repeat(() => clearExpired(store), CLEARING_INTERVAL_MS, clearingFailed);
+  app.addHook('onClose', async () => {
+    await Promise.all([stopClearing(), announcer.drain()]);
+  });
+
+  await app.register(apiHeaders);
+  await app.register(rateLimit, { perMinute: settings.rateLimitPerMinute });
+  await app.register(access, { sessions });
+  await app.register(json);
+  await app.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    threshold: 512,
+    globalDecompression: false,
+  });
+  await app.register(openApi);
+  app.setNotFoundHandler(answerNotFound);
+
+  await app.register(sessionRoutes, { sessions });
+  await app.register(accountRoutes, { market });
+  await app.register(offerRoutes, { market });
+  await app.register(orderRoutes, { market });
+  await app.register(notificationRoutes, { market });
+  await app.register(eventRoutes, { streams });
+  await app.register(systemRoutes, { store, info: { version, supportContact: settings.supportContact } });
+}

@@ -1,0 +1,33 @@
+import fastifyRateLimit from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import fastifyPlugin from 'fastify-plugin';
+import { ApiError } from '../modules/api-error';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Counts the call against the user, or against its address when there is none. Throws when over the limit. */
+    countCall(request: FastifyRequest, userId: string | undefined): Promise<void>;
+  }
+  interface FastifyRequest {
+    countedUser: string;
+  }
+}
+
+const REMEMBERED_CALLERS = 50_000;
+
+export const rateLimit = fastifyPlugin<{ perMinute: number }>(async (app, { perMinute }) => {
+  await app.register(fastifyRateLimit, { global: false });
+  app.decorateRequest('countedUser', '');
+  const window = { max: perMinute, timeWindow: 60_000, cache: REMEMBERED_CALLERS };
+  // Two stores, so that a flood of addresses cannot push the users out.
+  const byAddress = app.createRateLimit(window);
+  const byUser = app.createRateLimit({ ...window, keyGenerator: (request) => request.countedUser });
+
+  app.decorate('countCall', async (request: FastifyRequest, userId: string | undefined) => {
+    request.countedUser = userId ?? '';
+    const count = await (userId === undefined ? byAddress : byUser)(request);
+    if (!count.isAllowed && count.isExceeded) {
+      throw new ApiError('rate_limited', { retryAfterSeconds: Math.max(1, count.ttlInSeconds) });
+    }
+  });
+});
