@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { OrderForm } from '@/components/orders/order-form';
+import { OfferScreen } from '@/components/offers/offer-screen';
+import { useWords } from '@/context/language';
+
+export default function OrderFormRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  return (
+    <OfferScreen id={id} title={useWords().t('orderForm.title')}>
+      {(offer) => <OrderForm offer={offer} />}
+    </OfferScreen>
+  );
+}

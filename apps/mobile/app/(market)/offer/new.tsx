@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NewOfferForm } from '@/components/offers/new-offer';
+import { OfferScreen } from '@/components/offers/offer-screen';
+import { Screen } from '@/components/ui/screen';
+import { useWords } from '@/context/language';
+
+export default function NewOfferRoute(): ReactElement {
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const title = useWords().t('myOffers.new');
+  return from ? (
+    <OfferScreen id={from} title={title}>
+      {(earlier) => <NewOfferForm earlier={earlier} />}
+    </OfferScreen>
+  ) : (
+    <Screen title={title} back>
+      <NewOfferForm />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { OrderDetail } from '@/components/orders/order-detail';
+import { DetailScreen } from '@/components/ui/detail-screen';
+import { useWords } from '@/context/language';
+import { useTrader } from '@/hooks/use-account';
+import { useOrder } from '@/hooks/use-orders';
+
+export default function OrderRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useWords();
+  const { role } = useTrader();
+  return (
+    <DetailScreen key={id} title={t('order.title')} query={useOrder(id)} missing={t('order.missing')}>
+      {(order) => role && <OrderDetail order={order} role={role} />}
+    </DetailScreen>
+  );
+}

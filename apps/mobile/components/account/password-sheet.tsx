@@ -1,0 +1,50 @@
+import { passwordBody } from '@poultry-market/domain';
+import type { ReactElement } from 'react';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { KeyRound } from '@/components/ui/icons';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useToast } from '@/components/ui/toast';
+import { useWords } from '@/context/language';
+import { changePassword } from '@/hooks/use-account';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useWords();
+  const toast = useToast();
+  const form = useSchemaForm({
+    schema: passwordBody,
+    initial: { currentPassword: '', newPassword: '' },
+    save: async (change) => {
+      await changePassword(change);
+      toast(t('password.changed'));
+      onClose();
+    },
+  });
+  return (
+    <ConfirmSheet
+      title={t('password.change')}
+      icon={KeyRound}
+      confirmLabel={t('common.save')}
+      submission={form}
+      dirty={form.dirty}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        kind="password"
+        label={t('password.current')}
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('password.new')}
+        hint={t('auth.passwordHint')}
+        onSubmit={form.submit}
+      />
+      <Text variant="secondary">{t('password.otherDevices')}</Text>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { Hen } from '@/components/ui/hen';
+import { IconTile } from '@/components/ui/icon';
+import { Banknote, Truck, Warehouse } from '@/components/ui/icons';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useWords } from '@/context/language';
+import { LanguagePicker } from './preference-pickers';
+import { PrivacyNotice } from './privacy-notice';
+
+const POINTS = [
+  { icon: Warehouse, text: 'welcome.farmers' },
+  { icon: Truck, text: 'welcome.wholesalers' },
+  { icon: Banknote, text: 'welcome.noFees' },
+] as const;
+
+export function Welcome(): ReactElement {
+  const { t } = useWords();
+  const footer = (
+    <ActionBar>
+      <Button variant="outline" label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
+      <Button label={t('auth.signIn')} onPress={() => router.navigate('/sign-in')} />
+    </ActionBar>
+  );
+  return (
+    <Screen>
+      <ScrollBody footer={footer}>
+        <LanguagePicker />
+        <View className="items-center gap-2 py-4">
+          <View className="mb-2 size-24 items-center justify-center rounded-3xl bg-primary">
+            <Hen size={72} color="primary-foreground" />
+          </View>
+          <Text variant="display" role="heading" centered className="max-w-full">
+            {t('common.appName')}
+          </Text>
+          <Text color="muted-foreground" centered>
+            {t('welcome.purpose')}
+          </Text>
+        </View>
+        {POINTS.map(({ icon, text }) => (
+          <View key={text} className="flex-row items-center gap-3">
+            <IconTile glyph={icon} tone="primary" size={44} />
+            <Text className="flex-1">{t(text)}</Text>
+          </View>
+        ))}
+        <PrivacyNotice variant="link" />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
+import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
+import { DefaultTheme, LocaleDirContext, ThemeProvider as NavigationTheme } from '@react-navigation/native';
+import { FontDisplay, useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardProvider } from '@/components/ui/keyboard';
+import { Surface } from '@/components/ui/surface';
+import { ToastProvider } from '@/components/ui/toast';
+import { useWords } from '@/context/language';
+import { useTheme } from '@/context/theme';
+import { FONT_FAMILIES } from '@/lib/palette';
+
+const FONTS = {
+  [FONT_FAMILIES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },
+  [FONT_FAMILIES.heavy]: { uri: IBMPlexSansArabic_700Bold, display: FontDisplay.SWAP },
+};
+
+/** Fonts, colours, direction and a centred column around every screen. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const { isRtl } = useWords();
+  const { name, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: name === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [name, colors],
+  );
+
+  // A phone has the fonts on disk. A browser on a weak signal shows its own until they arrive.
+  if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
+  return (
+    <KeyboardProvider>
+      <NavigationTheme value={navigationTheme}>
+        <LocaleDirContext value={isRtl ? 'rtl' : 'ltr'}>
+          <StatusBar style={name === 'dark' ? 'light' : 'dark'} />
+          <Surface>
+            <View className="flex-1 bg-muted">
+              <View className="w-full max-w-column flex-1 self-center bg-background">
+                <ToastProvider>{children}</ToastProvider>
+              </View>
+            </View>
+          </Surface>
+        </LocaleDirContext>
+      </NavigationTheme>
+    </KeyboardProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ListScreen } from '@/components/navigation/list-screen';
+import { SearchX } from '@/components/ui/icons';
+import { PagedList } from '@/components/ui/paged-list';
+import { EmptyState } from '@/components/ui/states';
+import { useWords } from '@/context/language';
+import { useBrowseFilters } from '@/hooks/use-browse-filters';
+import { useBrowse } from '@/hooks/use-offers';
+import { FilterBar } from './filter-bar';
+import { BrowseCard } from './offer-card';
+
+export function Browse(): ReactElement {
+  const { t } = useWords();
+  const controls = useBrowseFilters();
+  const list = useBrowse(controls.filters);
+  const empty = (
+    <EmptyState
+      icon={SearchX}
+      title={t('browse.empty')}
+      hint={controls.narrowed ? undefined : t('browse.emptyMarket')}
+    />
+  );
+  return (
+    <ListScreen title={t('browse.title')} list={list}>
+      <PagedList list={list} row={BrowseCard} header={<FilterBar {...controls} />} empty={empty} />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { isLockedByOrders, type Offer, offerForm, patchBetween } from '@poultry-market/domain';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Notice } from '@/components/ui/notice';
+import { useToast } from '@/components/ui/toast';
+import { useWords } from '@/context/language';
+import { useChangeOffer } from '@/hooks/use-offers';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { today } from '@/lib/plain-date';
+import { offerAsTyped, OfferForm } from './offer-form';
+import { PendingLock } from './pending-lock';
+
+export function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const toast = useToast();
+  const change = useChangeOffer(offer.id);
+  const [opened] = useState(offer);
+  const form = useSchemaForm({
+    schema: offerForm(today(), opened.availableFrom),
+    initial: offerAsTyped(opened, words),
+    save: async (wanted) => {
+      const { status } = await change(patchBetween(opened, wanted));
+      toast(words.t('common.saved'));
+      router.dismissTo(`/my-offers?tab=${status}`);
+    },
+  });
+  const held = isLockedByOrders(offer.pendingOrders ?? 0);
+  return (
+    // An order that arrives mid-edit locks nothing already typed, which could then be neither saved nor undone.
+    <OfferForm form={form} termsLocked={held && isLockedByOrders(opened.pendingOrders ?? 0)}>
+      {held && <PendingLock offer={offer} />}
+      {offer.status === 'closed' && <Notice tone="muted" title={words.t('errors.offer_closed')} />}
+    </OfferForm>
+  );
+}

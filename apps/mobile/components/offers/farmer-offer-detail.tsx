@@ -1,0 +1,111 @@
+import type { Offer } from '@poultry-market/domain';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { ShareButton } from '@/components/navigation/share-button';
+import { OrderGroups } from '@/components/orders/order-groups';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { Banknote, CopyPlus, Lock, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
+import { Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { ScrollBody } from '@/components/ui/screen';
+import { useWords } from '@/context/language';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useChangeOffer } from '@/hooks/use-offers';
+import { offerText } from '@/lib/i18n/shared-text';
+import { OfferFacts } from './offer-facts';
+import { OfferHeadline } from './offer-headline';
+import { OfferSheet, type OfferSheetName } from './offer-sheets';
+import { StockBar } from './stock-bar';
+
+function PostAgain({ offer, variant }: { offer: Offer; variant: 'primary' | 'outline' }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Button
+      writes
+      variant={variant}
+      icon={CopyPlus}
+      label={t('offer.postAgain')}
+      onPress={() => router.navigate(`/offer/new?from=${offer.id}`)}
+    />
+  );
+}
+
+function ManageBar({ offer, onCloseOffer }: { offer: Offer; onCloseOffer: () => void }): ReactElement {
+  const { t } = useWords();
+  const change = useChangeOffer(offer.id);
+  const paused = offer.status === 'paused';
+  const toggle = useAttempt(() => change({ status: paused ? 'active' : 'paused' }));
+  return (
+    <ActionBar writes error={toggle.error}>
+      <Button
+        writes
+        variant="outline"
+        icon={paused ? Play : Pause}
+        label={t(paused ? 'offer.resume' : 'offer.pause')}
+        busy={toggle.busy}
+        onPress={toggle.submit}
+      />
+      <Button
+        writes
+        variant="outline"
+        icon={Pencil}
+        label={t('offer.edit')}
+        onPress={() => router.navigate(`/offer/${offer.id}/edit`)}
+      />
+      <Button writes variant="caution" icon={Lock} label={t('offer.close')} onPress={onCloseOffer} />
+    </ActionBar>
+  );
+}
+
+export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const [sheet, setSheet] = useState<OfferSheetName | null>(null);
+  const closed = offer.status === 'closed';
+  const footer = closed ? (
+    <ActionBar writes>
+      <PostAgain offer={offer} variant="primary" />
+    </ActionBar>
+  ) : (
+    <ManageBar offer={offer} onCloseOffer={() => setSheet('close')} />
+  );
+  return (
+    <ScrollBody footer={footer}>
+      <OfferHeadline offer={offer}>
+        <StockBar offer={offer} />
+        {offer.status === 'paused' && (
+          <Notice tone="warning" icon={Pause} text={t('offer.pausedExplained')} />
+        )}
+        {!closed && (
+          <Row>
+            <Button
+              writes
+              variant="tinted"
+              icon={Banknote}
+              label={t('offer.changePrice')}
+              onPress={() => setSheet('price')}
+            />
+            <Button
+              writes
+              variant="tinted"
+              icon={Weight}
+              label={t('offer.correctRemaining')}
+              onPress={() => setSheet('remaining')}
+            />
+          </Row>
+        )}
+      </OfferHeadline>
+      <OrderGroups offerId={offer.id} statuses={['pending']} />
+      <OfferFacts offer={offer} />
+      {!closed && (
+        <Row>
+          <PostAgain offer={offer} variant="outline" />
+          <ShareButton text={() => offerText(offer, words)} />
+        </Row>
+      )}
+      <OrderGroups offerId={offer.id} statuses={['accepted', 'completed', 'rejected', 'cancelled']} />
+      {sheet && <OfferSheet name={sheet} offer={offer} open={setSheet} />}
+    </ScrollBody>
+  );
+}

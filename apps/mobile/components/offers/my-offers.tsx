@@ -1,0 +1,51 @@
+import { OFFER_STATUSES } from '@poultry-market/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListScreen } from '@/components/navigation/list-screen';
+import { ConnectHint } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { Package, Plus } from '@/components/ui/icons';
+import { PagedList } from '@/components/ui/paged-list';
+import { Segments } from '@/components/ui/segments';
+import { EmptyState } from '@/components/ui/states';
+import { useWords } from '@/context/language';
+import { useCounts } from '@/hooks/use-account';
+import { useMyOffers } from '@/hooks/use-offers';
+import { useTabParam } from '@/hooks/use-tab-param';
+import { MyOfferCard } from './offer-card';
+
+export function MyOffers(): ReactElement {
+  const { t } = useWords();
+  const [status, setStatus] = useTabParam(OFFER_STATUSES);
+  const list = useMyOffers(status);
+  const counts = useCounts()?.offers;
+  const hasPosted = OFFER_STATUSES.some((each) => counts?.[each]);
+
+  const header = (
+    <>
+      <Button writes icon={Plus} label={t('myOffers.new')} onPress={() => router.navigate('/offer/new')} />
+      <ConnectHint />
+      <Segments
+        as="tab"
+        label={t('tabs.myOffers')}
+        segments={OFFER_STATUSES.map((value) => ({
+          value,
+          label: t(`offerStatuses.${value}`),
+          count: counts?.[value],
+        }))}
+        selected={status}
+        onSelect={setStatus}
+      />
+    </>
+  );
+  const empty = hasPosted ? (
+    <EmptyState icon={Package} title={t(`myOffers.none.${status}`)} />
+  ) : (
+    <EmptyState icon={Package} title={t('myOffers.empty')} hint={t('myOffers.emptyHint')} />
+  );
+  return (
+    <ListScreen title={t('tabs.myOffers')} list={list}>
+      <PagedList list={list} row={MyOfferCard} header={header} empty={empty} />
+    </ListScreen>
+  );
+}

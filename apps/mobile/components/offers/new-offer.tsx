@@ -1,0 +1,45 @@
+import { type FormText, type NewOffer, type Offer, offerForm } from '@poultry-market/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useToast } from '@/components/ui/toast';
+import { useWords } from '@/context/language';
+import { useTrader } from '@/hooks/use-account';
+import { usePostOffer } from '@/hooks/use-offers';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { today } from '@/lib/plain-date';
+import { offerAsTyped, OfferForm } from './offer-form';
+
+/** Blank, or filled in from an earlier offer to post it again. */
+export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
+  const words = useWords();
+  const toast = useToast();
+  const { homeRegion } = useTrader();
+  const { unsettled, create } = usePostOffer();
+
+  function initial(): FormText<NewOffer> {
+    if (unsettled) return offerAsTyped(unsettled, words);
+    const availableFrom = earlier && earlier.availableFrom > today() ? earlier.availableFrom : today();
+    if (earlier) return offerAsTyped({ ...earlier, availableFrom }, words);
+    return {
+      avgWeightKg: '',
+      totalKg: '',
+      pricePerKgMad: '',
+      scaleType: '',
+      region: homeRegion ?? '',
+      availableFrom,
+      note: '',
+    };
+  }
+
+  const form = useSchemaForm({
+    schema: offerForm(today()),
+    initial: initial(),
+    unsettled,
+    save: async (offer) => {
+      await create(offer);
+      toast(words.t('offerForm.posted'));
+      router.dismissTo('/my-offers?tab=active');
+    },
+  });
+  return <OfferForm form={form} />;
+}

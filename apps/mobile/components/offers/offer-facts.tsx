@@ -1,0 +1,20 @@
+import type { Offer } from '@poultry-market/domain';
+import type { ReactElement } from 'react';
+import { Card, FactRow } from '@/components/ui/layout';
+import { Quote } from '@/components/ui/quote';
+import { useWords } from '@/context/language';
+
+export function OfferFacts({ offer }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Card>
+      <FactRow label={t('offer.avgWeight')} value={words.weight(offer.avgWeightKg)} />
+      <FactRow label={t('offer.scale')} value={t(`scales.${offer.scaleType}`)} />
+      <FactRow label={t('offer.availableFrom')} value={words.date(offer.availableFrom)} />
+      <FactRow label={t('offer.total')} value={words.kg(offer.totalKg)} />
+      <FactRow label={t('offer.posted')} value={words.time(offer.createdAt)} />
+      <Quote label={t('offer.note')} text={offer.note} />
+    </Card>
+  );
+}

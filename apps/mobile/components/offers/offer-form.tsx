@@ -1,0 +1,126 @@
+import {
+  type FormText,
+  type NewOffer,
+  SCALE_TYPES,
+  typedBirdWeight,
+  typedKilos,
+} from '@poultry-market/domain';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { regionChoices } from '@/components/account/region-choices';
+import { ActionBar } from '@/components/ui/action-bar';
+import { ChoiceField, PickerField } from '@/components/ui/choice-field';
+import { DateField } from '@/components/ui/date-field';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { UnsettledNotice } from '@/components/ui/notice';
+import { FormBody } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
+import { TextField } from '@/components/ui/text-field';
+import { useWords } from '@/context/language';
+import { useTrader } from '@/hooks/use-account';
+import type { SchemaForm } from '@/hooks/use-schema-form';
+import type { Wording } from '@/lib/i18n/wording';
+import { useMarketHint } from './market-hint';
+
+export function offerAsTyped(offer: NewOffer, words: Wording): FormText<NewOffer> {
+  return {
+    avgWeightKg: words.editable(Number(offer.avgWeightKg)),
+    totalKg: words.editable(offer.totalKg),
+    pricePerKgMad: words.editable(offer.pricePerKgMad),
+    scaleType: offer.scaleType,
+    region: offer.region,
+    availableFrom: offer.availableFrom,
+    note: offer.note ?? '',
+  };
+}
+
+interface WatchingFieldProps {
+  control: Control<FormText<NewOffer>, unknown, NewOffer>;
+  locked: boolean;
+}
+
+function QuantityField(field: WatchingFieldProps): ReactElement {
+  const words = useWords();
+  const [typedKg, typedWeight] = useWatch({ control: field.control, name: ['totalKg', 'avgWeightKg'] });
+  const kg = typedKilos.safeParse(typedKg).data;
+  const weight = typedBirdWeight.safeParse(typedWeight).data;
+  const hint = kg && weight ? words.kgInBirds(kg, weight) : null;
+  return (
+    <TextField
+      {...field}
+      name="totalKg"
+      kind="whole"
+      label={words.t('offer.total')}
+      unit={words.t('units.kg')}
+      hint={hint}
+    />
+  );
+}
+
+function PriceField(field: WatchingFieldProps): ReactElement {
+  const { t } = useWords();
+  const hint = useMarketHint(useWatch({ control: field.control, name: 'region' }));
+  return (
+    <TextField
+      {...field}
+      name="pricePerKgMad"
+      kind="decimal"
+      label={t('offer.price')}
+      unit={t('units.mad')}
+      hint={hint}
+    />
+  );
+}
+
+interface OfferFormProps extends PropsWithChildren {
+  form: SchemaForm<FormText<NewOffer>, NewOffer>;
+  /** Pending orders hold everything but the date and the note. */
+  termsLocked?: boolean;
+}
+
+export function OfferForm({ form, termsLocked = false, children }: OfferFormProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { homeRegion } = useTrader();
+  const free = { control: form.control, locked: form.locked };
+  const term = { control: form.control, locked: form.locked || termsLocked };
+  const footer = (
+    <ActionBar
+      writes={!form.unsettled}
+      error={form.unsettled ? null : form.error}
+      summary={form.unsettled && <UnsettledNotice />}
+    >
+      <SubmitButton label={t('common.save')} submission={form} />
+    </ActionBar>
+  );
+  return (
+    <FormBody footer={footer}>
+      {children}
+      <TextField
+        {...term}
+        name="avgWeightKg"
+        kind="decimal"
+        label={t('offerForm.avgWeight')}
+        unit={t('units.kg')}
+      />
+      <QuantityField {...term} />
+      <PriceField {...term} />
+      <ChoiceField
+        {...term}
+        name="scaleType"
+        label={t('offer.scale')}
+        choices={SCALE_TYPES.map((value) => ({ value, label: t(`scales.${value}`) }))}
+      />
+      <PickerField
+        {...term}
+        name="region"
+        label={t('offer.region')}
+        placeholder={t('common.choose')}
+        choices={regionChoices(words, homeRegion)}
+      />
+      <DateField {...free} name="availableFrom" label={t('offer.availableFrom')} />
+      <TextField {...free} name="note" kind="message" label={t('offerForm.note')} />
+      <LeaveGuard dirty={form.dirty && !form.unsettled} sending={form.running} />
+    </FormBody>
+  );
+}

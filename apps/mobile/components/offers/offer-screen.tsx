@@ -1,0 +1,20 @@
+import type { Offer } from '@poultry-market/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { DetailScreen } from '@/components/ui/detail-screen';
+import { useWords } from '@/context/language';
+import { useOffer } from '@/hooks/use-offers';
+
+interface OfferScreenProps {
+  id: string;
+  title: string;
+  children: (offer: Offer) => ReactNode;
+}
+
+export function OfferScreen({ id, title, children }: OfferScreenProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <DetailScreen key={id} title={title} query={useOffer(id)} missing={t('offer.missing')}>
+      {children}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,154 @@
+import {
+  isLockedByOrders,
+  type Offer,
+  type OfferPatch,
+  priceForm,
+  remainingForm,
+  soldKg,
+  totalForRemaining,
+  typedKilos,
+} from '@poultry-market/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Banknote, Lock, Weight } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useToast } from '@/components/ui/toast';
+import { useWords } from '@/context/language';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useChangeOffer } from '@/hooks/use-offers';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useMarketHint } from './market-hint';
+import { PendingLock } from './pending-lock';
+
+export type OfferSheetName = 'price' | 'remaining' | 'close';
+
+interface OfferSheetProps {
+  offer: Offer;
+  open: (name: OfferSheetName | null) => void;
+}
+
+function useSaveAndClose({ offer, open }: OfferSheetProps): (patch: OfferPatch) => Promise<void> {
+  const { t } = useWords();
+  const toast = useToast();
+  const change = useChangeOffer(offer.id);
+  return async (patch) => {
+    const { status } = await change(patch);
+    toast(t(status === 'closed' ? 'rejectReasons.offer_closed' : 'common.saved'));
+    open(null);
+  };
+}
+
+function PriceSheet(props: OfferSheetProps): ReactElement {
+  const { offer, open } = props;
+  const words = useWords();
+  const { t } = words;
+  const form = useSchemaForm({
+    schema: priceForm,
+    initial: { pricePerKgMad: words.editable(offer.pricePerKgMad) },
+    save: useSaveAndClose(props),
+  });
+  const hint = useMarketHint(offer.region);
+  return (
+    <ConfirmSheet
+      title={t('offer.changePrice')}
+      icon={Banknote}
+      confirmLabel={t('common.save')}
+      submission={form}
+      dirty={form.dirty}
+      onClose={() => open(null)}
+    >
+      <TextField
+        control={form.control}
+        name="pricePerKgMad"
+        kind="decimal"
+        label={t('offer.price')}
+        unit={t('units.mad')}
+        hint={hint}
+        locked={form.locked}
+        onSubmit={form.submit}
+      />
+    </ConfirmSheet>
+  );
+}
+
+function RemainingSheet(props: OfferSheetProps): ReactElement {
+  const { offer, open } = props;
+  const words = useWords();
+  const { t } = words;
+  const save = useSaveAndClose(props);
+  const schema = remainingForm(offer);
+  const form = useSchemaForm({
+    schema,
+    initial: { remainingKg: words.editable(offer.remainingKg) },
+    save: ({ remainingKg }) => save({ totalKg: totalForRemaining(offer, remainingKg) }),
+  });
+  const typed = useWatch({ control: form.control, name: 'remainingKg' });
+  const kg = typedKilos.safeParse(typed).data;
+  const mustClose =
+    schema.safeParse({ remainingKg: typed }).error?.issues[0]?.message === 'correction_too_low';
+  return (
+    <ConfirmSheet
+      title={t('offer.correctRemaining')}
+      icon={Weight}
+      confirmLabel={t('common.save')}
+      submission={form}
+      dirty={form.dirty}
+      onClose={() => open(null)}
+    >
+      <Text variant="secondary">{t('offer.correctExplained', { kg: words.kg(soldKg(offer)) })}</Text>
+      <TextField
+        control={form.control}
+        name="remainingKg"
+        kind="whole"
+        label={t('offer.remaining')}
+        unit={t('units.kg')}
+        hint={kg === undefined ? null : words.kgInBirds(kg, offer.avgWeightKg)}
+        locked={form.locked}
+        onSubmit={form.submit}
+      />
+      {kg === 0 && !mustClose && <Notice tone="warning" text={t('offer.zeroCloses')} />}
+      {mustClose && (
+        <Button variant="caution" icon={Lock} label={t('offer.closeInstead')} onPress={() => open('close')} />
+      )}
+    </ConfirmSheet>
+  );
+}
+
+function CloseSheet(props: OfferSheetProps): ReactElement {
+  const { t } = useWords();
+  const save = useSaveAndClose(props);
+  const closing = useAttempt(() => save({ status: 'closed' }));
+  const count = props.offer.pendingOrders ?? 0;
+  return (
+    <ConfirmSheet
+      title={t('closeOffer.title')}
+      icon={Lock}
+      tone="danger"
+      confirmLabel={t('closeOffer.confirm')}
+      submission={closing}
+      onClose={() => props.open(null)}
+    >
+      {count > 0 && <Notice tone="warning" title={t('closeOffer.rejects', { count })} />}
+      <Text>{t('closeOffer.text')}</Text>
+    </ConfirmSheet>
+  );
+}
+
+export function OfferSheet({ name, ...props }: OfferSheetProps & { name: OfferSheetName }): ReactElement {
+  const { t } = useWords();
+  if (name === 'close') return <CloseSheet {...props} />;
+  if (!isLockedByOrders(props.offer.pendingOrders ?? 0))
+    return name === 'price' ? <PriceSheet {...props} /> : <RemainingSheet {...props} />;
+
+  const close = (): void => props.open(null);
+  return (
+    <Sheet title={t(name === 'price' ? 'offer.changePrice' : 'offer.correctRemaining')} onClose={close}>
+      <PendingLock offer={props.offer} onLeave={close} />
+    </Sheet>
+  );
+}

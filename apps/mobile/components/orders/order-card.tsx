@@ -1,0 +1,58 @@
+import { fitsStock, type Order } from '@poultry-market/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { Badge } from '@/components/ui/badge';
+import { CircleX, Clock, MapPin, TriangleAlert } from '@/components/ui/icons';
+import { IconLine, PressableCard, Spread } from '@/components/ui/layout';
+import { Metric, MetricStrip } from '@/components/ui/metrics';
+import { Text } from '@/components/ui/text';
+import { useWords } from '@/context/language';
+import { useTrader } from '@/hooks/use-account';
+import { OrderBadge } from './order-badge';
+
+export function noLongerFits(order: Order): boolean {
+  return order.status === 'pending' && !fitsStock(order.requestedKg, order.offer);
+}
+
+export const OrderCard = memo(function OrderCard({ item: order }: { item: Order }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const other = useTrader().role === 'farmer' ? order.buyer : order.farmer;
+  const reason = words.rejection(order);
+  return (
+    <PressableCard onPress={() => router.navigate(`/order/${order.id}`)}>
+      <Spread>
+        <Text variant="strong" className="max-w-full">
+          {words.name(other)}
+        </Text>
+        <OrderBadge status={order.status} />
+      </Spread>
+      <MetricStrip>
+        <Metric
+          fill="muted"
+          label={t('metrics.quantity')}
+          figure={words.kg(order.requestedKg)}
+          unit={words.birds(order.requestedKg, order.offer.avgWeightKg)}
+        />
+        <Metric
+          fill="tinted"
+          label={t('order.total')}
+          figure={words.money(order.totalMad)}
+          unit={words.price(order.unitPriceMad)}
+        />
+      </MetricStrip>
+      {noLongerFits(order) && (
+        <Badge
+          tone="danger"
+          icon={TriangleAlert}
+          label={t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) })}
+        />
+      )}
+      {reason !== '' && <IconLine icon={CircleX} text={reason} />}
+      <Spread>
+        <IconLine icon={Clock} text={words.time(order.createdAt)} />
+        <IconLine icon={MapPin} text={words.region(order.offer.region)} />
+      </Spread>
+    </PressableCard>
+  );
+});

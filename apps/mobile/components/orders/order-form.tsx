@@ -1,0 +1,146 @@
+import {
+  type FormText,
+  fitsStock,
+  type Offer,
+  type OrderRequest,
+  orderTotal,
+  typedRequestedKg,
+} from '@poultry-market/domain';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { PendingOrderBar } from '@/components/offers/buyer-offer-detail';
+import { OfferMetrics } from '@/components/offers/offer-card';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { MapPin, Scale, Send } from '@/components/ui/icons';
+import { IconLine, Spread } from '@/components/ui/layout';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { Notice, UnsettledNotice } from '@/components/ui/notice';
+import { FormBody } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useWords } from '@/context/language';
+import type { SchemaForm } from '@/hooks/use-schema-form';
+import { TermsChangedSheet } from './terms-changed-sheet';
+import { useOrderForm } from './use-order-form';
+
+/** From a pickup's load to a truck's. */
+const QUICK_KG = [500, 1000, 3000];
+
+interface PartProps {
+  form: SchemaForm<FormText<OrderRequest>, OrderRequest>;
+  offer: Offer;
+}
+
+function useTypedKg(control: Control<FormText<OrderRequest>, unknown, OrderRequest>): number | undefined {
+  return typedRequestedKg.safeParse(useWatch({ control, name: 'requestedKg' })).data;
+}
+
+function Quantity({ form, offer }: PartProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const kg = useTypedKg(form.control);
+  const { remainingKg } = offer;
+  const tooMuch = t('rejectReasons.not_enough_left', { kg: words.kg(remainingKg) });
+  const amounts = [
+    ...QUICK_KG.filter((amount) => amount < remainingKg).map((amount) => ({
+      amount,
+      label: words.kg(amount),
+    })),
+    { amount: remainingKg, label: t('orderForm.all', { kg: words.kg(remainingKg) }) },
+  ];
+  return (
+    <View className="gap-2">
+      <TextField
+        control={form.control}
+        name="requestedKg"
+        kind="whole"
+        label={t('order.requested')}
+        unit={t('units.kg')}
+        hint={
+          kg === undefined ? ' ' : fitsStock(kg, offer) ? words.kgInBirds(kg, offer.avgWeightKg) : tooMuch
+        }
+        problemTexts={{ over_remaining: tooMuch }}
+        locked={form.locked}
+      />
+      <ChipRow>
+        {amounts.map(({ amount, label }) => (
+          <Chip
+            key={amount}
+            label={label}
+            selected={amount === kg}
+            disabled={form.locked}
+            onPress={() =>
+              form.setValue('requestedKg', String(amount), { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+function LiveTotal({ form, offer }: PartProps): ReactElement {
+  const words = useWords();
+  const kg = useTypedKg(form.control);
+  return (
+    <Spread>
+      <Text variant="strong">{words.t('order.total')}</Text>
+      <Text variant="page" color="primary" aria-live="polite" className="max-w-full">
+        {kg === undefined ? '—' : words.money(orderTotal(kg, offer.pricePerKgMad))}
+      </Text>
+    </Spread>
+  );
+}
+
+export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { form, terms, change, resolveChange } = useOrderForm(live);
+  const offer = { ...terms, remainingKg: live.remainingKg };
+  const summary = (
+    <>
+      <LiveTotal form={form} offer={offer} />
+      {form.unsettled && <UnsettledNotice />}
+    </>
+  );
+  const footer =
+    live.myPendingOrderId && !form.locked ? (
+      <PendingOrderBar orderId={live.myPendingOrderId} />
+    ) : (
+      <ActionBar writes={!form.unsettled} error={form.unsettled ? null : form.error} summary={summary}>
+        <SubmitButton icon={Send} label={t('orderForm.confirm')} submission={form} />
+      </ActionBar>
+    );
+  return (
+    <FormBody footer={footer}>
+      <View className="gap-2">
+        <Text variant="section">{words.name(offer.farmer)}</Text>
+        <OfferMetrics offer={offer} />
+        <Spread>
+          <IconLine icon={MapPin} text={words.region(offer.region)} />
+          <IconLine icon={Scale} text={t(`scales.${offer.scaleType}`)} />
+        </Spread>
+      </View>
+      <Quantity form={form} offer={offer} />
+      <Notice tone="muted" text={`${t('orderForm.notReserved')} ${t('orderForm.noFees')}`} />
+      <TextField
+        control={form.control}
+        name="message"
+        kind="message"
+        label={t('orderForm.message')}
+        locked={form.locked}
+      />
+      <LeaveGuard dirty={form.dirty && !form.unsettled} sending={form.running} />
+      {change && (
+        <TermsChangedSheet
+          {...change}
+          submission={{ ...form, submit: () => resolveChange(true) }}
+          onClose={() => resolveChange(false)}
+        />
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Order } from '@poultry-market/domain';
+import type { ReactElement } from 'react';
+import { BigFigure, TotalsPanel } from '@/components/ui/metrics';
+import { useWords } from '@/context/language';
+
+export function OrderTotals({ order }: { order: Order }): ReactElement {
+  const words = useWords();
+  return (
+    <TotalsPanel>
+      <BigFigure
+        label={words.t('order.requested')}
+        value={words.kg(order.requestedKg)}
+        detail={words.birds(order.requestedKg, order.offer.avgWeightKg)}
+      />
+      <BigFigure
+        label={words.t('order.total')}
+        value={words.money(order.totalMad)}
+        detail={words.price(order.unitPriceMad)}
+      />
+    </TotalsPanel>
+  );
+}

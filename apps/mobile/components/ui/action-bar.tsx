@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/context/connectivity';
+import { useWords } from '@/context/language';
+import { Row } from './layout';
+import { FailureNotice } from './notice';
+import { Text } from './text';
+
+export function ConnectHint(): ReactElement | null {
+  const { t } = useWords();
+  return useOnline() ? null : (
+    <Text variant="label" color="warning" centered>
+      {t('common.connectToContinue')}
+    </Text>
+  );
+}
+
+interface ActionBarProps extends PropsWithChildren {
+  error?: Error | null;
+  /** Says why its buttons are disabled while offline. */
+  writes?: boolean;
+  /** Stays in view with the buttons: a total, a warning. */
+  summary?: ReactElement | false | null;
+}
+
+/** The pinned foot of a screen or a sheet. A failure shows here, beside the button that caused it. */
+export function ActionBar({ error = null, writes, summary, children }: ActionBarProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="gap-2 border-t border-border bg-card px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
+      {summary}
+      <FailureNotice error={error} />
+      {writes && <ConnectHint />}
+      <Row>{children}</Row>
+    </View>
+  );
+}

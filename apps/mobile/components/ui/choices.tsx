@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { Icon, IconTile } from './icon';
+import { Check, type LucideIcon } from './icons';
+import { Text } from './text';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  selected: Value | null;
+  onSelect: (value: Value) => void;
+  disabled?: boolean;
+}
+
+export function Choices<Value extends string>({
+  label,
+  choices,
+  selected,
+  onSelect,
+  disabled,
+}: ChoicesProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="gap-2">
+      {choices.map((choice) => {
+        const chosen = choice.value === selected;
+        return (
+          <Pressable
+            key={choice.value}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onSelect(choice.value)}
+            className={cn(
+              'min-h-12 flex-row items-center gap-3 rounded-xl border px-3 py-2 active:opacity-70',
+              chosen ? 'border-primary bg-primary/10' : 'border-border bg-card',
+              disabled && 'border-border bg-muted',
+            )}
+          >
+            {choice.icon && <IconTile glyph={choice.icon} tone="primary" size={44} />}
+            <View className="flex-1">
+              <Text
+                variant="strong"
+                color={disabled ? 'muted-foreground' : chosen ? 'primary' : 'foreground'}
+              >
+                {choice.label}
+              </Text>
+              {!!choice.detail && <Text variant="secondary">{choice.detail}</Text>}
+            </View>
+            <View
+              className={cn(
+                'size-6 items-center justify-center rounded-full border',
+                chosen ? 'border-primary bg-primary' : 'border-outline',
+              )}
+            >
+              {chosen && <Icon glyph={Check} color="primary-foreground" size={16} />}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/context/language';
+import type { Submission } from '@/hooks/use-attempt';
+import { ActionBar } from './action-bar';
+import { Button } from './button';
+import { Sheet, type SheetProps } from './sheet';
+import { SubmitButton } from './submit-button';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+  confirmLabel: string;
+  submission: Submission;
+  disabled?: boolean;
+}
+
+/** A sheet that ends in one write: its consequence or its fields, then the way out and the way on. */
+export function ConfirmSheet({
+  confirmLabel,
+  submission,
+  disabled,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <ActionBar writes error={submission.error}>
+          <Button variant="outline" label={t('common.notNow')} onPress={sheet.onClose} />
+          <SubmitButton
+            label={confirmLabel}
+            variant={sheet.tone === 'danger' ? 'danger' : 'primary'}
+            submission={submission}
+            disabled={disabled}
+          />
+        </ActionBar>
+      }
+    />
+  );
+}

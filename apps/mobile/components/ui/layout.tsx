@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import type { LucideIcon } from './icons';
+import { Text } from './text';
+
+/** Side by side while they fit, then one under the other: long words and large text clip nothing. */
+export function Row({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
+
+/** Two things at opposite ends of a line, wrapping in the same way. */
+export function Spread({ children }: PropsWithChildren): ReactElement {
+  return <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">{children}</View>;
+}
+
+export function Card({ children }: PropsWithChildren): ReactElement {
+  return <View className="gap-3 rounded-3xl border border-border bg-card p-4">{children}</View>;
+}
+
+export function PressableCard({
+  onPress,
+  children,
+}: PropsWithChildren<{ onPress: () => void }>): ReactElement {
+  return (
+    <Pressable
+      role="link"
+      onPress={onPress}
+      className="gap-2.5 rounded-xl border border-border bg-card p-3 active:bg-muted"
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View className="gap-2">
+      <Text variant="section" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function FactRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Spread>
+      <Text variant="secondary" className="max-w-full">
+        {label}
+      </Text>
+      <Text variant="strong" className="max-w-full">
+        {value}
+      </Text>
+    </Spread>
+  );
+}
+
+export function IconLine({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Icon glyph={icon} color="muted-foreground" size={16} />
+      <Text variant="secondary" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** One of a pair of fields in a Row. */
+export function Half({ children }: PropsWithChildren): ReactElement {
+  return <View className="shrink grow basis-[130px]">{children}</View>;
+}

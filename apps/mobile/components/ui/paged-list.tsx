@@ -1,0 +1,97 @@
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { FlatList, type ListRenderItemInfo, RefreshControl, View } from 'react-native';
+import { useOnline } from '@/context/connectivity';
+import { useWords } from '@/context/language';
+import { useTheme } from '@/context/theme';
+import type { Paged } from '@/hooks/use-paged';
+import { Button } from './button';
+import { FailureNotice } from './notice';
+import { FailureState, Loading } from './states';
+
+interface PagedListProps<Item> {
+  list: Paged<Item>;
+  row: (props: { item: Item }) => ReactNode;
+  header?: ReactNode;
+  empty: ReactElement;
+}
+
+/** The rows stay; the Offline banner already explains a failure that is only the signal. */
+export function StaleNotice({
+  error,
+  onRetry,
+}: {
+  error: Error | null;
+  onRetry: () => void;
+}): ReactElement | null {
+  const { t } = useWords();
+  return (
+    <FailureNotice error={useOnline() ? error : null}>
+      <Button variant="outline" label={t('common.retry')} onPress={onRetry} />
+    </FailureNotice>
+  );
+}
+
+export function MoreRows({ list }: { list: Paged<unknown> }): ReactElement | null {
+  const { t } = useWords();
+  if (!list.hasMore) return null;
+  return (
+    <Button
+      variant="outline"
+      label={t(list.moreFailed ? 'common.retry' : 'common.showMore')}
+      busy={list.loadingMore}
+      onPress={list.loadMore}
+    />
+  );
+}
+
+const CONTENT = { gap: 12, padding: 16 };
+const idOf = (item: { id: string }): string => item.id;
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  row: ItemRow,
+  header,
+  empty,
+}: PagedListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => <ItemRow item={item} />, [ItemRow]);
+  const withoutRows = list.loaded ? (
+    empty
+  ) : list.error ? (
+    <FailureState error={list.error} onRetry={list.refresh} />
+  ) : (
+    <Loading />
+  );
+  return (
+    <FlatList
+      testID="paged-list"
+      data={list.items}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      contentContainerStyle={CONTENT}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      onEndReachedThreshold={2}
+      onEndReached={list.moreFailed ? undefined : list.loadMore}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.refreshing}
+          onRefresh={list.refresh}
+          colors={[colors.primary]}
+          tintColor={colors.primary}
+        />
+      }
+      ListHeaderComponent={
+        <View className="gap-3">
+          {header}
+          <StaleNotice error={list.loaded ? list.error : null} onRetry={list.refresh} />
+        </View>
+      }
+      ListEmptyComponent={withoutRows}
+      ListFooterComponent={<MoreRows list={list} />}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '@/context/connectivity';
+import { useWords } from '@/context/language';
+import { cn } from '@/lib/cn';
+import { goBack } from '@/lib/go-back';
+import { IconButton } from './button';
+import { ArrowLeft, WifiOff } from './icons';
+import { FormFrame } from './keyboard';
+import { Notice } from './notice';
+import { Text } from './text';
+
+export interface ScreenProps extends PropsWithChildren {
+  /** Without one there is no header. */
+  title?: string;
+  back?: boolean;
+  actions?: ReactNode;
+  /** When the data on it was fetched, for the Offline banner. */
+  updatedAt?: number;
+}
+
+function OfflineBanner({ updatedAt }: Pick<ScreenProps, 'updatedAt'>): ReactElement | null {
+  const words = useWords();
+  const text = updatedAt ? words.t('common.dataFrom', { time: words.time(updatedAt) }) : undefined;
+  return useOnline() ? null : (
+    <View className="px-4 pt-2">
+      <Notice tone="warning" icon={WifiOff} title={words.t('common.offline')} text={text} urgent />
+    </View>
+  );
+}
+
+export function Screen({ title, back, actions, updatedAt, children }: ScreenProps): ReactElement {
+  const { t } = useWords();
+  const { top } = useSafeAreaInsets();
+  // A browser keeps the other tabs in the page, where the keyboard would still reach their controls.
+  const focused = useIsFocused();
+  return (
+    <View className={cn('flex-1 bg-background', !focused && 'web:invisible')} style={{ paddingTop: top }}>
+      {title !== undefined && (
+        <View
+          role="banner"
+          className={cn(
+            'min-h-14 flex-row items-center border-b border-border py-1 pe-2',
+            back ? 'ps-1' : 'ps-4',
+          )}
+        >
+          {back && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={goBack} />}
+          <Text variant="title" color="primary" role="heading" className="flex-1">
+            {title}
+          </Text>
+          {actions}
+        </View>
+      )}
+      <View role="main" className="flex-1">
+        <OfflineBanner updatedAt={updatedAt} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface BodyProps extends PropsWithChildren {
+  footer?: ReactNode;
+}
+
+function Gutter({ children }: PropsWithChildren): ReactElement {
+  return <View className="gap-4 p-4">{children}</View>;
+}
+
+export function ScrollBody({ footer, children }: BodyProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <ScrollView
+        className="flex-1"
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+      >
+        <Gutter>{children}</Gutter>
+      </ScrollView>
+      {footer}
+    </>
+  );
+}
+
+export function FormBody({ footer, children }: BodyProps): ReactElement {
+  return (
+    <FormFrame footer={footer}>
+      <Gutter>{children}</Gutter>
+    </FormFrame>
+  );
+}

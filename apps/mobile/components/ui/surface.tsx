@@ -1,0 +1,29 @@
+import { vars } from 'nativewind';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { useWords } from '@/context/language';
+import { useTheme } from '@/context/theme';
+import { type Palette, PALETTES } from '@/lib/palette';
+
+function colorVariables(palette: Palette): ReturnType<typeof vars> {
+  const channels = (hex: string): string =>
+    [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+  return vars(Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)])));
+}
+
+const VARIABLES = { light: colorVariables(PALETTES.light), dark: colorVariables(PALETTES.dark) };
+
+/** Gives a window its colours and its direction. A sheet is a window of its own, so it needs one too. */
+export function Surface({ children }: PropsWithChildren): ReactElement {
+  const direction = useWords().isRtl ? 'rtl' : 'ltr';
+  const variables = VARIABLES[useTheme().name];
+  const placement =
+    Platform.OS === 'web'
+      ? { dir: direction, style: variables }
+      : { style: [variables, { direction } as const] };
+  return (
+    <View testID="surface" className="flex-1" {...placement}>
+      {children}
+    </View>
+  );
+}

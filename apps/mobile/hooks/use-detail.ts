@@ -1,0 +1,63 @@
+import type { Page } from '@poultry-market/domain';
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+import { api } from '@/lib/api';
+
+export interface Resource {
+  path: string;
+  lists: QueryKey;
+  detail: (id: string) => QueryKey;
+}
+
+interface Sighting<Item> {
+  item: Item;
+  at: number;
+}
+
+function latestInLists<Item extends { id: string }>(
+  client: QueryClient,
+  resource: Resource,
+  id: string,
+): Sighting<Item> | undefined {
+  const sightings = client
+    .getQueryCache()
+    .findAll({ queryKey: resource.lists })
+    .flatMap(({ state }) => {
+      const pages = (state.data as InfiniteData<Page<Item>> | undefined)?.pages ?? [];
+      const item = pages.flatMap((page) => page.items).find((row) => row.id === id);
+      return item ? [{ item, at: state.dataUpdatedAt }] : [];
+    });
+  return sightings.sort((a, b) => b.at - a.at)[0];
+}
+
+/** The id may come from a link, so it is never trusted to be one path segment. */
+export function fetchDetail<Item>(resource: Resource, id: string, signal?: AbortSignal): Promise<Item> {
+  return api.get<Item>(`${resource.path}/${encodeURIComponent(id)}`, { signal });
+}
+
+/** Opens at once, and offline, from the row that was tapped; the server's fuller answer follows. */
+export function useDetail<Item extends { id: string }>(resource: Resource, id: string): UseQueryResult<Item> {
+  const client = useQueryClient();
+  const listed = (): Sighting<Item> | undefined => latestInLists<Item>(client, resource, id);
+
+  // A detail cached on an earlier visit must not contradict the newer row that led here.
+  useLayoutEffect(() => {
+    const row = latestInLists<Item>(client, resource, id);
+    const cachedAt = client.getQueryState(resource.detail(id))?.dataUpdatedAt ?? 0;
+    if (row && row.at > cachedAt) client.setQueryData(resource.detail(id), row.item, { updatedAt: row.at });
+  }, [client, resource, id]);
+
+  return useQuery<Item>({
+    queryKey: resource.detail(id),
+    queryFn: ({ signal }) => fetchDetail<Item>(resource, id, signal),
+    initialData: () => listed()?.item as Item,
+    initialDataUpdatedAt: () => listed()?.at,
+  });
+}

@@ -1,0 +1,159 @@
+import {
+  type Decimal,
+  estimateBirds,
+  formatNumber,
+  formatPhone,
+  isErrorCode,
+  isFieldProblem,
+  type Language,
+  type MarketSummary,
+  type Party,
+  type PlainDate,
+  type RegionCode,
+  REGIONS,
+  type Rejection,
+  type WeightRange,
+} from '@poultry-market/domain';
+import { format } from 'date-fns/format';
+import { arMA } from 'date-fns/locale/ar-MA';
+import { enUS } from 'date-fns/locale/en-US';
+import { fr } from 'date-fns/locale/fr';
+import type { TFunction } from 'i18next';
+import { ApiError, NetworkError } from '@/lib/failures';
+import { fromPlainDate, today, toPlainDate } from '@/lib/plain-date';
+import { leftToRight, userText } from './bidi';
+import { i18n } from './index';
+
+const DATE_LOCALES = { ar: arMA, fr, en: enUS };
+
+/** Turns the market's values into words, in one language. */
+export class Wording {
+  readonly t: TFunction;
+
+  constructor(readonly language: Language) {
+    this.t = i18n.getFixedT(language);
+  }
+
+  get isRtl(): boolean {
+    return this.language === 'ar';
+  }
+
+  private inOrder(text: string): string {
+    return this.isRtl ? leftToRight(text) : text;
+  }
+
+  number(value: number | Decimal): string {
+    return this.inOrder(formatNumber(value, this.language));
+  }
+
+  /** A figure to put in a field: no grouping and no hidden marks. */
+  editable(value: number | Decimal): string {
+    return this.language === 'en' ? String(value) : String(value).replace('.', ',');
+  }
+
+  /** "2.20" reads "2.2". */
+  weightFigure(kg: Decimal): string {
+    return this.number(Number(kg));
+  }
+
+  weight(kg: Decimal): string {
+    return this.kg(Number(kg));
+  }
+
+  kg(kg: number): string {
+    return `${this.number(kg)} ${this.t('units.kg')}`;
+  }
+
+  money(mad: Decimal): string {
+    return `${this.number(mad)} ${this.t('units.mad')}`;
+  }
+
+  price(madPerKg: Decimal): string {
+    return `${this.number(madPerKg)} ${this.t('units.madPerKg')}`;
+  }
+
+  birds(kg: number, avgWeightKg: Decimal): string {
+    return this.t('units.birds', { count: estimateBirds(kg, avgWeightKg) });
+  }
+
+  kgInBirds(kg: number, avgWeightKg: Decimal): string {
+    return `${this.kg(kg)} ${this.birds(kg, avgWeightKg)}`;
+  }
+
+  weightRange({ minKg, maxKg }: WeightRange): string | null {
+    if (minKg && maxKg)
+      return this.t('ranges.between', { low: this.weightFigure(minKg), high: this.weight(maxKg) });
+    if (minKg) return this.t('ranges.atLeast', { low: this.weight(minKg) });
+    return maxKg ? this.t('ranges.atMost', { high: this.weight(maxKg) }) : null;
+  }
+
+  market(summary: MarketSummary | null): string {
+    if (summary === null) return this.t('market.none');
+    const { offers, minPriceMad, maxPriceMad } = summary;
+    const high = this.price(maxPriceMad);
+    const prices =
+      minPriceMad === maxPriceMad ? high : this.t('ranges.between', { low: this.number(minPriceMad), high });
+    return `${this.t('market.offers', { count: offers })} · ${prices}`;
+  }
+
+  region(code: RegionCode): string {
+    return this.isRtl ? REGIONS[code].nameAr : REGIONS[code].nameFr;
+  }
+
+  name(party: Pick<Party, 'displayName' | 'deleted'>): string {
+    return party.deleted ? this.t('party.deleted') : userText(party.displayName.replace(/\s+/g, ' '));
+  }
+
+  phone(e164: string): string {
+    return this.inOrder(formatPhone(e164));
+  }
+
+  identifier(identifier: string): string {
+    return identifier.includes('@') ? this.inOrder(identifier) : this.phone(identifier);
+  }
+
+  private formatted(date: Date, pattern: string): string {
+    return format(date, pattern, { locale: DATE_LOCALES[this.language] });
+  }
+
+  date(date: PlainDate): string {
+    return this.formatted(fromPlainDate(date), 'd MMMM yyyy');
+  }
+
+  month(instant: string): string {
+    return this.formatted(new Date(instant), 'MMMM yyyy');
+  }
+
+  time(instant: string | number): string {
+    const moment = new Date(instant);
+    const day = toPlainDate(moment);
+    return this.t('time.at', {
+      day: day === today() ? this.t('time.today') : this.date(day),
+      time: this.formatted(moment, 'HH:mm'),
+    });
+  }
+
+  availability(from: PlainDate): string {
+    return from <= today()
+      ? this.t('offer.availableNow')
+      : this.t('offer.availableOn', { date: this.date(from) });
+  }
+
+  /** The coded reason in the reader's language, then the farmer's own words. */
+  rejection({ rejectCode, rejectNote, rejectRemainingKg }: Rejection): string {
+    const coded =
+      rejectCode && this.t(`rejectReasons.${rejectCode}`, { kg: this.kg(rejectRemainingKg ?? 0) });
+    return [coded, rejectNote && userText(rejectNote)].filter(Boolean).join('\n');
+  }
+
+  /** A newer server may name a problem that this app has no words for; its English is shown then. */
+  problem(keyOrMessage: string): string {
+    return isFieldProblem(keyOrMessage) ? this.t(`problems.${keyOrMessage}`) : keyOrMessage;
+  }
+
+  failure(error: Error): string {
+    if (error instanceof NetworkError) return this.t('failures.network');
+    if (!(error instanceof ApiError)) return this.t('failures.unexpected');
+    return isErrorCode(error.code) ? this.t(`errors.${error.code}`) : error.message;
+  }
+}
