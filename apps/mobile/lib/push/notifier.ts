@@ -28,6 +28,7 @@ export const notifier: Notifier = {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     });
   },
 

@@ -1,0 +1,57 @@
+// Morocco's offset in the zone data of older phones. Half an hour after midnight there, UTC is still on yesterday.
+process.env.TZ = 'Etc/GMT-1';
+
+const NEEDS_BABEL = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'lucide-react-native',
+  'nativewind',
+  'sonner-native',
+];
+
+function nativeProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/test'],
+    testMatch: ['<rootDir>/test/{layer,screens}/*.test.{ts,tsx}'],
+    transform: { ...preset.transform, '\\.mjs$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/native/stylesheet.ts',
+      '^(expo-sqlite|expo-secure-store|expo-network|expo-notifications)$':
+        '<rootDir>/test/support/native/$1.ts',
+      '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
+      ...preset.moduleNameMapper,
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/test/support/load-sqlite.js',
+      '<rootDir>/test/support/hermes.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // expo-router's test helper turns fake timers on, but the screens talk to a real server in real time.
+    fakeTimers: {
+      doNotFake: ['Date', 'performance', 'hrtime', 'nextTick', 'queueMicrotask'].concat(
+        ...['Timeout', 'Interval', 'Immediate'].map((timer) => [`set${timer}`, `clear${timer}`]),
+        ['requestAnimationFrame', 'cancelAnimationFrame'],
+      ),
+    },
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/start-server.js',
+  globalTeardown: '<rootDir>/test/support/stop-server.js',
+  // It only ends a test that hangs: the first test of a file also compiles the app.
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  projects: [
+    nativeProject('android'),
+    nativeProject('ios'),
+    { displayName: 'build', roots: ['<rootDir>/test/build'], transform: { '\\.ts$': 'babel-jest' } },
+  ],
+};

@@ -1,0 +1,4 @@
+import { phone, subscribe } from '../phone';
+
+export const addNetworkStateListener = (listener: (state: { isConnected: boolean }) => void) =>
+  subscribe(phone.networkListeners, listener);
