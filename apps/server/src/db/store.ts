@@ -9,6 +9,7 @@ export interface Runner {
 /**
  * Statements run in the order in which they are started, and those started together share one round trip.
  * Each takes its own snapshot, so a read placed after a lock sees whatever the lock waited for.
+ * The first round trip goes out with BEGIN, and must only lock and read.
  */
 export interface Transaction extends Runner {
   /** Sends COMMIT right behind the statements given. If one of them fails, PostgreSQL rolls back instead. */
@@ -86,7 +87,8 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
   const begun = send('begin');
   let committed = false;
   const tx: Transaction = {
-    run: runner.run,
+    // Should BEGIN fail, so do the reads sent with it, and no write follows outside a transaction.
+    run: (query) => Promise.all([begun, runner.run(query)]).then(([, result]) => result),
     async commitWith(last) {
       const [results] = await Promise.all([Promise.all(last), send('commit')]);
       committed = true;
@@ -95,9 +97,8 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
   };
   const working = work(tx);
   // Both must have settled before the connection goes back to the pool.
-  const [beginning] = await Promise.allSettled([begun, working]);
+  await Promise.allSettled([begun, working]);
   if (!committed) await send('rollback');
-  if (beginning.status === 'rejected') throw beginning.reason;
   return working;
 }
 

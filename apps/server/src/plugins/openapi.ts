@@ -3,6 +3,7 @@ import { errorShape } from '@poultry-market/domain/shapes';
 import type { FastifySchema } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { OpenAPIV3_1 } from 'openapi-types';
 import { version } from '../paths';
 import { type Access, DEFAULT_ACCESS } from './access';
 
@@ -35,6 +36,18 @@ function withCommonParts(schema: FastifySchema, access: Access): FastifySchema {
   };
 }
 
+/** The generator calls every body required, but one with no required field may be left out. */
+function markOptionalBodies(document: OpenAPIV3_1.Document): OpenAPIV3_1.Document {
+  for (const path of Object.values(document.paths ?? {})) {
+    for (const operation of [path?.post, path?.put, path?.patch]) {
+      const body = operation?.requestBody;
+      if (body && 'content' in body)
+        body.required = 'required' in (body.content['application/json']?.schema ?? {});
+    }
+  }
+  return document;
+}
+
 /** Describes the routes registered after it, from their own schemas, and lists them in `apiRoutes`. */
 export const openApi = fastifyPlugin(async (app) => {
   app.addHook('onRoute', ({ method, url, config }) => {
@@ -50,6 +63,8 @@ export const openApi = fastifyPlugin(async (app) => {
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
       },
     },
+    transformObject: (document) =>
+      markOptionalBodies((document as { openapiObject: OpenAPIV3_1.Document }).openapiObject),
     transform: (document) =>
       jsonSchemaTransform({
         ...document,

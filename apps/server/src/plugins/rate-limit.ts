@@ -5,11 +5,12 @@ import { ApiError } from '../modules/api-error';
 
 declare module 'fastify' {
   interface FastifyInstance {
-    /** Counts the call against the user, or against its address when there is none. Throws when over the limit. */
+    /** Counts the call, once, against the user, or against its address when there is none. Throws when over the limit. */
     countCall(request: FastifyRequest, userId: string | undefined): Promise<void>;
   }
   interface FastifyRequest {
-    countedUser: string;
+    /** The user whom the call is counted against: empty for an address, null until it is counted. */
+    countedUser: string | null;
   }
 }
 
@@ -17,13 +18,14 @@ const REMEMBERED_CALLERS = 50_000;
 
 export const rateLimit = fastifyPlugin<{ perMinute: number }>(async (app, { perMinute }) => {
   await app.register(fastifyRateLimit, { global: false });
-  app.decorateRequest('countedUser', '');
+  app.decorateRequest('countedUser', null);
   const window = { max: perMinute, timeWindow: 60_000, cache: REMEMBERED_CALLERS };
   // Two stores, so that a flood of addresses cannot push the users out.
   const byAddress = app.createRateLimit(window);
-  const byUser = app.createRateLimit({ ...window, keyGenerator: (request) => request.countedUser });
+  const byUser = app.createRateLimit({ ...window, keyGenerator: (request) => request.countedUser ?? '' });
 
   app.decorate('countCall', async (request: FastifyRequest, userId: string | undefined) => {
+    if (request.countedUser !== null) return;
     request.countedUser = userId ?? '';
     const count = await (userId === undefined ? byAddress : byUser)(request);
     if (!count.isAllowed && count.isExceeded) {

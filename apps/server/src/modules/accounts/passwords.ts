@@ -15,7 +15,8 @@ const hashing = pLimit(2);
 const MOST_WAITING = 200;
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
-const REPEATED_PATTERN = /^(.{1,2})\1+.?$/su;
+/** Such as 00000000 and 12121212, which the list leaves out. */
+const REPEATED_PATTERN = /^(?=.{1,16}$)(.{1,2})\1+.?$/su;
 
 /** Checked when an identifier has no account, so that the answer takes as long as for one that has. */
 let decoyHash: Promise<string> | undefined;

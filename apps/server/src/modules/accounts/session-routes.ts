@@ -27,18 +27,19 @@ export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = asyn
   app.post(
     '/auth/refresh',
     {
-      // Only the body says whose call this is, so the handler counts it, malformed or not.
+      // Only a valid body says whose call this is. Any other call is counted against its address as it fails.
       config: { access: 'public', uncounted: true },
-      attachValidation: true,
+      async errorHandler(error, request) {
+        await app.countCall(request, undefined);
+        throw error;
+      },
       schema: { summary: 'Get new tokens', body: refreshBody, response: { 200: sessionShape } },
     },
     async (request) => {
-      const claims = request.validationError
-        ? undefined
-        : sessions.tokens.readRefresh(request.body.refreshToken);
+      const claims = sessions.tokens.readRefresh(request.body.refreshToken);
       const session = claims && (await sessions.findLive(claims.sid));
-      await app.countCall(request, session?.userId);
-      if (!claims || !session) throw request.validationError ?? new ApiError('unauthenticated');
+      if (!claims || !session) throw new ApiError('unauthenticated');
+      await app.countCall(request, session.userId);
       return sessions.refresh(session, claims);
     },
   );

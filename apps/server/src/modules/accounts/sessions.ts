@@ -49,7 +49,9 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
       const passwordHash = await hashPassword(password);
       const [userId, sessionId] = [randomUUID(), randomUUID()];
       return store.transaction(async (tx) => {
-        if (!(await insertUser(tx, { userId, identifier, passwordHash })))
+        const isFree = !(await findByIdentifier(tx, { identifier }));
+        // The insert settles a race between two registrations.
+        if (!isFree || !(await insertUser(tx, { userId, identifier, passwordHash })))
           throw new ApiError('identifier_taken');
         const [account] = await tx.commitWith([
           findAccount(tx, { userId }),

@@ -11,12 +11,13 @@ interface Key {
   key: string;
 }
 
-/** Waits for a transaction that is inserting the same key, and touches no row if that one commits. */
+export const KEY_CONSTRAINT = 'idempotency_keys_user_id_key_pk';
+
+/** Waits for a transaction that is inserting the same key, and fails if that one commits. */
 export const insertKey = command((v: Slots<Key & { fingerprint: string; resourceId: string }>) =>
   db
     .insert(keys)
-    .values({ userId: v.userId, key: v.key, fingerprint: v.fingerprint, resourceId: v.resourceId })
-    .onConflictDoNothing(),
+    .values({ userId: v.userId, key: v.key, fingerprint: v.fingerprint, resourceId: v.resourceId }),
 );
 
 export const findKey = row((v: Slots<Key>) =>

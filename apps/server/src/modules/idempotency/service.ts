@@ -1,35 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { DatabaseError } from 'pg';
 import { z } from 'zod';
-import { present } from '../../db/statement';
-import type { Transaction } from '../../db/store';
+import type { Store, Transaction } from '../../db/store';
 import { ApiError } from '../api-error';
 import { digest } from '../digest';
-import { findKey, insertKey } from './queries';
+import { findKey, insertKey, KEY_CONSTRAINT } from './queries';
 
 export const idempotencyHeader = z.looseObject({
   'idempotency-key': z.string().min(1).max(255).optional(),
 });
 
-export interface Creation {
+interface Creation<Resource> {
   readonly userId: string;
   readonly key: string | undefined;
   /** As its schema gives it, so that two spellings of one request are the same. */
   readonly body: object;
-  /** The id that the new resource will have. */
-  readonly resourceId: string;
+  /** Creates the resource under `id`, and calls `useKey` among the writes that it commits. */
+  create(id: string, useKey: (tx: Transaction) => Promise<unknown> | undefined): Promise<Resource>;
+  find(id: string): Promise<Resource>;
+}
+
+function fingerprintOf(body: object): string {
+  return digest(JSON.stringify(body, (_field, value: unknown) => value ?? undefined));
 }
 
 /**
- * Takes the key for this transaction, and answers null. If an earlier request took it, answers with the id
- * of what that one created. A refusal rolls back, which frees the key again.
+ * A repeat cannot commit: either the rules refuse it or the key's uniqueness does, once the first has committed.
+ * Only then is the key looked up, so a first request pays for one insert and nothing more.
  */
-export async function claimKey(
-  tx: Transaction,
-  { userId, key, body, resourceId }: Creation,
-): Promise<string | null> {
-  if (key === undefined) return null;
-  const fingerprint = digest(JSON.stringify(body));
-  if (await insertKey(tx, { userId, key, fingerprint, resourceId })) return null;
-  const earlier = present(await findKey(tx, { userId, key }));
-  if (earlier.fingerprint !== fingerprint) throw new ApiError('idempotency_key_reused');
-  return earlier.resourceId;
+export async function createOnce<Resource>(store: Store, creation: Creation<Resource>): Promise<Resource> {
+  const { userId, key, body, create, find } = creation;
+  const resourceId = randomUUID();
+  if (key === undefined) return create(resourceId, () => undefined);
+
+  const fingerprint = fingerprintOf(body);
+  try {
+    return await create(resourceId, (tx) => insertKey(tx, { userId, key, fingerprint, resourceId }));
+  } catch (error) {
+    const mayBeRepeat =
+      error instanceof ApiError || (error instanceof DatabaseError && error.constraint === KEY_CONSTRAINT);
+    const earlier = mayBeRepeat ? await findKey(store, { userId, key }) : undefined;
+    if (!earlier) throw error;
+    if (earlier.fingerprint !== fingerprint) throw new ApiError('idempotency_key_reused');
+    return find(earlier.resourceId);
+  }
 }

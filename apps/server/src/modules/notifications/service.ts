@@ -33,6 +33,7 @@ export async function readOne(store: Store, userId: string, id: string): Promise
 export function readAll(store: Store, userId: string): Promise<void> {
   return store.transaction(async (tx) => {
     // Two writers of a whole inbox could otherwise lock its rows in different orders.
-    await tx.commitWith([takeUser(tx, userId), markAllRead(tx, { userId })]);
+    await takeUser(tx, userId);
+    await tx.commitWith([markAllRead(tx, { userId })]);
   });
 }

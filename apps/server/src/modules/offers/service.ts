@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import {
   type BrowseQuery,
   decideNewOffer,
   decideOfferChange,
+  isAvailableDateAllowed,
   LIMITS,
   type MyOffersQuery,
   type NewOffer,
@@ -16,9 +16,9 @@ import { present } from '../../db/statement';
 import type { Store } from '../../db/store';
 import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
-import { allowed, found } from '../api-error';
+import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
-import { claimKey } from '../idempotency/service';
+import { createOnce } from '../idempotency/service';
 import { rejectPending } from '../orders/transition-queries';
 import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
@@ -67,19 +67,22 @@ export async function createOffer(
   body: NewOffer,
   key?: string,
 ): Promise<Offer> {
-  const offerId = randomUUID();
-  const row = await store.transaction(async (tx) => {
-    const [, earlierId] = await Promise.all([
-      holdUser(tx, userId),
-      claimKey(tx, { userId, key, body, resourceId: offerId }),
-    ]);
-    if (earlierId) return findOwnOffer(tx, { offerId: earlierId, userId });
-    const offer = allowed(decideNewOffer(body, today()));
-    const [, created] = await tx.commitWith([
-      insertOffer(tx, { ...offer, offerId, userId }),
-      findOwnOffer(tx, { offerId, userId }),
-    ]);
-    return created;
+  const row = await createOnce(store, {
+    userId,
+    key,
+    body,
+    find: (offerId) => findOwnOffer(store, { offerId, userId }),
+    create: (offerId, useKey) =>
+      store.transaction(async (tx) => {
+        await holdUser(tx, userId);
+        const offer = allowed(decideNewOffer(body, today()));
+        const [, , created] = await tx.commitWith([
+          useKey(tx),
+          insertOffer(tx, { ...offer, offerId, userId }),
+          findOwnOffer(tx, { offerId, userId }),
+        ]);
+        return created;
+      }),
   });
   return offerView(present(row));
 }
@@ -93,6 +96,10 @@ export async function changeOffer(
   const own = { offerId, userId };
   const [, rejected, row] = await market.store.transaction(async (tx) => {
     const [, , loaded] = await Promise.all([holdUser(tx, userId), lockOffer(tx, own), findOwnOffer(tx, own)]);
+    if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
+      // Bad input is answered before a missing offer.
+      throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
+    }
     const current = found(loaded);
     const { offer, changed, rejectsPendingAs } = allowed(
       decideOfferChange(current, current.pendingOrders, patch, today()),

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   type Counts,
   decideOrderAction,
@@ -20,7 +19,7 @@ import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, found } from '../api-error';
 import type { Market, Trader } from '../context';
-import { claimKey } from '../idempotency/service';
+import { createOnce } from '../idempotency/service';
 import { countOffersOf, lockOffer, lockOfferOfOrder, saveStock } from '../offers/queries';
 import { pageOf, positionOf } from '../paging';
 import { idOf } from '../wire';
@@ -42,41 +41,43 @@ export async function placeOrder(
   body: NewOrder,
   key?: string,
 ): Promise<Order> {
-  const orderId = randomUUID();
+  const { store, announce } = market;
   const offerId = idOf(body.offerId);
-  const row = present(
-    await market.store.transaction(async (tx) => {
-      const [, earlierId, locked, pending] = await Promise.all([
-        holdUser(tx, userId),
-        claimKey(tx, { userId, key, body, resourceId: orderId }),
-        lockOffer(tx, { offerId }),
-        findPendingOrder(tx, { offerId, userId }),
-      ]);
-      if (earlierId) return findOrder({ role })(tx, { orderId: earlierId, userId });
-      const offer = found(locked);
-      const { unitPriceMad, totalMad } = allowed(decidePlacement(offer, body, pending !== undefined));
-      const [, placed] = await tx.commitWith([
-        insertOrder(tx, {
-          id: orderId,
-          offerId,
-          buyerId: userId,
-          farmerId: offer.farmerId,
-          requestedKg: body.requestedKg,
-          message: body.message,
-          unitPriceMad,
-          totalMad,
-          avgWeightKg: offer.avgWeightKg,
-          scaleType: offer.scaleType,
-          region: offer.region,
-          orderedAvailableFrom: offer.availableFrom,
-        }),
-        findOrder({ role })(tx, { orderId, userId }),
-      ]);
-      return placed;
-    }),
-  );
-  if (row.id === orderId) market.announce([row]);
-  return orderView(row);
+  const row = await createOnce(store, {
+    userId,
+    key,
+    body: { ...body, offerId },
+    find: (orderId) => findOrder({ role })(store, { orderId, userId }),
+    create: (orderId, useKey) =>
+      store.transaction(async (tx) => {
+        const [, locked, pending] = await Promise.all([
+          holdUser(tx, userId),
+          lockOffer(tx, { offerId }),
+          findPendingOrder(tx, { offerId, userId }),
+        ]);
+        const offer = found(locked);
+        const placement = allowed(decidePlacement(offer, body, pending !== undefined));
+        const parties = { id: orderId, buyerId: userId, farmerId: offer.farmerId };
+        const [, , placed] = await tx.commitWith([
+          useKey(tx),
+          insertOrder(tx, {
+            ...parties,
+            ...placement,
+            offerId,
+            requestedKg: body.requestedKg,
+            message: body.message,
+            avgWeightKg: offer.avgWeightKg,
+            scaleType: offer.scaleType,
+            region: offer.region,
+            orderedAvailableFrom: offer.availableFrom,
+          }),
+          findOrder({ role })(tx, { orderId, userId }),
+        ]);
+        announce([parties]);
+        return placed;
+      }),
+  });
+  return orderView(present(row));
 }
 
 export async function actOnOrder(
