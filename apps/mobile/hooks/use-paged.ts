@@ -1,4 +1,5 @@
 import type { Page } from '@poultry-market/domain';
+import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   type QueryKey,
@@ -6,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { api } from '@/lib/api';
 import { queryKeys } from '@/lib/query-keys';
 import { refreshFromTop } from '@/lib/refresh-queries';
@@ -56,6 +57,9 @@ export function usePages<Item>(
   }
 }
 
+/** No event announces another farmer's offer, so coming back to a list this old fetches it again. */
+const AGED_MS = 15_000;
+
 export function usePagedRoute<Item>(
   key: QueryKey,
   path: string,
@@ -68,5 +72,13 @@ export function usePagedRoute<Item>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
+  const { dataUpdatedAt, refetch } = pages;
+  const focused = useIsFocused();
+  const wasFocused = useRef(focused);
+  useEffect(() => {
+    const returned = focused && !wasFocused.current;
+    wasFocused.current = focused;
+    if (returned && Date.now() - dataUpdatedAt > AGED_MS) void refetch({ cancelRefetch: false });
+  }, [focused, dataUpdatedAt, refetch]);
   return usePages(key, pages);
 }

@@ -1,12 +1,16 @@
-import { router, Stack, usePathname } from 'expo-router';
+import { type ErrorBoundaryProps, router, Stack, usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { LiveConnection } from '@/components/notifications/live-connection';
-import { Loading } from '@/components/ui/states';
+import { FailureState, Loading } from '@/components/ui/states';
 import { useSession } from '@/context/session';
 import { holdReturnPath, takeReturnPath } from '@/lib/return-path';
 
 /** A link straight to an offer or an order has the tabs behind it, so Back leads home. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return <FailureState error={error} onRetry={() => void retry()} />;
+}
 
 function ToSignIn({ href }: { href: string }): null {
   const pathname = usePathname();

@@ -82,7 +82,8 @@ export const BrowseCard = memo(function BrowseCard({ item: offer }: { item: Offe
 });
 
 export const MyOfferCard = memo(function MyOfferCard({ item: offer }: { item: Offer }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const count = offer.pendingOrders ?? 0;
   const badge =
     offer.status === 'closed' ? (
@@ -91,7 +92,7 @@ export const MyOfferCard = memo(function MyOfferCard({ item: offer }: { item: Of
       <Badge
         tone={count > 0 ? 'warning' : 'muted'}
         icon={Clock}
-        label={t('offer.pendingOrders', { count })}
+        label={t('offer.pendingBadge', { figure: words.number(count) })}
       />
     );
   return (

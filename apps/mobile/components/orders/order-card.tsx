@@ -2,7 +2,7 @@ import { fitsStock, type Order } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
-import { CircleX, Clock, MapPin, TriangleAlert } from '@/components/ui/icons';
+import { CircleX, Clock, MapPin, TriangleAlert, Weight } from '@/components/ui/icons';
 import { IconLine, PressableCard, Spread } from '@/components/ui/layout';
 import { Metric, MetricStrip } from '@/components/ui/metrics';
 import { Text } from '@/components/ui/text';
@@ -17,7 +17,8 @@ export function noLongerFits(order: Order): boolean {
 export const OrderCard = memo(function OrderCard({ item: order }: { item: Order }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const other = useTrader().role === 'farmer' ? order.buyer : order.farmer;
+  const selling = useTrader().role === 'farmer';
+  const other = selling ? order.buyer : order.farmer;
   const reason = words.rejection(order);
   return (
     <PressableCard onPress={() => router.navigate(`/order/${order.id}`)}>
@@ -51,7 +52,15 @@ export const OrderCard = memo(function OrderCard({ item: order }: { item: Order 
       {reason !== '' && <IconLine icon={CircleX} text={reason} />}
       <Spread>
         <IconLine icon={Clock} text={words.time(order.createdAt)} />
-        <IconLine icon={MapPin} text={words.region(order.offer.region)} />
+        {/* A farmer's offers share a region, so the birds' weight tells them apart. */}
+        {selling ? (
+          <IconLine
+            icon={Weight}
+            text={t('order.birdWeight', { kg: words.weight(order.offer.avgWeightKg) })}
+          />
+        ) : (
+          <IconLine icon={MapPin} text={words.region(order.offer.region)} />
+        )}
       </Spread>
     </PressableCard>
   );

@@ -8,11 +8,13 @@ export function OrderTotals({ order }: { order: Order }): ReactElement {
   return (
     <TotalsPanel>
       <BigFigure
-        label={words.t('order.requested')}
+        compact
+        label={words.t('metrics.quantity')}
         value={words.kg(order.requestedKg)}
         detail={words.birds(order.requestedKg, order.offer.avgWeightKg)}
       />
       <BigFigure
+        compact
         label={words.t('order.total')}
         value={words.money(order.totalMad)}
         detail={words.price(order.unitPriceMad)}

@@ -49,7 +49,7 @@ export function fieldBox({ invalid, locked }: { invalid?: boolean; locked?: bool
   return cn(
     'min-h-12 flex-row items-center rounded-xl border web:focus-within:outline web:focus-within:outline-2 web:focus-within:outline-primary',
     locked ? 'border-border bg-muted' : 'border-outline bg-muted/40',
-    invalid && 'border-danger',
+    invalid && 'border-danger web:focus-within:outline-danger',
   );
 }
 

@@ -41,13 +41,15 @@ interface BigFigureProps {
   label: string;
   value: string;
   detail?: string;
+  /** For two long figures that should share a line. */
+  compact?: boolean;
 }
 
-export function BigFigure({ label, value, detail }: BigFigureProps): ReactElement {
+export function BigFigure({ label, value, detail, compact }: BigFigureProps): ReactElement {
   return (
     <View className="max-w-full">
       <Text variant="secondary">{label}</Text>
-      <Text variant="page" color="primary">
+      <Text variant={compact ? 'title' : 'page'} color="primary">
         {value}
       </Text>
       {!!detail && <Text variant="secondary">{detail}</Text>}
@@ -57,7 +59,7 @@ export function BigFigure({ label, value, detail }: BigFigureProps): ReactElemen
 
 export function TotalsPanel({ children }: PropsWithChildren): ReactElement {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 rounded-3xl border border-primary/20 bg-primary/10 px-4 py-3">
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 rounded-3xl border border-primary/20 bg-primary/10 px-3 py-3">
       {children}
     </View>
   );
