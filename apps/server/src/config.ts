@@ -15,6 +15,7 @@ function wholeNumber(min: number, max: number): z.ZodType<number, string> {
 }
 
 const address = z.union([z.ipv4(), z.ipv6()]);
+const host = z.union([address, z.hostname()]);
 const proxy = z.union([address, z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 
 // There is no "true": believing every caller would let anyone choose the address that limits them.
@@ -31,7 +32,10 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 // No message repeats the value, which may be a secret.
 const settings = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
-  HOST: z.union([address, z.hostname()], 'must be an IP address or a host name').default('127.0.0.1'),
+  HOST: z
+    .string()
+    .refine((text) => host.safeParse(text).success, 'must be an IP address or a host name')
+    .default('127.0.0.1'),
   DATA_DIR: z.string().default(() => envPaths('poultry-market', { suffix: '' }).data),
   DATABASE_URL: z
     .string()

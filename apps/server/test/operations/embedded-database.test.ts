@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, fsyncSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
@@ -9,6 +9,11 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import type { Database } from '../../src/db/database';
 import { openEmbeddedDatabase, openMemoryDatabase } from '../../src/db/embedded';
 import { tempDir } from '../support/server-process';
+
+vi.mock('node:fs', async (original) => {
+  const fs = await original<typeof import('node:fs')>();
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
 
 describe('the adapter', () => {
   let database: Database;
@@ -81,7 +86,21 @@ describe('the database on disk', () => {
 
   it('starts afresh after an interrupted first start', async () => {
     expect(existsSync(interrupted)).toBe(false);
-    expect(await valueOf('SHOW fsync')).toBe('on');
+    expect(await valueOf('SELECT 1')).toBe(1);
+  });
+
+  // Another major version cannot open the folders of installed servers. It would need a backup and a restore.
+  it('is PostgreSQL 19', async () => {
+    expect(await valueOf('SHOW server_version')).toMatch(/^19\b|^19beta/);
+  });
+
+  it('syncs each commit to the disk before answering', async () => {
+    await database.pool.query('CREATE TABLE synced (n int)');
+    for (let n = 0; n < 10; n++) {
+      vi.mocked(fsyncSync).mockClear();
+      await database.pool.query('INSERT INTO synced VALUES ($1)', [n]);
+      expect(fsyncSync).toHaveBeenCalled();
+    }
   });
 
   it('refuses a second opener', async () => {

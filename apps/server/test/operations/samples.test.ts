@@ -1,0 +1,75 @@
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Order } from '@poultry-market/domain';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { buildApp } from '../../src/app';
+import { auditDatabase } from '../../src/audit/audit-database';
+import { verifyBackup } from '../../src/backup/file';
+import { restore } from '../../src/backup/restore';
+import { migrate } from '../../src/db/migrate';
+import * as paths from '../../src/paths';
+import { DATABASES } from '../support/both-databases';
+import { tempDir } from '../support/server-process';
+import { TEST_SETTINGS } from '../support/stand-in';
+import { Client, ok, overInject, Trader } from '../support/traders';
+import { SAMPLE, SAMPLES_DIR } from './contents';
+
+const samples = readdirSync(SAMPLES_DIR).filter((name) => name.endsWith('.gz'));
+
+/** The migrations as a later release might have them. */
+function addMigration(sql: string) {
+  const folder = tempDir();
+  cpSync(paths.migrationsDir, folder, { recursive: true });
+  const journalFile = path.join(folder, 'meta/_journal.json');
+  const journal = JSON.parse(readFileSync(journalFile, 'utf8'));
+  journal.entries.push({ tag: 'later', when: journal.entries.at(-1).when + 1 });
+  writeFileSync(journalFile, JSON.stringify(journal));
+  writeFileSync(path.join(folder, 'later.sql'), sql);
+  const spy = vi.spyOn(paths, 'migrationsDir', 'get').mockReturnValue(folder);
+  onTestFinished(() => spy.mockRestore());
+}
+
+it('has a sample of this release', () => {
+  expect(samples).toContain(path.basename(SAMPLE));
+});
+
+describe.each(DATABASES)('on $name', ({ open }) => {
+  async function restored(file: string) {
+    const database = await open();
+    onTestFinished(() => database.close());
+    await restore(database, await verifyBackup(file));
+    return database;
+  }
+
+  it.each(samples)('opens the sample %s, and trading goes on', async (name) => {
+    const database = await restored(path.join(SAMPLES_DIR, name));
+    await migrate(database);
+    const app = await buildApp(database, TEST_SETTINGS);
+    onTestFinished(() => app.close());
+    const transport = overInject(app);
+    const farmer = new Trader(
+      transport,
+      await ok(new Client(transport).login('0600000001', 'souk-djaj-demo')),
+    );
+
+    const orders = await farmer.all<Order>('/orders');
+    expect(orders).toHaveLength(10);
+    const waiting = orders.find((order) => order.requestedKg === 2500)!;
+    expect(waiting).toMatchObject({
+      status: 'pending',
+      totalMad: '38750.00',
+      message: 'هل يمكن التحميل غدا فجرا؟',
+    });
+    expect((await ok(farmer.act(waiting, 'accept'))).offer.remainingKg).toBe(2000);
+    expect(await auditDatabase(database)).toEqual([]);
+  });
+
+  it('loads an older backup into its own schema, and then migrates it', async () => {
+    addMigration('ALTER TABLE orders RENAME requested_kg TO kilos');
+    const database = await restored(SAMPLE);
+    const { rows } = await database.pool.query("SELECT kilos FROM orders WHERE total_mad = '38750.00'");
+    expect(rows).toEqual([{ kilos: 2500 }]);
+  });
+});
