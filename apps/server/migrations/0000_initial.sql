@@ -140,6 +140,10 @@ CREATE INDEX "offers_newest_in_region_scale" ON "offers" USING btree ("region","
 CREATE INDEX "offers_cheapest" ON "offers" USING btree ((-"price_per_kg_mad"),"created_at","id","avg_weight_kg","price_per_kg_mad","scale_type") WHERE "offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "offers_cheapest_in_region" ON "offers" USING btree ("region",(-"price_per_kg_mad"),"created_at","id","avg_weight_kg","price_per_kg_mad") WHERE "offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "offers_cheapest_in_region_scale" ON "offers" USING btree ("region","scale_type",(-"price_per_kg_mad"),"created_at","id","avg_weight_kg","price_per_kg_mad") WHERE "offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "offers_cheapest_in_class" ON "offers" USING btree ((case when "avg_weight_kg" <= 1.79 then 'light'
+    when "avg_weight_kg" <= 2.50 then 'standard' else 'heavy' end),(-"price_per_kg_mad"),"created_at","id","avg_weight_kg","price_per_kg_mad","scale_type") WHERE "offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "offers_cheapest_in_region_class" ON "offers" USING btree ("region",(case when "avg_weight_kg" <= 1.79 then 'light'
+    when "avg_weight_kg" <= 2.50 then 'standard' else 'heavy' end),(-"price_per_kg_mad"),"created_at","id","avg_weight_kg","price_per_kg_mad","scale_type") WHERE "offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "offers_by_weight" ON "offers" USING btree ("region","scale_type","avg_weight_kg","price_per_kg_mad","created_at","id") WHERE "offers"."status" = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_pending" ON "orders" USING btree ("offer_id","buyer_id") WHERE "orders"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "orders_of_offer" ON "orders" USING btree ("offer_id","status","created_at","id");--> statement-breakpoint

@@ -36,7 +36,7 @@ export function newestFirst(row: Record<keyof Position, SQLWrapper>): SQL[] {
   return [desc(row.createdAt), desc(row.id)];
 }
 
-const FETCH_STEPS = [DEFAULT_PAGE_SIZE, LIMITS.pageSize.max / 2];
+const FETCH_STEPS = [LIMITS.pageSize.min, DEFAULT_PAGE_SIZE, LIMITS.pageSize.max / 2];
 
 /**
  * How many rows to fetch for a page: at least one more, to learn whether another page follows.

@@ -9,6 +9,8 @@ import {
   REJECT_CODES,
   ROLES,
   SCALE_TYPES,
+  WEIGHT_CLASS_RANGES,
+  type WeightClass,
 } from '@poultry-market/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
@@ -51,6 +53,12 @@ function within(value: SQLWrapper, { min, max }: Range): SQL {
 
 function lengthWithin(value: SQLWrapper, range: Range): SQL {
   return within(sql`char_length(${value})`, range);
+}
+
+export function weightClassIn(avgWeightKg: SQLWrapper): SQL<WeightClass> {
+  const { light, standard } = WEIGHT_CLASS_RANGES;
+  return sql<WeightClass>`(case when ${avgWeightKg} <= ${sql.raw(light.maxKg)} then 'light'
+    when ${avgWeightKg} <= ${sql.raw(standard.maxKg)} then 'standard' else 'heavy' end)`;
 }
 
 /** A deleted user's row stays, emptied, so that the other party keeps their past orders. */
@@ -166,6 +174,13 @@ export const offers = pgTable(
         .where(active),
       index('offers_cheapest_in_region_scale')
         .on(t.region, t.scaleType, ...cheapest)
+        .where(active),
+      // Price goes with weight, so the cheapest of one class may lie far down the cheapest of all.
+      index('offers_cheapest_in_class')
+        .on(weightClassIn(t.avgWeightKg), ...cheapest, t.scaleType)
+        .where(active),
+      index('offers_cheapest_in_region_class')
+        .on(t.region, weightClassIn(t.avgWeightKg), ...cheapest, t.scaleType)
         .where(active),
       index('offers_by_weight')
         .on(t.region, t.scaleType, t.avgWeightKg, t.pricePerKgMad, t.createdAt, t.id)

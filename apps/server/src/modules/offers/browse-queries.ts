@@ -1,7 +1,13 @@
-import { type Decimal, type OfferSort, REGION_CODES, SCALE_TYPES } from '@poultry-market/domain';
+import {
+  type Decimal,
+  type OfferSort,
+  REGION_CODES,
+  SCALE_TYPES,
+  type WeightClass,
+} from '@poultry-market/domain';
 import { and, between, desc, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isOlder, newestFirst, type Position } from '../../db/fragments';
-import { offers, users } from '../../db/schema';
+import { offers, users, weightClassIn } from '../../db/schema';
 import { db, rows, type Slots, variants } from '../../db/statement';
 import { isActive, itsFarmer, offerFields } from './queries';
 
@@ -12,6 +18,8 @@ export interface BrowsePlan {
   readonly sort: OfferSort;
   readonly byRegion: boolean;
   readonly byScale: boolean;
+  /** The weights asked for lie within one class, and the order is one that has an index by class. */
+  readonly byClass: boolean;
   readonly size: number;
   /**
    * `walk` reads offers in the order asked for, and may stop short of a full page when few of them match.
@@ -24,6 +32,7 @@ interface BrowseValues extends Position {
   readonly pricePerKgMad: Decimal;
   readonly region: string | undefined;
   readonly scale: string | undefined;
+  readonly weightClass: WeightClass;
   readonly minKg: Decimal;
   readonly maxKg: Decimal;
 }
@@ -40,12 +49,13 @@ function ordering(sort: OfferSort, row: Record<keyof Position | 'cheapness', SQL
   return [...(sort === 'price' ? [desc(row.cheapness)] : []), ...newestFirst(row)];
 }
 
-export const browseOffers = variants(({ sort, byRegion, byScale, size, method }: BrowsePlan) =>
+export const browseOffers = variants(({ sort, byRegion, byScale, byClass, size, method }: BrowsePlan) =>
   rows((v: Slots<BrowseValues>) => {
     const inOrder = ordering(sort, { cheapness, createdAt: offers.createdAt, id: offers.id });
     const ofRegion = byRegion ? eq(offers.region, v.region) : undefined;
     const ofScale = byScale ? eq(offers.scaleType, v.scale) : undefined;
-    const walk = and(ofRegion, ofRegion && ofScale);
+    const ofClass = byClass ? eq(weightClassIn(offers.avgWeightKg), v.weightClass) : undefined;
+    const walk = and(ofRegion, ofClass ?? (ofRegion && ofScale));
     // Naming every region and scale lets the index jump to the weights within each.
     const gather = and(
       ofRegion ?? inArray(offers.region, REGION_CODES),

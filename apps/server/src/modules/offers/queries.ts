@@ -1,4 +1,4 @@
-import { type OfferState, type Role, WEIGHT_CLASS_RANGES, type WeightClass } from '@poultry-market/domain';
+import type { OfferState, Role } from '@poultry-market/domain';
 import {
   and,
   eq,
@@ -12,7 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { COUNT, newestFirst, newestInStatuses, type StatusPage } from '../../db/fragments';
-import { NOW, offers, orders, users } from '../../db/schema';
+import { NOW, offers, orders, users, weightClassIn } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import {
   completedDealsOf,
@@ -81,9 +81,7 @@ export const countOffersOf = rows((v: Slots<OfUser>) =>
     .groupBy(offers.status),
 );
 
-const weightClass = sql<WeightClass>`case
-  when ${offers.avgWeightKg} <= ${WEIGHT_CLASS_RANGES.light.maxKg} then 'light'
-  when ${offers.avgWeightKg} <= ${WEIGHT_CLASS_RANGES.standard.maxKg} then 'standard' else 'heavy' end`;
+const weightClass = weightClassIn(offers.avgWeightKg);
 
 export const groupActiveOffers = rows((_: Slots<object>) =>
   db

@@ -10,6 +10,7 @@ import {
   OFFER_STATUSES,
   type OfferPatch,
   type Page,
+  weightClassOf,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
@@ -27,18 +28,20 @@ import { findOfferForBuyer, findOwnOffer, insertOffer, listOwnOffers, lockOffer,
 import { offerView } from './views';
 
 export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
-  const { sort, region, scale, minKg, maxKg, limit } = query;
+  const { sort, region, scale, limit } = query;
+  const { minKg = String(LIMITS.avgWeightKg.min), maxKg = String(LIMITS.avgWeightKg.max) } = query;
   const byPrice = sort === 'price';
-  const plan = { sort, byRegion: region !== undefined, byScale: scale !== undefined, size: fetchSize(limit) };
-  const values = {
-    ...positionOf(query.cursor, { byPrice }),
-    region,
-    scale,
-    minKg: minKg ?? String(LIMITS.avgWeightKg.min),
-    maxKg: maxKg ?? String(LIMITS.avgWeightKg.max),
+  const weightClass = weightClassOf(minKg);
+  const plan = {
+    sort,
+    byRegion: region !== undefined,
+    byScale: scale !== undefined,
+    byClass: byPrice && weightClass === weightClassOf(maxKg),
+    size: fetchSize(limit),
   };
+  const values = { ...positionOf(query.cursor, { byPrice }), region, scale, weightClass, minKg, maxKg };
   const walked = await browseOffers({ ...plan, method: 'walk' })(store, values);
-  const mayHaveStoppedShort = walked.length <= limit && (scale ?? minKg ?? maxKg) !== undefined;
+  const mayHaveStoppedShort = walked.length <= limit && (scale ?? query.minKg ?? query.maxKg) !== undefined;
   const rows = mayHaveStoppedShort
     ? await browseOffers({ ...plan, method: 'gather' })(store, values)
     : walked;
