@@ -1,7 +1,15 @@
-const { FONT_FAMILIES, PALETTES } = require('./lib/palette');
+const { PALETTES } = require('./lib/palette');
+const { FONT_FAMILIES, TEXT_SIZES } = require('./lib/typography');
 
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24];
-const textSize = (px, leading = 1.6) => [`${px / 16}rem`, `${Math.round(px * leading) / 16}rem`];
+
+// NativeWind builds this file once per platform. Phones cap the growth of text through a prop instead.
+const native = ['android', 'ios', 'native'].includes(process.env.NATIVEWIND_OS);
+
+function textSize({ px, leading, maxScale }) {
+  const length = (size) => (native ? `${size}px` : `min(${size / 16}rem, ${size * maxScale}px)`);
+  return [length(px), length(Math.round(px * leading))];
+}
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -20,15 +28,7 @@ module.exports = {
       '4xl': '40px',
       full: '9999px',
     },
-    fontSize: {
-      xs: textSize(13),
-      sm: textSize(14),
-      base: textSize(16),
-      lg: textSize(18),
-      xl: textSize(20, 1.5),
-      '2xl': textSize(24, 1.5),
-      '3xl': textSize(30, 1.5),
-    },
+    fontSize: Object.fromEntries(Object.entries(TEXT_SIZES).map(([name, size]) => [name, textSize(size)])),
     extend: {
       colors: Object.fromEntries(
         Object.keys(PALETTES.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),

@@ -40,6 +40,3 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 export type ThemeName = keyof typeof PALETTES;
-
-/** One family per weight: Android answers a bold request on a loaded font with its own system font. */
-export const FONT_FAMILIES = { regular: 'PlexArabicRegular', heavy: 'PlexArabicBold' };

@@ -6,10 +6,10 @@ import { FailureState, Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useServerInfo } from '@/hooks/use-account';
-import { userText } from '@/lib/i18n/bidi';
 
 function SupportContact(): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { data, error, refetch } = useServerInfo();
   if (data === undefined)
     return error ? <FailureState error={error} onRetry={() => void refetch()} /> : <Loading />;
@@ -18,7 +18,7 @@ function SupportContact(): ReactElement {
     <>
       <Text>{t('auth.forgotWithContact')}</Text>
       <Text variant="title" color="primary" selectable>
-        {userText(data.supportContact)}
+        {words.written(data.supportContact)}
       </Text>
     </>
   );

@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-selected={current}
             aria-label={count > 0 ? `${t(tab.label)}, ${t('offer.pendingOrders', { count })}` : t(tab.label)}
             onPress={() => navigation.navigate(route.name, route.params)}
-            className="min-h-14 flex-1 items-center py-1.5 active:bg-muted"
+            className="min-h-14 flex-1 items-center px-0.5 py-1.5 active:bg-muted"
           >
             <View
               className={cn('h-8 w-16 items-center justify-center rounded-full', current && 'bg-primary/10')}

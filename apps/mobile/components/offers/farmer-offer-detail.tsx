@@ -5,7 +5,7 @@ import { ShareButton } from '@/components/navigation/share-button';
 import { OrderGroups } from '@/components/orders/order-groups';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { Banknote, CopyPlus, Lock, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
+import { Banknote, CopyPlus, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
@@ -53,7 +53,7 @@ function ManageBar({ offer, onCloseOffer }: { offer: Offer; onCloseOffer: () => 
         label={t('offer.edit')}
         onPress={() => router.navigate(`/offer/${offer.id}/edit`)}
       />
-      <Button writes variant="caution" icon={Lock} label={t('offer.close')} onPress={onCloseOffer} />
+      <Button writes variant="caution" label={t('offer.close')} onPress={onCloseOffer} />
     </ActionBar>
   );
 }
@@ -79,13 +79,7 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
         )}
         {!closed && (
           <Row>
-            <Button
-              writes
-              variant="tinted"
-              icon={Banknote}
-              label={t('offer.changePrice')}
-              onPress={() => setSheet('price')}
-            />
+            <Button writes icon={Banknote} label={t('offer.changePrice')} onPress={() => setSheet('price')} />
             <Button
               writes
               variant="tinted"

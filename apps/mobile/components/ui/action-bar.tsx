@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
@@ -27,10 +27,16 @@ interface ActionBarProps extends PropsWithChildren {
 /** The pinned foot of a screen or a sheet. A failure shows here, beside the button that caused it. */
 export function ActionBar({ error = null, writes, summary, children }: ActionBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <View className="gap-2 border-t border-border bg-card px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
-      {summary}
-      <FailureNotice error={error} />
+      {(summary || error) && (
+        // With large text these could push the buttons off the screen.
+        <ScrollView tabIndex={0} style={{ maxHeight: height * 0.3 }} contentContainerClassName="gap-2">
+          <FailureNotice error={error} />
+          {summary}
+        </ScrollView>
+      )}
       {writes && <ConnectHint />}
       <Row>{children}</Row>
     </View>

@@ -19,7 +19,7 @@ interface MetricProps {
 export function Metric({ label, figure, unit, fill }: MetricProps): ReactElement {
   const look = FILLS[fill];
   return (
-    <View className={cn('min-w-[31%] max-w-full grow rounded-xl border px-2 py-1.5', look.box)}>
+    <View className={cn('min-w-[27%] max-w-full grow rounded-xl border px-2 py-1.5', look.box)}>
       <Text variant="secondary" color={look.label}>
         {label}
       </Text>

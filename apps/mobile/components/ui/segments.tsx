@@ -51,7 +51,7 @@ export function Segments<Value extends string>({
               {segment.label}
             </Text>
             {segment.count !== undefined && (
-              <Text variant="caption" color={color} centered>
+              <Text variant="label" color={color} centered>
                 {words.number(segment.count)}
               </Text>
             )}

@@ -1,33 +1,45 @@
-import { cva, type VariantProps } from 'class-variance-authority';
+import { cva } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
 import type { ColorName } from '@/lib/palette';
+import { TEXT_SIZES } from '@/lib/typography';
 
-const textClasses = cva('', {
+const textClasses = cva('min-w-0', {
   variants: {
-    variant: {
-      display: 'font-heavy text-3xl',
-      page: 'font-heavy text-2xl',
-      title: 'font-heavy text-xl',
-      section: 'font-heavy text-lg',
-      strong: 'font-heavy text-base',
-      body: 'font-regular text-base',
-      label: 'font-heavy text-sm',
-      secondary: 'font-regular text-sm',
-      caption: 'font-heavy text-xs',
+    family: { regular: 'font-regular', heavy: 'font-heavy' },
+    size: {
+      xs: 'text-xs',
+      sm: 'text-sm',
+      base: 'text-base',
+      lg: 'text-lg',
+      xl: 'text-xl',
+      '2xl': 'text-2xl',
+      '3xl': 'text-3xl',
     },
   },
-  defaultVariants: { variant: 'body' },
 });
 
-export interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {
+const VARIANTS = {
+  display: { family: 'heavy', size: '3xl' },
+  page: { family: 'heavy', size: '2xl' },
+  title: { family: 'heavy', size: 'xl' },
+  section: { family: 'heavy', size: 'lg' },
+  strong: { family: 'heavy', size: 'base' },
+  body: { family: 'regular', size: 'base' },
+  label: { family: 'heavy', size: 'sm' },
+  secondary: { family: 'regular', size: 'sm' },
+  caption: { family: 'heavy', size: 'xs' },
+} as const;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
   color?: ColorName;
   centered?: boolean;
 }
 
-export function Text({ variant, color, centered, className, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'body', color, centered, className, ...props }: TextProps): ReactElement {
   const direction = useWords().isRtl ? 'rtl' : 'ltr';
   const { colors } = useTheme();
   const web = Platform.OS === 'web';
@@ -35,7 +47,8 @@ export function Text({ variant, color, centered, className, ...props }: TextProp
   const start = web && direction === 'rtl' ? 'right' : 'left';
   return (
     <NativeText
-      className={textClasses({ variant, className })}
+      className={textClasses({ ...VARIANTS[variant], className })}
+      maxFontSizeMultiplier={TEXT_SIZES[VARIANTS[variant].size].maxScale}
       style={{
         color: colors[color ?? (variant === 'secondary' ? 'muted-foreground' : 'foreground')],
         textAlign: centered ? 'center' : start,

@@ -1,5 +1,4 @@
 import type { Offer, Order } from '@poultry-market/domain';
-import { userText } from './bidi';
 import type { Wording } from './wording';
 
 function lines({ t }: Wording, heading: string, facts: [label: string, value: string][]): string {
@@ -23,7 +22,7 @@ export function offerText(offer: Offer, words: Wording): string {
     [t('roles.farmer'), words.name(offer.farmer)],
   ];
   // On one line, so that a note cannot pass for another row of terms.
-  if (offer.note) facts.push([t('offer.note'), userText(offer.note.replace(/\s+/g, ' '))]);
+  if (offer.note) facts.push([t('offer.note'), words.written(offer.note.replace(/\s+/g, ' '))]);
   return lines(words, t('share.offerHeading'), facts);
 }
 

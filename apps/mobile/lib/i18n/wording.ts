@@ -100,8 +100,12 @@ export class Wording {
     return this.isRtl ? REGIONS[code].nameAr : REGIONS[code].nameFr;
   }
 
+  written(text: string): string {
+    return userText(text, this.isRtl);
+  }
+
   name(party: Pick<Party, 'displayName' | 'deleted'>): string {
-    return party.deleted ? this.t('party.deleted') : userText(party.displayName.replace(/\s+/g, ' '));
+    return party.deleted ? this.t('party.deleted') : this.written(party.displayName.replace(/\s+/g, ' '));
   }
 
   phone(e164: string): string {
@@ -143,7 +147,7 @@ export class Wording {
   rejection({ rejectCode, rejectNote, rejectRemainingKg }: Rejection): string {
     const coded =
       rejectCode && this.t(`rejectReasons.${rejectCode}`, { kg: this.kg(rejectRemainingKg ?? 0) });
-    return [coded, rejectNote && userText(rejectNote)].filter(Boolean).join('\n');
+    return [coded, rejectNote && this.written(rejectNote)].filter(Boolean).join('\n');
   }
 
   /** A newer server may name a problem that this app has no words for; its English is shown then. */
