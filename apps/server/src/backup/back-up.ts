@@ -4,10 +4,10 @@ import path from 'node:path';
 import pg, { type ClientBase, type CustomTypesConfig } from 'pg';
 
 import type { Database } from '../db/database';
+import { appliedMigrations } from '../db/migrate';
 import { version } from '../paths';
 import { inTransaction, tableNames } from './catalog';
 import { BACKUP_EXTENSION, type Batch, FORMAT, writeBackupFile } from './file';
-import { appliedMigrations } from './ledger';
 
 const ROWS_PER_BATCH = 500;
 const AS_TEXT: CustomTypesConfig = { getTypeParser: () => (text: string) => text };

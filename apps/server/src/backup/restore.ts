@@ -1,10 +1,10 @@
 import pg, { type ClientBase } from 'pg';
 
 import type { Database } from '../db/database';
+import { applyMigrations } from '../db/migrate';
 import { OperatorError } from '../operator-error';
 import { inTransaction, tableNames } from './catalog';
 import { type Backup, type Batch, readBatches } from './file';
-import { appliedMigrations, applyMigrations } from './ledger';
 
 async function insert(client: ClientBase, { table, columns, rows }: Batch): Promise<number> {
   let parameter = 0;
@@ -48,11 +48,6 @@ export async function restore(database: Database, backup: Backup): Promise<void>
     }
 
     await applyMigrations(client, backup.migrations);
-    if ((await appliedMigrations(client)) < backup.migrations) {
-      throw new OperatorError(
-        `The backup is from a newer release (${backup.release}). Upgrade to restore it.`,
-      );
-    }
     await load(client, backup);
     await applyMigrations(client);
 

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { backUp, newBackupPath } from '../backup/back-up';
 import { verifyBackup } from '../backup/file';
-import { appliedMigrations } from '../backup/ledger';
 import { restore } from '../backup/restore';
+import { appliedMigrations } from '../db/migrate';
 import { OperatorError } from '../operator-error';
 import { hasTables, nameOf, type Place, withDatabase, withExistingDatabase } from './databases';
 

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Order } from '@poultry-market/domain';
@@ -67,3 +69,22 @@ it(
     console.info(`${acknowledged.size + accepted.length} acknowledged writes survived`);
   },
 );
+
+it('stops, and acknowledges nothing, when the disk cannot sync', async () => {
+  const [breaker, broken] = [path.join(tempDir(), 'breaker.cjs'), path.join(tempDir(), 'broken')];
+  writeFileSync(
+    breaker,
+    `const fs = require('node:fs'), { fsyncSync } = fs;
+    fs.fsyncSync = (fd) => {
+      if (fs.existsSync(process.env.BROKEN)) throw Object.assign(new Error(), { code: 'EIO' });
+      fsyncSync(fd);
+    };`,
+  );
+  const server = await startServer({ NODE_OPTIONS: `--require "${breaker}"`, BROKEN: broken });
+  onTestFinished(async () => void (await server.kill()));
+  const farmer = await signUp(overHttp(server.url), 'farmer');
+
+  writeFileSync(broken, '');
+  await expect(farmer.tryOffer()).rejects.toThrow(TypeError);
+  expect(await server.ended).toMatchObject({ code: 1, stderr: expect.stringMatching(/could not fsync/) });
+});

@@ -30,7 +30,7 @@ export async function createDatabaseOn(clusterUrl: string) {
 }
 
 /** A throwaway PostgreSQL on loopback. `stop` and `start` keep its data and its port; `destroy` ends it. */
-export async function startCluster() {
+export async function startCluster({ durable = false } = {}) {
   const bin = findPostgresBin();
   if (!bin) throw new Error('PostgreSQL is not installed. `npm test` installs it.');
   const cwd = mkdtempSync(path.join(tmpdir(), 'poultry-postgres-'));
@@ -43,7 +43,20 @@ export async function startCluster() {
   let stopRunning = async () => {};
 
   async function start() {
-    const args = ['-D', 'data', '-p', String(port), '-h', '127.0.0.1', '-k', '', '-N', '300', '-F'];
+    const args = [
+      '-D',
+      'data',
+      '-p',
+      String(port),
+      '-h',
+      '127.0.0.1',
+      '-k',
+      '',
+      '-N',
+      '300',
+      '-c',
+      `fsync=${durable}`,
+    ];
     const child = spawn(path.join(bin!, 'postgres'), args, options);
     const exited = once(child, 'exit');
     stopRunning = async () => {

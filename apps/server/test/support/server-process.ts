@@ -54,6 +54,7 @@ export async function startServer(env: Env = {}, args = ['serve']) {
     url: url!,
     pid: child.pid!,
     output: () => printed.stdout + printed.stderr,
+    ended,
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),
   };
