@@ -49,10 +49,10 @@ export function rows<Values extends object, Row>(
   const query = build(slots());
   const run = prepare<Values>(query);
   const names = Object.keys(query._.selectedFields);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
   const toRow = (cells: unknown[]): Row => {
-    const row = { ...blank };
-    names.forEach((name, index) => (row[name] = cells[index]));
+    const row: Record<string, unknown> = {};
+    let index = 0;
+    for (const name of names) row[name] = cells[index++];
     return row as Row;
   };
   return (on, values) => run(on, values).then((result) => result.rows.map(toRow));

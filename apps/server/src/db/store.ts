@@ -106,9 +106,50 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
   return working;
 }
 
+interface Waiting {
+  readonly query: QueryArrayConfig;
+  resolve(result: QueryArrayResult): void;
+  reject(error: unknown): void;
+}
+
+/** More would save little, and leave PostgreSQL's other cores idle. */
+const MOST_PER_CONNECTION = 8;
+
+/** Lone statements that are started together go out in one write, on one connection. Each still commits alone. */
+function shareConnections(pool: Pool): Runner['run'] {
+  let filling: Waiting[] | undefined;
+
+  function startGroup(): Waiting[] {
+    const group: Waiting[] = [];
+    const stopFilling = (): void => {
+      if (filling === group) filling = undefined;
+    };
+    withConnection(pool, (runner) => {
+      stopFilling();
+      const answered = group.map(({ query, resolve, reject }) =>
+        runner.run(query).then(resolve, (error: unknown) => {
+          if (error instanceof DatabaseUnavailableError) throw error;
+          reject(error);
+        }),
+      );
+      return Promise.all(answered);
+    }).catch((error: unknown) => {
+      stopFilling();
+      for (const { reject } of group) reject(error);
+    });
+    return group;
+  }
+
+  return (query) =>
+    new Promise((resolve, reject) => {
+      if (!filling || filling.length >= MOST_PER_CONNECTION) filling = startGroup();
+      filling.push({ query, resolve, reject });
+    });
+}
+
 export function createStore(pool: Pool): Store {
   return {
-    run: (query) => withConnection(pool, (runner) => runner.run(query)),
+    run: shareConnections(pool),
     transaction: (work) => withConnection(pool, (runner) => transact(runner, work)),
   };
 }

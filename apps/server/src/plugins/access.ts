@@ -39,7 +39,7 @@ export const access = fastifyPlugin<{ sessions: Sessions }>(async (app, { sessio
     const expiresAt = claims.exp * 1000;
     if (expiresAt <= Date.now()) return 'expired';
     const session = await sessions.findLive(claims.sid);
-    return session?.userId === claims.sub ? { ...session, expiresAt } : undefined;
+    return session?.userId === claims.sub ? { expiresAt, ...session } : undefined;
   }
 
   app.addHook('onRequest', async (request) => {

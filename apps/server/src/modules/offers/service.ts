@@ -39,11 +39,11 @@ export async function browse(store: Store, query: BrowseQuery): Promise<Page<Off
     byClass: byPrice && weightClass === weightClassOf(maxKg),
     size: fetchSize(limit),
   };
-  const values = { ...positionOf(query.cursor, { byPrice }), region, scale, weightClass, minKg, maxKg };
-  const walked = await browseOffers({ ...plan, method: 'walk' })(store, values);
+  const values = { region, scale, weightClass, minKg, maxKg, ...positionOf(query.cursor, { byPrice }) };
+  const walked = await browseOffers({ method: 'walk', ...plan })(store, values);
   const mayHaveStoppedShort = walked.length <= limit && (scale ?? query.minKg ?? query.maxKg) !== undefined;
   const rows = mayHaveStoppedShort
-    ? await browseOffers({ ...plan, method: 'gather' })(store, values)
+    ? await browseOffers({ method: 'gather', ...plan })(store, values)
     : walked;
   return pageOf(rows, limit, offerView, byPrice ? pricedCursorOf : cursorOf);
 }

@@ -61,8 +61,6 @@ export async function placeOrder(
         const [, , placed] = await tx.commitWith([
           useKey(tx),
           insertOrder(tx, {
-            ...parties,
-            ...placement,
             offerId,
             requestedKg: body.requestedKg,
             message: body.message,
@@ -70,6 +68,8 @@ export async function placeOrder(
             scaleType: offer.scaleType,
             region: offer.region,
             orderedAvailableFrom: offer.availableFrom,
+            ...parties,
+            ...placement,
           }),
           findOrder({ role })(tx, { orderId, userId }),
         ]);
@@ -100,7 +100,7 @@ export async function actOnOrder(
     );
     return tx.commitWith([
       moveOrder(tx, action, orderId, rejectionFor(reason, offer)),
-      after.remainingKg !== offer.remainingKg && saveStock(tx, { ...after, offerId: offer.id }),
+      after.remainingKg !== offer.remainingKg && saveStock(tx, { offerId: offer.id, ...after }),
       rejectsPendingAs ? rejectPending(tx, 'offerId', offer.id, rejectsPendingAs) : [],
       findOrder({ role })(tx, own),
     ]);

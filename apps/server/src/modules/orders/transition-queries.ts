@@ -41,7 +41,7 @@ export function moveOrder(
   id: string,
   rejection: Rejection,
 ): Promise<OrderParties[]> {
-  return move({ action, by: 'id' })(tx, { ...rejection, id });
+  return move({ action, by: 'id' })(tx, { id, ...rejection });
 }
 
 export function rejectPending(

@@ -9,12 +9,12 @@ export function orderView(row: OrderRow): Order {
     id: row.id,
     offerId: row.offerId,
     buyer: {
-      ...partyView(row.buyerId, row.buyerName, row.buyerRegion),
       phone: showsPhones ? row.buyerPhone : null,
+      ...partyView(row.buyerId, row.buyerName, row.buyerRegion),
     },
     farmer: {
-      ...partyView(row.farmerId, row.farmerName, row.farmerRegion),
       phone: showsPhones ? row.farmerPhone : null,
+      ...partyView(row.farmerId, row.farmerName, row.farmerRegion),
     },
     offer: {
       avgWeightKg: row.avgWeightKg,
