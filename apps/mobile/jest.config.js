@@ -34,8 +34,9 @@ function nativeProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // expo-router's test helper turns fake timers on, but the screens talk to a real server in real time.
+    // Only hrtime is left to fake, because an empty list would mean all of them.
     fakeTimers: {
-      doNotFake: ['Date', 'performance', 'hrtime', 'nextTick', 'queueMicrotask'].concat(
+      doNotFake: ['Date', 'performance', 'nextTick', 'queueMicrotask'].concat(
         ...['Timeout', 'Interval', 'Immediate'].map((timer) => [`set${timer}`, `clear${timer}`]),
         ['requestAnimationFrame', 'cancelAnimationFrame'],
       ),

@@ -1,11 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useOnline } from '@/context/connectivity';
 import { i18n } from '@/lib/i18n';
 import { notificationText } from '@/lib/i18n/notification-text';
 import { feedPushGateway, installToken, pushGateway } from '@/lib/push';
 import { notifier } from '@/lib/push/notifier';
 import { askPermissionOnce, onPermissionAnswered } from '@/lib/push/permission';
-import type { Tap } from '@/lib/push/types';
 import { currentSession } from '@/lib/session/store';
 import { onForeground } from '@/lib/visibility';
 import { useMarkRead, useNewestNotifications } from './use-notifications';
@@ -21,11 +20,12 @@ export function usePush(onOpenOrder: (orderId: string) => void): void {
   const sessionId = useSessionId();
   const online = useOnline();
   const newest = useNewestNotifications();
-  const markRead = useMarkRead();
+  const { mutate: markRead } = useMarkRead();
 
-  const open = useEffectEvent(({ notificationId, orderId }: Tap): void => {
-    markRead.mutate(notificationId);
-    onOpenOrder(orderId);
+  // A new callback must not restart the effect below.
+  const openOrder = useRef(onOpenOrder);
+  useEffect(() => {
+    openOrder.current = onOpenOrder;
   });
 
   useEffect(() => {
@@ -34,7 +34,10 @@ export function usePush(onOpenOrder: (orderId: string) => void): void {
     const prepared = notifier.prepare(i18n.t('notifications.title'));
     prepared.then(askPermissionOnce).catch(logFailure);
 
-    const stopTaps = notifier.onTap((tap) => open(tap));
+    const stopTaps = notifier.onTap(({ notificationId, orderId }) => {
+      markRead(notificationId);
+      openOrder.current(orderId);
+    });
     const stopReceiving = pushGateway.onReceive((notification) => {
       const tap = { notificationId: notification.id, orderId: notification.orderId };
       prepared
@@ -53,7 +56,7 @@ export function usePush(onOpenOrder: (orderId: string) => void): void {
       // They name people and sums, which the phone's next user must not see.
       if (sessionEnded()) notifier.dismissAll().catch(logFailure);
     };
-  }, [sessionId]);
+  }, [sessionId, markRead]);
 
   useEffect(() => {
     if (newest) feedPushGateway(newest.items);

@@ -31,6 +31,11 @@ function save({ queryKey: key, queryHash, state }: Query): void {
   writeAccountValue(PREFIX + queryHash, JSON.stringify(entry));
 }
 
+/** JSON turns the first page's missing cursor into null, which a refetch would send as a cursor. */
+function revived(list: List): List {
+  return { ...list, pageParams: list.pageParams.map((cursor) => cursor ?? undefined) };
+}
+
 function forget(query: Query): void {
   writeAccountValue(PREFIX + query.queryHash, null);
 }
@@ -56,7 +61,8 @@ export function restoreCache(client: QueryClient): void {
   for (const name of accountKeysStartingWith(PREFIX)) {
     const entry = cacheEntry.safeParse(parseJson(readAccountValue(name))).data;
     if (entry && Date.now() - entry.fetchedAt < KEPT_FOR_MS) {
-      client.setQueryData(entry.key, entry.data, { updatedAt: entry.fetchedAt });
+      const data = isList(entry.key) ? revived(entry.data as List) : entry.data;
+      client.setQueryData(entry.key, data, { updatedAt: entry.fetchedAt });
     } else {
       writeAccountValue(name, null);
     }

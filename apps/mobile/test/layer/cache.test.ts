@@ -35,6 +35,13 @@ it('shows the last list and its time days later, across restarts and failed refe
   }
 });
 
+it('refetches a restored list', async () => {
+  const { farmer, offer } = await farmerWithCachedOffer();
+  const newer = await farmer.postOffer();
+  const restored = showMyOffers(launch());
+  await until(() => expect(restored.rows()).toEqual([newer, offer]));
+});
+
 it('drops what is weeks old', async () => {
   await farmerWithCachedOffer();
   shiftDeviceClock(15 * DAY_MS);

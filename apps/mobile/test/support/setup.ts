@@ -5,6 +5,11 @@ jest.mock('expo/fetch', () => ({ fetch: require('./link').fetchOverLink }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes) }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    dismiss: async () => true,
+  }));
+}
 jest.mock('react-native/Libraries/AppState/AppState', () => {
   const device = require('./phone');
   return {
