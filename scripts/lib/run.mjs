@@ -28,7 +28,9 @@ export async function run(command, args, options = {}) {
   /** @type {NodeJS.Signals | undefined} */
   let received;
   /** @type {(signal: NodeJS.Signals) => void} */
-  const forward = (signal) => void child.kill((received = signal));
+  const forward = (signal) => {
+    if (!received) child.kill((received = signal));
+  };
   for (const signal of SIGNALS) process.on(signal, forward);
   const [code] = await once(child, 'exit').finally(() => {
     for (const signal of SIGNALS) process.off(signal, forward);
