@@ -1,0 +1,48 @@
+// What a weak signal does to the app's requests.
+import type { BrowserContext, Page, Request } from '@playwright/test';
+
+type Traffic = Page | BrowserContext;
+
+const isCall = (request: Request, call: string) =>
+  `${request.method()} ${new URL(request.url()).pathname}` === call.replace(' ', ' /api');
+
+/** A list that grows with each such call, written as "POST /orders". */
+export function record(page: Page, call: string) {
+  const requests: Request[] = [];
+  page.on('request', (request) => isCall(request, call) && requests.push(request));
+  return requests;
+}
+
+/** The next such call reaches the server, and its reply never comes back. */
+export async function dropReply(page: Page, call: string) {
+  let dropped = false;
+  await page.route('**/api/**', async (route) => {
+    if (dropped || !isCall(route.request(), call)) return route.fallback();
+    dropped = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+}
+
+/** Until the returned function is called, the server answers such calls as it does with its database down. */
+export async function failCall(traffic: Traffic, call: string, only = (_url: URL) => true) {
+  let failing = true;
+  await traffic.route('**/api/**', (route) =>
+    failing && isCall(route.request(), call) && only(new URL(route.request().url()))
+      ? route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Unavailable' } })
+      : route.fallback(),
+  );
+  return () => void (failing = false);
+}
+
+/** The device stays "connected", but nothing reaches the API until the returned function is called. */
+export async function cutApi(page: Page) {
+  let cut = true;
+  await page.route('**/api/**', (route) => (cut ? route.abort('addressunreachable') : route.fallback()));
+  return () => void (cut = false);
+}
+
+/** The event stream never opens, so a screen stays as stale as the test needs it. */
+export function withoutLiveEvents(traffic: Traffic) {
+  return traffic.route('**/api/events', () => undefined);
+}

@@ -1,0 +1,143 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Language } from '@poultry-market/domain';
+
+import { PASSWORD } from '../../apps/server/test/support/traders';
+import { CATALOGUES } from './catalogues';
+import { expect } from './expect';
+
+declare global {
+  interface Window {
+    rung: Notification[];
+    taps: number;
+  }
+}
+
+/** Runs in the page. Notifications are still the browser's own; they are only remembered too. */
+export function observeDevice() {
+  window.taps = 0;
+  addEventListener('pointerdown', () => window.taps++, true);
+  window.rung = [];
+  window.Notification = new Proxy(Notification, {
+    construct(Native, [title, options]) {
+      const notification = new Native(title, options);
+      window.rung.push(notification);
+      return notification;
+    },
+  });
+}
+
+/** The app as one person holds it. Controls are found by role and name, in that person's language. */
+export class Phone {
+  readonly words;
+  readonly screen: Locator;
+  readonly title: Locator;
+  readonly sheet: Locator;
+  readonly cards: Locator;
+  readonly bell: Locator;
+
+  constructor(
+    readonly page: Page,
+    language: Language,
+  ) {
+    this.words = CATALOGUES[language];
+    this.screen = page.getByRole('main');
+    this.title = page.getByRole('banner').getByRole('heading');
+    this.sheet = page.getByRole('dialog');
+    this.cards = this.screen.getByRole('link');
+    this.bell = page.getByRole('banner').getByRole('button', { name: this.words.notifications.title });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** A tab's name may go on with its count. */
+  tab(name: string) {
+    return this.page.getByRole('tab', { name: new RegExp(`^${name}($|[, ])`) });
+  }
+
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) await this.button(name).click();
+  }
+
+  async openTab(...names: string[]) {
+    for (const name of names) await this.tab(name).click();
+  }
+
+  async fill(values: Record<string, string>) {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  choose(name: string) {
+    return this.page.getByRole('radio', { name }).click();
+  }
+
+  /** Opens a picker, whose name goes on with its value, and chooses. */
+  async pick(picker: string, choice: string) {
+    await this.tap(new RegExp(`^${picker}($|:)`));
+    await this.choose(choice);
+    await expect(this.sheet).toHaveCount(0);
+  }
+
+  back() {
+    return this.tap(this.words.common.back);
+  }
+
+  async submitCredentials(identifier: string, password: string, action: 'signIn' | 'createAccount') {
+    const { auth } = this.words;
+    await this.fill({ [auth.identifier]: identifier, [auth.password]: password });
+    await this.tap(auth[action]);
+  }
+
+  /** From Welcome. */
+  async enter(identifier: string, action: 'signIn' | 'createAccount' = 'signIn', password = PASSWORD) {
+    await this.tap(this.words.auth[action]);
+    await this.submitCredentials(identifier, password, action);
+  }
+
+  async signOut() {
+    await this.openTab(this.words.tabs.profile);
+    await this.tap(this.words.profile.signOut);
+    await this.expectWelcome();
+  }
+
+  expectWelcome() {
+    return expect(this.screen).toShow(this.words.welcome.purpose);
+  }
+
+  /** From an offer's detail. */
+  async order(kg: string) {
+    await this.tap(this.words.offer.order);
+    await this.fill({ [this.words.order.requested]: kg });
+    await this.tap(this.words.orderForm.confirm);
+  }
+
+  /** From an order's detail, through the confirmation. */
+  async decide(action: keyof typeof this.words.orderActions) {
+    const { open, confirm } = this.words.orderActions[action];
+    await this.tap(open, confirm);
+    await expect(this.button(confirm)).toHaveCount(0);
+  }
+
+  rung() {
+    return this.page.evaluate(() => window.rung.map(({ title, body }) => `${title}\n${body}`));
+  }
+
+  taps() {
+    return this.page.evaluate(() => window.taps);
+  }
+
+  stored() {
+    return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
+  }
+
+  async share() {
+    await this.tap(this.words.share.action);
+    await expect(this.page.getByRole('status')).toShow(this.words.share.copied);
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+}
