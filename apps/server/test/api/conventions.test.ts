@@ -1,34 +1,12 @@
-import { once } from 'node:events';
-import { get, type IncomingMessage } from 'node:http';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import type { OpenAPIV3_1 } from 'openapi-types';
 import { describe, expect, test } from 'vitest';
 import { buildApp } from '../../src/app';
 import { migrate } from '../../src/db/migrate';
 import { onBothDatabases } from '../support/both-databases';
+import { openEvents, PATIENTLY } from '../support/event-stream';
 import { TEST_SETTINGS } from '../support/stand-in';
-import {
-  answerOf,
-  ok,
-  orderIn,
-  overHttp,
-  overInject,
-  signUp,
-  type Trader,
-  withKey,
-} from '../support/traders';
-
-async function openEvents(origin: string, user: Trader) {
-  const headers = { authorization: `Bearer ${user.token}`, 'accept-encoding': 'br, gzip' };
-  const [response] = (await once(get(`${origin}/api/events`, { headers }), 'response')) as [IncomingMessage];
-  let text = '';
-  response.setEncoding('utf8').on('data', (chunk) => (text += chunk));
-  const orderIds = () =>
-    [...text.matchAll(/^event: order\ndata: (.*)\n\n/gm)].map(([, data]) => JSON.parse(data!).orderId);
-  return { response, ended: once(response, 'end'), text: () => text, orderIds };
-}
-
-const PATIENTLY = { timeout: 60_000 };
+import { answerOf, ok, orderIn, overHttp, overInject, signUp, withKey } from '../support/traders';
 
 onBothDatabases((server) => {
   describe('idempotency keys', () => {
