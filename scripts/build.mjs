@@ -11,8 +11,8 @@ import { fail, inRoot } from './lib/run.mjs';
  * @returns {void}
  */
 function unlinkTemporaryClone() {
-  const { _PACOTE_NO_PREPARE_: isGitInstall, npm_config_global_prefix: prefix = '' } = process.env;
-  const installed = path.join(prefix, 'lib/node_modules/poultry-market');
+  const isGitInstall = process.env._PACOTE_NO_PREPARE_ !== undefined;
+  const installed = path.join(process.env.npm_config_global_prefix ?? '', 'lib/node_modules/poultry-market');
   if (!isGitInstall || !existsSync(installed) || realpathSync(installed) !== realpathSync(inRoot())) return;
   unlinkSync(installed);
   mkdirSync(installed);
