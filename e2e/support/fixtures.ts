@@ -92,7 +92,9 @@ export const test = base.extend<Fixtures, { workerMarket: Market }>({
       // A violation that the page catches is not logged by itself.
       await context.addInitScript(() =>
         addEventListener('securitypolicyviolation', (event) =>
-          console.error(`Policy violation: ${event.violatedDirective} ${event.blockedURI} ${event.sample}`),
+          console.error(
+            `Policy violation: ${event.violatedDirective} ${event.blockedURI} ${event.sourceFile}:${event.lineNumber}:${event.columnNumber}`,
+          ),
         ),
       );
       await device.prepare?.(context);
