@@ -5,6 +5,10 @@ import { createListeners } from '../listeners';
 import { accountStore } from '../storage/stores';
 import { vault } from '../storage/vault';
 
+// For the whole app, here because the stored session is the first thing parsed. Otherwise zod compiles
+// schemas with `new Function`, which the web build's content security policy forbids.
+z.config({ jitless: true });
+
 export const tokensAndUser = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

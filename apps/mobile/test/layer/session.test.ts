@@ -226,3 +226,12 @@ describe('secure storage', () => {
     expect(launch().currentSession()).toBeNull();
   });
 });
+
+it("compiles no code at run time, which a browser's content security policy would report", async () => {
+  const app = await launchSignedIn(await newTrader('farmer'));
+  const compile = jest.spyOn(globalThis, 'Function');
+  for (let call = 0; call < 5; call++) {
+    await expect(app.api.get('/orders/unknown')).rejects.toMatchObject({ code: 'not_found' });
+  }
+  expect(compile).not.toHaveBeenCalled();
+});
