@@ -1,0 +1,126 @@
+import type { PoolClient } from 'pg';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { auditDatabase } from '../../src/audit/audit-database';
+import type { Database } from '../../src/db/database';
+import { contentsOf } from '../operations/contents';
+import { DATABASES } from '../support/both-databases';
+import { type StandIn, startStandIn } from '../support/stand-in';
+import { type Reply, withKey } from '../support/traders';
+
+const SQL_ERROR = 'select 1 / 0';
+const LOST_CONNECTION = 'select pg_terminate_backend(pg_backend_pid())';
+
+interface Fault {
+  /** Which statement of the request is replaced, from 1. */
+  at: number;
+  sql: string;
+  seen: string[];
+}
+
+/** The statement is swapped before it is sent, so that it is PostgreSQL itself that fails. */
+function sabotage(database: Database, currentFault: () => Fault | undefined) {
+  const wrapped = new WeakSet<PoolClient>();
+  database.pool.on('acquire', (client) => {
+    if (wrapped.has(client)) return;
+    wrapped.add(client);
+    const query = client.query.bind(client) as (...args: unknown[]) => unknown;
+    client.query = ((statement: string | { text: string }, ...rest: unknown[]) => {
+      const fault = currentFault();
+      // Events go out after the reply, and a new connection's settings are no step of the request.
+      const isStep = typeof statement !== 'string' && !statement.text.includes('count(pg_notify(');
+      const isStruck = fault && isStep && fault.seen.push(statement.text) === fault.at;
+      return isStruck ? query(fault.sql) : query(statement, ...rest);
+    }) as typeof client.query;
+  });
+}
+
+describe.each(DATABASES)('on $name', ({ name, open }) => {
+  let server: StandIn;
+  let fault: Fault | undefined;
+
+  beforeAll(async () => {
+    server = await startStandIn({ database: await open(), settings: { logLevel: 'silent' } });
+    sabotage(server.database, () => fault);
+  });
+  afterAll(() => server.close());
+
+  /** An offer that either of its two pending orders would sell out. */
+  async function stage() {
+    const [farmer, buyer, rival, latecomer] = await Promise.all([
+      server.farmer(),
+      server.wholesaler(),
+      server.wholesaler(),
+      server.wholesaler(),
+    ]);
+    const offer = await farmer.offer({ totalKg: 2000, note: 'Ready' });
+    const order = await buyer.order(offer, 2000, { message: 'Hello' });
+    await rival.order(offer, 500);
+    return { farmer, buyer, latecomer, offer, order };
+  }
+
+  type Write = (staged: Awaited<ReturnType<typeof stage>>) => Promise<Reply>;
+  const accept: Write = ({ farmer, order }) => farmer.act(order, 'accept');
+  const WRITES: [string, Write][] = [
+    ['an accept that sells out', accept],
+    ['an order', ({ latecomer, offer }) => latecomer.tryOrder(offer, 100, {}, withKey('k'))],
+    ['a new offer', ({ farmer }) => farmer.tryOffer({}, withKey('k'))],
+    ['closing', ({ farmer, offer }) => farmer.edit(offer, { status: 'closed' })],
+    ["a farmer's deletion", ({ farmer }) => farmer.send('DELETE', '/me')],
+    ["a buyer's deletion", ({ buyer }) => buyer.send('DELETE', '/me')],
+  ];
+  const FAULTS = [
+    { kind: 'an SQL error', sql: SQL_ERROR, answer: '500 internal' },
+    // The embedded database has no connection to lose.
+    ...(name === 'embedded'
+      ? []
+      : [{ kind: 'a lost connection', sql: LOST_CONNECTION, answer: '503 unavailable' }]),
+  ];
+
+  describe.each(FAULTS)('$kind', ({ sql, answer }) => {
+    it.each(WRITES)('at each statement of %s changes nothing, and the retry succeeds', async (_, write) => {
+      const staged = await stage();
+      const before = await contentsOf(server.database);
+      const struck: string[] = [];
+
+      for (;;) {
+        const { at, seen } = (fault = { at: struck.length + 1, sql, seen: [] });
+        const reply = await write(staged).finally(() => (fault = undefined));
+        const statement = seen[at - 1];
+        if (statement === undefined) {
+          expect(reply.status).toBeLessThan(300);
+          break;
+        }
+        struck.push(statement);
+        expect(reply.answer, statement).toBe(answer);
+        expect(await contentsOf(server.database), statement).toEqual(before);
+      }
+
+      expect(struck.length).toBeGreaterThan(5);
+      expect(struck.at(-1)).toMatch(/^commit/i);
+      expect(await contentsOf(server.database)).not.toEqual(before);
+      expect(await auditDatabase(server.database)).toEqual([]);
+    });
+  });
+
+  // One statement writes an order and its notification, so these reach inside the statements.
+  it.each([
+    ['orders', "new.status = 'accepted'"],
+    ['notifications', "new.type = 'order_accepted'"],
+    ['offers', 'true'],
+    ['orders', "new.status = 'rejected'"],
+    ['notifications', "new.type = 'order_rejected'"],
+  ])('a failure writing %s where %s undoes the whole accept', async (table, condition) => {
+    const staged = await stage();
+    const before = await contentsOf(server.database);
+    await server.database.pool.query(`
+      create function fail() returns trigger language plpgsql as $$ begin raise 'Injected'; end $$;
+      create trigger fail after insert or update on ${table} for each row when (${condition}) execute function fail()`);
+    const failed = await accept(staged);
+    await server.database.pool.query('drop function fail cascade');
+
+    expect(failed.answer).toBe('500 internal');
+    expect(failed.text).not.toContain('Injected');
+    expect(await contentsOf(server.database)).toEqual(before);
+    expect((await accept(staged)).body).toMatchObject({ status: 'accepted', offer: { remainingKg: 0 } });
+  });
+});

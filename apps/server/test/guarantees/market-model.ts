@@ -1,0 +1,169 @@
+// A second, deliberately naive statement of the marketplace. It imports nothing from the product,
+// and stores no stock or count: each is worked out from the orders whenever it is asked for.
+
+export interface ModelUser {
+  role: 'farmer' | 'wholesaler';
+  phone: string;
+  deleted: boolean;
+  inbox: { type: string; order: ModelOrder }[];
+  keys: Map<string, { sent: string; created: ModelOffer | ModelOrder }>;
+}
+
+export interface Terms {
+  pricePerKgMad: string;
+  avgWeightKg: string;
+  scaleType: string;
+  region: string;
+}
+
+export interface OfferFields extends Terms {
+  totalKg: number;
+  availableFrom: string;
+  note: string | null;
+}
+
+export interface ModelOffer extends OfferFields {
+  /** Learnt from the server. */
+  id?: string;
+  farmer: ModelUser;
+  status: string;
+  termsVersion: number;
+  orders: ModelOrder[];
+}
+
+export interface ModelOrder {
+  id?: string;
+  offer: ModelOffer;
+  buyer: ModelUser;
+  /** The offer's fields when it was ordered. */
+  agreed: OfferFields;
+  requestedKg: number;
+  message: string | null;
+  status: string;
+  rejectCode: string | null;
+  rejectNote: string | null;
+}
+
+export interface OrderRequest {
+  requestedKg: number;
+  message: string | null;
+  termsVersion?: number;
+}
+
+export type Action = 'accept' | 'reject' | 'cancel' | 'complete';
+/** An error code, or what the reply is about. */
+export type Outcome = string | ModelOffer | ModelOrder | null;
+
+const TERMS = ['pricePerKgMad', 'avgWeightKg', 'scaleType', 'region'] as const;
+
+export const sumKg = (orders: ModelOrder[]) => orders.reduce((sum, order) => sum + order.requestedKg, 0);
+export const isDeal = (order: ModelOrder) => order.status === 'accepted' || order.status === 'completed';
+export const pendingOn = (offer: ModelOffer) => offer.orders.filter((order) => order.status === 'pending');
+export const soldKg = (offer: ModelOffer) => sumKg(offer.orders.filter(isDeal));
+export const remainingKg = (offer: ModelOffer) => offer.totalKg - soldKg(offer);
+
+function decide(order: ModelOrder, status: 'accepted' | 'rejected' | 'cancelled') {
+  order.status = status;
+  const told = status === 'cancelled' ? order.offer.farmer : order.buyer;
+  if (!told.deleted) told.inbox.push({ type: `order_${status}`, order });
+}
+
+function close(offer: ModelOffer, rejectCode: string) {
+  offer.status = 'closed';
+  for (const order of pendingOn(offer)) decide(Object.assign(order, { rejectCode }), 'rejected');
+}
+
+function doorFor(user: ModelUser, role: string) {
+  if (user.deleted) return 'unauthenticated';
+  return user.role === role ? null : 'forbidden';
+}
+
+function once(user: ModelUser, key: string, sent: string, create: () => string | ModelOffer | ModelOrder) {
+  const known = user.keys.get(key);
+  if (known) return known.sent === sent ? known.created : 'idempotency_key_reused';
+  const created = create();
+  if (typeof created !== 'string') user.keys.set(key, { sent, created });
+  return created;
+}
+
+export class MarketModel {
+  offers: ModelOffer[] = [];
+  orders: ModelOrder[] = [];
+
+  post(farmer: ModelUser, fields: OfferFields, key: string): Outcome {
+    const create = () => {
+      const offer = { ...fields, farmer, status: 'active', termsVersion: 1, orders: [] };
+      this.offers.push(offer);
+      return offer;
+    };
+    return doorFor(farmer, 'farmer') ?? once(farmer, key, JSON.stringify(fields), create);
+  }
+
+  edit(user: ModelUser, offer: ModelOffer, patch: Partial<OfferFields> & { status?: string }): Outcome {
+    const refusal = doorFor(user, 'farmer');
+    if (refusal) return refusal;
+    if (offer.farmer !== user) return 'not_found';
+    if (offer.status === 'closed') return 'offer_closed';
+
+    const edited = { ...offer, ...patch };
+    const hasNewTerms = TERMS.some((term) => edited[term] !== offer[term]);
+    const isFrozen = pendingOn(offer).length > 0;
+    if (isFrozen && (hasNewTerms || edited.totalKg !== offer.totalKg)) return 'offer_has_pending_orders';
+    if (remainingKg(edited) < 0) return 'total_below_sold';
+
+    Object.assign(offer, patch);
+    if (hasNewTerms) offer.termsVersion += 1;
+    if (offer.status === 'closed' || remainingKg(offer) === 0) close(offer, 'offer_closed');
+    return offer;
+  }
+
+  order(buyer: ModelUser, offer: ModelOffer, request: OrderRequest, key: string): Outcome {
+    const { termsVersion = offer.termsVersion, ...asked } = request;
+    const create = () => {
+      if (offer.status !== 'active') return 'offer_not_active';
+      if (termsVersion !== offer.termsVersion) return 'offer_changed';
+      if (pendingOn(offer).some((order) => order.buyer === buyer)) return 'already_pending';
+      if (asked.requestedKg > remainingKg(offer)) return 'not_enough_quantity';
+
+      const undecided = { status: 'pending', rejectCode: null, rejectNote: null };
+      const order = { ...asked, ...undecided, offer, buyer, agreed: { ...offer } };
+      offer.orders.push(order);
+      this.orders.push(order);
+      offer.farmer.inbox.push({ type: 'order_created', order });
+      return order;
+    };
+    return doorFor(buyer, 'wholesaler') ?? once(buyer, key, JSON.stringify([offer.id, request]), create);
+  }
+
+  act(user: ModelUser, order: ModelOrder, action: Action, reason: string | null): Outcome {
+    const refusal = doorFor(user, action === 'cancel' ? 'wholesaler' : 'farmer');
+    if (refusal) return refusal;
+    if (user !== order.buyer && user !== order.offer.farmer) return 'not_found';
+    if (order.status !== (action === 'complete' ? 'accepted' : 'pending')) return 'invalid_transition';
+
+    if (action === 'complete') order.status = 'completed';
+    if (action === 'cancel') decide(order, 'cancelled');
+    if (action === 'reject') decide(Object.assign(order, { rejectNote: reason }), 'rejected');
+    if (action === 'accept') {
+      if (order.requestedKg > remainingKg(order.offer)) return 'not_enough_quantity';
+      decide(order, 'accepted');
+      if (remainingKg(order.offer) === 0) close(order.offer, 'sold_out');
+    }
+    return order;
+  }
+
+  deleteAccount(user: ModelUser): Outcome {
+    if (user.deleted) return 'unauthenticated';
+    user.deleted = true;
+    for (const offer of this.offers.filter(({ farmer }) => farmer === user)) {
+      close(offer, 'offer_closed');
+      offer.note = null;
+      for (const order of offer.orders) order.rejectNote = null;
+    }
+    for (const order of this.orders.filter(({ buyer }) => buyer === user)) {
+      if (order.status === 'pending') decide(order, 'cancelled');
+      order.message = null;
+    }
+    return null;
+  }
+}
