@@ -1,14 +1,7 @@
 // Morocco's offset in the zone data of older phones. Half an hour after midnight there, UTC is still on yesterday.
 process.env.TZ = 'Etc/GMT-1';
 
-const NEEDS_BABEL = [
-  '@?react-native',
-  '@?expo',
-  '@react-navigation',
-  'lucide-react-native',
-  'nativewind',
-  'sonner-native',
-];
+const NEEDS_BABEL = ['@?react-native', '@?expo', '@react-navigation', 'lucide-react-native', 'nativewind'];
 
 function nativeProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

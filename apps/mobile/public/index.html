@@ -20,6 +20,15 @@
       #root {
         display: flex;
       }
+      #starting {
+        margin: auto;
+        color: #117d39;
+        font: bold 24px sans-serif;
+        text-align: center;
+      }
+      #starting progress {
+        accent-color: currentColor;
+      }
     </style>
   </head>
   <body>
@@ -28,6 +37,12 @@
       <p lang="fr" dir="ltr">Activez JavaScript pour utiliser Marché Avicole.</p>
       <p lang="en" dir="ltr">Turn on JavaScript to use Poultry Market.</p>
     </noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- A first visit on a weak signal takes seconds. The app replaces this when it arrives. -->
+      <label id="starting"
+        ><p lang="ar">سوق الدواجن</p>
+        <progress></progress
+      ></label>
+    </div>
   </body>
 </html>

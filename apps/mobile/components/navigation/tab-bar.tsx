@@ -37,19 +37,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             role="tab"
             aria-selected={current}
-            aria-label={count > 0 ? `${t(tab.label)}, ${t('offer.pendingOrders', { count })}` : t(tab.label)}
+            aria-label={
+              count > 0
+                ? `${t(tab.label)}, ${t('offer.pendingBadge', { figure: String(count) })}`
+                : t(tab.label)
+            }
             onPress={() => navigation.navigate(route.name, route.params)}
-            className="min-h-14 flex-1 items-center px-0.5 py-1.5 active:bg-muted"
+            className="min-h-14 flex-1 flex-col-reverse items-center justify-end px-0.5 py-1.5 active:bg-muted"
           >
+            <Text variant="caption" color={color} centered className="max-w-full">
+              {t(tab.label)}
+            </Text>
             <View
               className={cn('h-8 w-16 items-center justify-center rounded-full', current && 'bg-primary/10')}
             >
               <Icon glyph={tab.icon} color={current ? 'primary' : color} size={24} />
               {count > 0 && <CornerCount count={count} />}
             </View>
-            <Text variant="caption" color={color} centered className="max-w-full">
-              {t(tab.label)}
-            </Text>
           </Pressable>
         );
       })}

@@ -32,7 +32,11 @@ export function ActionBar({ error = null, writes, summary, children }: ActionBar
     <View className="gap-2 border-t border-border bg-card px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
       {(summary || error) && (
         // With large text these could push the buttons off the screen.
-        <ScrollView tabIndex={0} style={{ maxHeight: height * 0.3 }} contentContainerClassName="gap-2">
+        <ScrollView
+          tabIndex={0}
+          style={{ flexGrow: 0, maxHeight: height * 0.3 }}
+          contentContainerClassName="gap-2"
+        >
           <FailureNotice error={error} />
           {summary}
         </ScrollView>

@@ -34,7 +34,7 @@ export function DateInput({
         disabled={locked}
         onChange={(event) => onChange(event.target.value)}
         onClick={(event) => event.currentTarget.showPicker()}
-        className="absolute inset-0 size-full cursor-pointer opacity-0"
+        className="absolute -inset-px h-[calc(100%+2px)] w-[calc(100%+2px)] cursor-pointer opacity-0"
       />
     </View>
   );
