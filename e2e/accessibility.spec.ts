@@ -66,6 +66,8 @@ for (const look of LOOKS) {
       await phone.fill({ [profile.name]: 'Amina B' });
       await inspectScreen(phone, profile.edit);
       await inspectSheets(phone, common.back);
+      await phone.page.goto('/nowhere');
+      await inspectScreen(phone, common.appName, common.goHome);
     });
 
     test("the farmer's screens", async ({ open, market }) => {
@@ -84,6 +86,9 @@ for (const look of LOOKS) {
       await inspectSheets(phone, offer.changePrice, offer.close);
       await phone.tap(offer.edit);
       await inspectScreen(phone, phone.words.offerForm.editTitle);
+      await phone.tap(offer.seePending);
+      await inspectScreen(phone, orders.pendingTitle);
+      await phone.back();
       await phone.back();
       await phone.back();
       await phone.openTab(tabs.orders);

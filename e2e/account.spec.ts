@@ -1,4 +1,4 @@
-import { answerOf, orderIn, PASSWORD } from '../apps/server/test/support/traders';
+import { answerOf, ok, orderIn, PASSWORD } from '../apps/server/test/support/traders';
 import { expect, test } from './support/fixtures';
 import { SUPPORT_CONTACT } from './support/market';
 import { record } from './support/network';
@@ -79,6 +79,13 @@ test('a clock two years fast signs no one out, and time causes one refresh', asy
   await phone.tap('Refresh');
   await expect(phone.cards).toHaveCount(2);
   expect(refreshes).toHaveLength(1);
+
+  // Only a refused refresh returns to Welcome.
+  await ok(
+    buyer.send('PUT', '/me/password', { currentPassword: PASSWORD, newPassword: 'two trucks tonight' }),
+  );
+  await phone.page.reload();
+  await phone.expectWelcome();
 });
 
 test.describe('with tokens that last seconds', () => {

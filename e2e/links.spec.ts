@@ -20,7 +20,7 @@ test('a link to an order holds through sign-in, reload and Back', async ({ open,
   await expect(phone.title).toHaveText('My offers');
 });
 
-test('a link to an offer holds through an interrupted onboarding', async ({ open, farmer, market }) => {
+test('a link to an offer holds through sign-in and onboarding', async ({ open, farmer, market }) => {
   const phone = await open(null, `/offer/${(await farmer.offer()).id}`);
   await phone.enter((await market.newcomer()).me.identifier);
   await phone.fill({ Name: 'Hassan', 'Contact phone': '+212 6 12 34 56 78' });
