@@ -333,12 +333,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
   },
   notifications: {
     title: 'الإشعارات',
-    withUnread_zero: 'الإشعارات، لا جديد',
-    withUnread_one: 'الإشعارات، واحد غير مقروء',
-    withUnread_two: 'الإشعارات، اثنان غير مقروءين',
-    withUnread_few: 'الإشعارات، {{count, number}} غير مقروءة',
-    withUnread_many: 'الإشعارات، {{count, number}} غير مقروء',
-    withUnread_other: 'الإشعارات، {{count, number}} غير مقروء',
+    withUnread: 'الإشعارات، غير المقروءة: {{figure}}',
     unread: 'غير مقروء',
     markAllRead: 'اعتبار الكل مقروءاً',
     empty: 'لا إشعارات بعد',

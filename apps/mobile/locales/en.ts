@@ -314,8 +314,7 @@ export const en = {
   },
   notifications: {
     title: 'Notifications',
-    withUnread_one: 'Notifications, {{count, number}} unread',
-    withUnread_other: 'Notifications, {{count, number}} unread',
+    withUnread: 'Notifications, {{figure}} unread',
     unread: 'Unread',
     markAllRead: 'Mark all as read',
     empty: 'No notifications yet',

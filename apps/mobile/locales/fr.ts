@@ -320,9 +320,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
   },
   notifications: {
     title: 'Notifications',
-    withUnread_one: 'Notifications, {{count, number}} non lue',
-    withUnread_many: 'Notifications, {{count, number}} non lues',
-    withUnread_other: 'Notifications, {{count, number}} non lues',
+    withUnread: 'Notifications, non lues\u00a0: {{figure}}',
     unread: 'Non lue',
     markAllRead: 'Tout marquer comme lu',
     empty: 'Aucune notification',

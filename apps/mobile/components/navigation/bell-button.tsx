@@ -9,7 +9,8 @@ import { useUnreadCount } from '@/hooks/use-notifications';
 export function BellButton(): ReactElement {
   const { t } = useWords();
   const unread = useUnreadCount();
-  const label = unread > 0 ? t('notifications.withUnread', { count: unread }) : t('notifications.title');
+  const label =
+    unread > 0 ? t('notifications.withUnread', { figure: String(unread) }) : t('notifications.title');
   return (
     <IconButton label={label} icon={Bell} color="primary" onPress={() => router.navigate('/notifications')}>
       {unread > 0 && <CornerCount count={unread} />}

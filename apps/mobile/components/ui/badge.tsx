@@ -32,8 +32,7 @@ export function CornerCount({ count }: { count: number }): ReactElement {
   return (
     <View aria-hidden className="absolute end-0 top-0 min-w-5 rounded-full bg-danger-fill px-1">
       <Text variant="caption" color="danger-foreground" centered>
-        {Math.min(count, 99)}
-        {count > 99 && '+'}
+        {count}
       </Text>
     </View>
   );

@@ -66,8 +66,10 @@ export async function api(
     threshold: 512,
     globalDecompression: false,
   });
-  await app.register(openApi);
   app.setNotFoundHandler(answerNotFound);
+  // Or the web build's own wildcard would answer, outside the API's headers and limits.
+  app.get('/*', { config: { access: 'public' } }, answerNotFound);
+  await app.register(openApi);
 
   await app.register(sessionRoutes, { sessions });
   await app.register(accountRoutes, { market });

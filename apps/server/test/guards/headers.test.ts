@@ -22,6 +22,7 @@ it('keeps every answer of the API, refusals too, out of caches and from being re
       callRoute(server, route, scene, scene[route.roles[0]!]),
     ),
     scene.farmer.get('/offers/%zz'),
+    scene.farmer.get('/no-such-route'),
     scene.farmer.send('POST', '/<script>'),
     scene.farmer.sendRaw('POST', '/offers', '<script>'),
   ]);
