@@ -18,7 +18,8 @@ it('has a row for every route that the server registers', async () => {
   await app.ready();
   const routed = app.printRoutes({ commonPrefix: false }).match(/\b(GET|POST|PUT|PATCH|DELETE|OPTIONS)\b/g);
   await app.close();
-  expect(routed).toHaveLength(ROUTES.length);
+  // One more is the wildcard that answers "not found".
+  expect(routed).toHaveLength(ROUTES.length + 1);
 });
 
 it.each(ROUTES.filter(({ openTo }) => openTo !== 'anyone'))(
