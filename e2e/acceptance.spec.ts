@@ -1,4 +1,4 @@
-// The product's twelve acceptance checks, in their own English words and figures.
+// The product's twelve basic promises, from signing up to completing a deal.
 import { newEmail, ok } from '../apps/server/test/support/traders';
 import { asRead, expect, test } from './support/fixtures';
 import { cutApi, record } from './support/network';

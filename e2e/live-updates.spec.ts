@@ -29,7 +29,8 @@ test("the farmer's stock bar, counts, bell and inbox follow orders", async ({
   await phone.cards.first().click();
   await expect(phone.screen).toShow('Cancelled', 'Volailles du Sud');
   await phone.back();
-  await expect(unread).toHaveCount(2);
+  // Both of that order's rows are read now.
+  await expect(unread).toHaveCount(1);
   await phone.tap('Mark all as read');
   await expect(unread).toHaveCount(0);
   await phone.back();

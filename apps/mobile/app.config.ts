@@ -67,6 +67,8 @@ const config: ExpoConfig = {
   scheme: 'poultry-market',
   version,
   orientation: 'portrait',
+  // The app sets light or dark itself, which a fixed style here would forbid.
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: Object.fromEntries(
     Object.entries(NAMES).map(([language, name]) => [
@@ -89,8 +91,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: IDENTIFIER,
     buildNumber: String(BUILD_NUMBER),
-    // The app sets light or dark itself, which a fixed style here would forbid.
-    userInterfaceStyle: 'automatic',
     config: { usesNonExemptEncryption: false },
   },
   web: { output: 'single', name: NAMES.ar, lang: 'ar', themeColor: GREEN, favicon: './assets/favicon.png' },

@@ -1,7 +1,9 @@
 import type { Counts, Info, PasswordChange, RegionCode, Role } from '@poultry-market/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
+import { ApiError, isOutcomeUnknown } from '@/lib/failures';
 import { queryKeys } from '@/lib/query-keys';
 
 /** For the screens behind sign-in. Both are null for the one render in which a session ends. */
@@ -21,10 +23,29 @@ export function useCounts(): Counts | undefined {
   }).data;
 }
 
+/** Brings the session's copy of the profile up to date, on mount and on return to the app. */
+export function useProfileRefresh(): UseQueryResult<true> {
+  const { reloadProfile } = useSession();
+  return useQuery({
+    queryKey: queryKeys.profile,
+    queryFn: ({ signal }) => reloadProfile(signal).then(() => true as const),
+    gcTime: 0,
+  });
+}
+
 export function useServerInfo(): UseQueryResult<Info> {
   return useQuery({ queryKey: queryKeys.info, queryFn: ({ signal }) => api.get<Info>('/info', { signal }) });
 }
 
-export function changePassword(change: PasswordChange): Promise<void> {
-  return api.send('PUT', '/me/password', { body: change });
+export function useChangePassword(): (change: PasswordChange) => Promise<void> {
+  const mayHaveChanged = useRef(false);
+  const send = (body: PasswordChange): Promise<void> => api.send('PUT', '/me/password', { body });
+  return (change) =>
+    send(change).catch((error: unknown) => {
+      mayHaveChanged.current ||= isOutcomeUnknown(error);
+      if (!mayHaveChanged.current || !(error instanceof ApiError && error.code === 'wrong_password'))
+        throw error;
+      // After a lost reply the new password may be the current one already.
+      return send({ ...change, currentPassword: change.newPassword });
+    });
 }

@@ -9,6 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 import { api } from '@/lib/api';
+import { ApiError } from '@/lib/failures';
+import { refreshQueries } from '@/lib/refresh-queries';
 
 export interface Resource {
   path: string;
@@ -42,6 +44,19 @@ export function fetchDetail<Item>(resource: Resource, id: string, signal?: Abort
   return api.get<Item>(`${resource.path}/${encodeURIComponent(id)}`, { signal });
 }
 
+/** By the row's own plain fields: the detail's parties carry more than the row's. */
+function contradicts(item: object, row: object | undefined): boolean {
+  const fresh = new Map(Object.entries(item));
+  return Object.entries(row ?? {}).some(
+    ([field, value]) => typeof value !== 'object' && fresh.get(field) !== value,
+  );
+}
+
+/** So that Back does not return to a card which the detail has just shown to be wrong. */
+function refreshLists(client: QueryClient, { lists }: Resource): void {
+  if (client.isFetching({ queryKey: lists }) === 0) void refreshQueries(client, [lists]);
+}
+
 /** Opens at once, and offline, from the row that was tapped; the server's fuller answer follows. */
 export function useDetail<Item extends { id: string }>(resource: Resource, id: string): UseQueryResult<Item> {
   const client = useQueryClient();
@@ -56,7 +71,17 @@ export function useDetail<Item extends { id: string }>(resource: Resource, id: s
 
   return useQuery<Item>({
     queryKey: resource.detail(id),
-    queryFn: ({ signal }) => fetchDetail<Item>(resource, id, signal),
+    queryFn: async ({ signal }) => {
+      try {
+        const item = await fetchDetail<Item>(resource, id, signal);
+        if (contradicts(item, listed()?.item)) refreshLists(client, resource);
+        return item;
+      } catch (error) {
+        if (error instanceof ApiError && error.code === 'not_found' && listed())
+          refreshLists(client, resource);
+        throw error;
+      }
+    },
     initialData: () => listed()?.item as Item,
     initialDataUpdatedAt: () => listed()?.at,
   });

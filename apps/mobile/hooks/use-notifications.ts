@@ -8,8 +8,10 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
+import { isOnline } from '@/lib/connectivity';
 import { queryKeys } from '@/lib/query-keys';
 import { refreshQueries } from '@/lib/refresh-queries';
 
@@ -73,6 +75,20 @@ export function useMarkRead(): UseMutationResult<void, Error, string> {
     mutationFn: (id: string) => api.send<void>('POST', `/notifications/${id}/read`),
     onSuccess: (_reply, id) => showAsRead(id),
   });
+}
+
+/** Opening an order, from wherever, is reading what the inbox says of it. */
+export function useMarkReadOnOpening(orderId: string): void {
+  const client = useQueryClient();
+  const { mutateAsync } = useMarkRead();
+  useEffect(() => {
+    const pages = isOnline() ? (client.getQueryData<Inbox>(queryKeys.inbox)?.pages ?? []) : [];
+    const unread = pages
+      .flatMap((page) => page.items)
+      .filter((item) => item.orderId === orderId && !item.read);
+    // One that fails stays unread, which the inbox shows.
+    void Promise.allSettled(unread.map((item) => mutateAsync(item.id)));
+  }, [client, mutateAsync, orderId]);
 }
 
 export function useMarkAllRead(): UseMutationResult<void, Error, void> {

@@ -6,6 +6,7 @@ import {
   type FieldValues,
   type Path,
   useForm,
+  type UseFormSetFocus,
   type UseFormSetValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
@@ -15,6 +16,8 @@ import { type Submission, useAttempt } from './use-attempt';
 interface FormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   initial: Values;
+  /** Fields that the user has not touched keep up with `initial`, which may first come from an old cache. */
+  follows?: boolean;
   save: (output: Output) => Promise<unknown>;
   /** A save of unknown outcome. Submitting repeats it unchecked: the stock may have moved because of it. */
   unsettled?: Output | null;
@@ -23,6 +26,7 @@ interface FormOptions<Values extends FieldValues, Output> {
 export interface SchemaForm<Values extends FieldValues, Output> extends Submission {
   control: Control<Values, unknown, Output>;
   setValue: UseFormSetValue<Values>;
+  setFocus: UseFormSetFocus<Values>;
   running: RefObject<boolean>;
   dirty: boolean;
   /** For a write that must be settled as it was sent before anything in it changes. */
@@ -34,10 +38,14 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   options: FormOptions<Values, Output>,
 ): SchemaForm<Values, Output> {
   const { schema, initial, save } = options;
-  const { control, setValue, setError, handleSubmit, formState } = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    defaultValues: initial as DefaultValues<Values>,
-  });
+  const { control, setValue, setFocus, setError, handleSubmit, formState } = useForm<Values, unknown, Output>(
+    {
+      resolver: zodResolver(schema),
+      defaultValues: initial as DefaultValues<Values>,
+      values: options.follows ? initial : undefined,
+      resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+    },
+  );
   const [refusedFields, setRefusedFields] = useState(false);
 
   const attempt = useAttempt(async (output: Output) => {
@@ -59,12 +67,13 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   return {
     control,
     setValue,
+    setFocus,
     submit: () => (repeat === null ? void handleSubmit(attempt.submit)() : attempt.submit(repeat)),
     running: attempt.running,
     busy: attempt.busy,
     error: refusedFields ? null : attempt.error,
     unsettled,
-    dirty: formState.isDirty,
+    dirty: Object.keys(formState.dirtyFields).length > 0,
     locked: attempt.busy || unsettled,
   };
 }

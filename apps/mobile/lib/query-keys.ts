@@ -21,6 +21,7 @@ export const queryKeys = {
   notifications: ['notifications'],
   inbox: ['notifications', 'list'],
 
+  profile: ['profile'],
   counts: ['counts'],
   groups: ['groups'],
   info: ['info'],

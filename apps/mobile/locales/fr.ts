@@ -50,8 +50,8 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     completed: 'Terminée',
   },
   orderTabs: {
-    pending: 'Attente',
-    underReview: 'En examen',
+    pending: 'À traiter',
+    underReview: 'En cours',
     accepted: 'Acceptées',
     rejected: 'Refusées',
     completed: 'Terminées',
@@ -166,7 +166,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     offers_other: '{{count, number}} offres',
   },
   metrics: { weight: 'Poids', remaining: 'Reste', price: 'Prix', quantity: 'Quantité' },
-  stock: { sold: 'Vendu', asked: 'Demandé', free: 'Libre', unsold: 'Invendu' },
+  stock: { sold: 'Vendu', asked: 'Demandé', free: 'Disponible', unsold: 'Invendu' },
   myOffers: {
     new: 'Nouvelle offre',
     empty: 'Aucune offre pour le moment – créez la première',
@@ -259,6 +259,8 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     call: 'Appeler le {{number}}',
     callFailed: "L'appel n'a pas démarré. Composez vous-même le {{number}}.",
     birdWeight: '{{kg}} le sujet',
+    noLongerFitsAdvice:
+      'L’éleveur ne peut pas accepter cette commande telle quelle. Vous pouvez l’annuler et commander moins.',
     seeOffer: "Voir l'offre",
     dateMoved: "La date a changé. À la commande, c'était le {{date}}.",
     leftAfter: 'Reste après acceptation',
@@ -269,12 +271,12 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     rejectWith: 'Refuser\u00a0: {{reason}}',
     otherReason: 'Donner un autre motif',
     ownWords: 'Avec vos mots (facultatif)',
-    again: 'Redemander (reste {{kg}})',
+    again: 'Commander à nouveau (reste {{kg}})',
     othersPending_one: "Vous avez encore {{count, number}} autre commande en cours d'examen",
     othersPending_many: "Vous avez encore {{count, number}} d'autres commandes en cours d'examen",
     othersPending_other: "Vous avez encore {{count, number}} autres commandes en cours d'examen",
     othersPendingAdvice: "Annulez ce dont vous n'avez plus besoin avant qu'un éleveur ne l'accepte.",
-    seeOthers: 'Voir les commandes en examen',
+    seeOthers: 'Voir ces commandes',
   },
   orderActions: {
     accept: {
@@ -311,7 +313,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     all: 'Tout le reste ({{kg}})',
     message: "Message à l'éleveur (facultatif)",
     notReserved: "Rien n'est réservé tant que l'éleveur n'a pas accepté.",
-    noFees: "Il n'y a aucuns frais.",
+    noFees: "C'est sans frais.",
     confirm: 'Confirmer la commande',
     sent: 'Commande envoyée',
     before: 'Avant',
@@ -347,13 +349,14 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     title: 'Quitter sans enregistrer\u00a0?',
     text: 'Votre saisie sera perdue.',
     discard: 'Quitter',
-    stay: 'Continuer',
+    stay: 'Rester',
   },
   failures: {
     network: 'Le serveur ne répond pas. Vérifiez votre réseau et réessayez.',
     unexpected: 'Une erreur est survenue. Réessayez.',
     unsettled: "Pas de réponse\u00a0: l'envoi a peut-être abouti",
-    unsettledAdvice: 'Touchez Réessayer pour le savoir. Il ne comptera jamais deux fois.',
+    unsettledAdvice:
+      'Voici votre dernier envoi. Touchez Réessayer pour le savoir. Il ne comptera jamais deux fois.',
   },
   rejectReasons: {
     sold_out: 'Stock épuisé',

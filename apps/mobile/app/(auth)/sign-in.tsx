@@ -2,5 +2,5 @@ import type { ReactElement } from 'react';
 import { CredentialsForm } from '@/components/account/credentials-form';
 
 export default function SignInRoute(): ReactElement {
-  return <CredentialsForm newAccount={false} />;
+  return <CredentialsForm startNew={false} />;
 }

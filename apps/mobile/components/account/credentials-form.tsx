@@ -1,6 +1,5 @@
 import { type Credentials, loginBody, registerBody } from '@poultry-market/domain';
-import { router } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { FormBody, Screen } from '@/components/ui/screen';
@@ -26,7 +25,9 @@ function useRegistration(): (credentials: Credentials) => Promise<void> {
   };
 }
 
-export function CredentialsForm({ newAccount }: { newAccount: boolean }): ReactElement {
+export function CredentialsForm({ startNew }: { startNew: boolean }): ReactElement {
+  // Switched in place, so that what was typed stays.
+  const [newAccount, setNewAccount] = useState(startNew);
   const { t } = useWords();
   const { signIn } = useSession();
   const register = useRegistration();
@@ -50,7 +51,7 @@ export function CredentialsForm({ newAccount }: { newAccount: boolean }): ReactE
           kind="identifier"
           label={t('auth.identifier')}
           hint={t('auth.identifierHint')}
-          onSubmit={form.submit}
+          onSubmit={() => form.setFocus('password')}
         />
         <TextField
           control={form.control}
@@ -64,7 +65,7 @@ export function CredentialsForm({ newAccount }: { newAccount: boolean }): ReactE
         <Button
           variant="link"
           label={t(newAccount ? 'auth.haveAccount' : 'auth.needAccount')}
-          onPress={() => router.replace(newAccount ? '/sign-in' : '/sign-up')}
+          onPress={() => setNewAccount(!newAccount)}
         />
       </FormBody>
     </Screen>

@@ -6,12 +6,13 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { changePassword } from '@/hooks/use-account';
+import { useChangePassword } from '@/hooks/use-account';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
+  const changePassword = useChangePassword();
   const form = useSchemaForm({
     schema: passwordBody,
     initial: { currentPassword: '', newPassword: '' },

@@ -10,6 +10,7 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
+import { useProfileRefresh } from '@/hooks/use-account';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { regionChoices } from './region-choices';
 
@@ -18,6 +19,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
   const words = useWords();
   const { t } = words;
   const { saveProfile, signOut } = useSession();
+  useProfileRefresh();
   const onboarding = user.role === null;
   const phone = user.phone ?? readPhone(user.identifier);
   const form = useSchemaForm({
@@ -28,6 +30,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
       region: user.region ?? '',
       phone: phone ? formatPhone(phone) : '',
     },
+    follows: true,
     save: (profile) => saveProfile(profile).then(onSaved),
   });
   const { control } = form;

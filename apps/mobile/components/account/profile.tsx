@@ -12,6 +12,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
+import { useProfileRefresh } from '@/hooks/use-account';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { PasswordSheet } from './password-sheet';
 import { LanguagePicker, ThemePicker } from './preference-pickers';
@@ -21,6 +22,7 @@ export function Profile(): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const { user, signOut } = useSession();
+  useProfileRefresh();
   const [sheet, setSheet] = useState<'password' | 'delete' | null>(null);
   if (!user?.role || !user.displayName || !user.region || !user.phone) return null;
 

@@ -1,8 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { IconButton } from '@/components/ui/button';
-import { RefreshCw } from '@/components/ui/icons';
+import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
-import { useWords } from '@/context/language';
 import type { Paged } from '@/hooks/use-paged';
 import { BellButton } from './bell-button';
 
@@ -13,17 +11,10 @@ interface ListScreenProps extends PropsWithChildren {
   back?: boolean;
 }
 
-/** Its Refresh button is for those who do not know to pull, and for browsers, where pulling does nothing. */
 export function ListScreen({ title, list, back, children }: ListScreenProps): ReactElement {
-  const { t } = useWords();
   const actions = (
     <>
-      <IconButton
-        label={t('common.refresh')}
-        icon={RefreshCw}
-        color={list.refreshing ? 'outline' : 'primary'}
-        onPress={list.refresh}
-      />
+      <RefreshButton busy={list.refreshing} onPress={list.refresh} />
       {!back && <BellButton />}
     </>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useOrders } from '@/hooks/use-orders';
 import { usePush } from '@/hooks/use-push';
 
 const openOrder = (orderId: string): void => router.navigate(`/order/${orderId}`);
@@ -8,5 +9,7 @@ const openOrder = (orderId: string): void => router.navigate(`/order/${orderId}`
 export function LiveConnection(): null {
   useLiveUpdates();
   usePush(openOrder);
+  // Keeps each accepted order, with its phone number, in the cache for a farm with no signal.
+  useOrders({ statuses: ['accepted'] });
   return null;
 }

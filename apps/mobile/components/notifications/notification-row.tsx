@@ -5,9 +5,7 @@ import { Pressable, View } from 'react-native';
 import { ORDER_LOOKS } from '@/components/orders/order-badge';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
-import { useMarkRead } from '@/hooks/use-notifications';
 import { cn } from '@/lib/cn';
 import { notificationText } from '@/lib/i18n/notification-text';
 
@@ -20,19 +18,12 @@ const ANNOUNCED_STATUS: Record<NotificationType, OrderStatus> = {
 
 export const NotificationRow = memo(function NotificationRow({ item }: { item: Notification }): ReactElement {
   const words = useWords();
-  const online = useOnline();
-  const markRead = useMarkRead();
   const { title, body } = notificationText(item, words);
   const { icon, tone } = ORDER_LOOKS[ANNOUNCED_STATUS[item.type]];
-
-  function open(): void {
-    if (!item.read && online) markRead.mutate(item.id);
-    router.navigate(`/order/${item.orderId}`);
-  }
   return (
     <Pressable
       role="link"
-      onPress={open}
+      onPress={() => router.navigate(`/order/${item.orderId}`)}
       className={cn(
         'flex-row gap-3 rounded-xl border p-3 active:bg-muted',
         item.read ? 'border-border bg-card' : 'border-primary/20 bg-primary/5',

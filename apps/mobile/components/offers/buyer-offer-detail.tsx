@@ -13,7 +13,7 @@ import { offerText } from '@/lib/i18n/shared-text';
 import { OfferFacts } from './offer-facts';
 import { OfferHeadline } from './offer-headline';
 
-export function PendingOrderBar({ orderId }: { orderId: string }): ReactElement {
+function PendingOrderBar({ orderId }: { orderId: string }): ReactElement {
   const { t } = useWords();
   return (
     <ActionBar summary={<Notice tone="warning" icon={Clock} title={t('errors.already_pending')} />}>
@@ -22,7 +22,7 @@ export function PendingOrderBar({ orderId }: { orderId: string }): ReactElement 
   );
 }
 
-function OrderBar({ offer }: { offer: Offer }): ReactElement {
+export function OrderBar({ offer }: { offer: Offer }): ReactElement {
   const { t } = useWords();
   if (offer.myPendingOrderId) return <PendingOrderBar orderId={offer.myPendingOrderId} />;
   const open = offer.status === 'active';

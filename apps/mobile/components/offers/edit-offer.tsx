@@ -14,20 +14,22 @@ export function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
   const words = useWords();
   const toast = useToast();
   const change = useChangeOffer(offer.id);
-  const [opened] = useState(offer);
   const form = useSchemaForm({
-    schema: offerForm(today(), opened.availableFrom),
-    initial: offerAsTyped(opened, words),
+    schema: offerForm(today(), offer.availableFrom),
+    initial: offerAsTyped(offer, words),
+    follows: true,
     save: async (wanted) => {
-      const { status } = await change(patchBetween(opened, wanted));
+      const { status } = await change(patchBetween(offer, wanted));
       toast(words.t('common.saved'));
       router.dismissTo(`/my-offers?tab=${status}`);
     },
   });
   const held = isLockedByOrders(offer.pendingOrders ?? 0);
+  // An order that arrives mid-edit locks nothing already typed, which could then be neither saved nor undone.
+  const [heldWhenClean, setHeldWhenClean] = useState(held);
+  if (!form.dirty && heldWhenClean !== held) setHeldWhenClean(held);
   return (
-    // An order that arrives mid-edit locks nothing already typed, which could then be neither saved nor undone.
-    <OfferForm form={form} termsLocked={held && isLockedByOrders(opened.pendingOrders ?? 0)}>
+    <OfferForm form={form} termsLocked={held && heldWhenClean}>
       {held && <PendingLock offer={offer} />}
       {offer.status === 'closed' && <Notice tone="muted" title={words.t('errors.offer_closed')} />}
     </OfferForm>

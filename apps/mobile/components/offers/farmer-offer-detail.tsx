@@ -9,6 +9,7 @@ import { Banknote, CopyPlus, Pause, Pencil, Play, Weight } from '@/components/ui
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useChangeOffer } from '@/hooks/use-offers';
@@ -38,13 +39,11 @@ function ManageBar({ offer, onCloseOffer }: { offer: Offer; onCloseOffer: () => 
   const toggle = useAttempt(() => change({ status: paused ? 'active' : 'paused' }));
   return (
     <ActionBar writes error={toggle.error}>
-      <Button
-        writes
+      <SubmitButton
         variant="outline"
         icon={paused ? Play : Pause}
         label={t(paused ? 'offer.resume' : 'offer.pause')}
-        busy={toggle.busy}
-        onPress={toggle.submit}
+        submission={toggle}
       />
       <Button
         writes
@@ -68,7 +67,8 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
       <PostAgain offer={offer} variant="primary" />
     </ActionBar>
   ) : (
-    <ManageBar offer={offer} onCloseOffer={() => setSheet('close')} />
+    // A new status is a new bar, so neither a second tap nor a retry can undo the change.
+    <ManageBar key={offer.status} offer={offer} onCloseOffer={() => setSheet('close')} />
   );
   return (
     <ScrollBody footer={footer}>
@@ -99,7 +99,7 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
         </Row>
       )}
       <OrderGroups offerId={offer.id} statuses={['accepted', 'completed', 'rejected', 'cancelled']} />
-      {sheet && <OfferSheet name={sheet} offer={offer} open={setSheet} />}
+      {sheet && <OfferSheet name={sheet} offer={offer} onClose={() => setSheet(null)} />}
     </ScrollBody>
   );
 }

@@ -1,6 +1,6 @@
 import { type FormText, type NewOffer, type Offer, offerForm } from '@poultry-market/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/use-account';
@@ -15,9 +15,10 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
   const toast = useToast();
   const { homeRegion } = useTrader();
   const { unsettled, create } = usePostOffer();
+  const [restored] = useState(unsettled);
 
   function initial(): FormText<NewOffer> {
-    if (unsettled) return offerAsTyped(unsettled, words);
+    if (restored) return offerAsTyped(restored, words);
     const availableFrom = earlier && earlier.availableFrom > today() ? earlier.availableFrom : today();
     if (earlier) return offerAsTyped({ ...earlier, availableFrom }, words);
     return {
@@ -34,6 +35,7 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
   const form = useSchemaForm({
     schema: offerForm(today()),
     initial: initial(),
+    follows: unsettled === null,
     unsettled,
     save: async (offer) => {
       await create(offer);

@@ -8,10 +8,10 @@ import {
   totalForRemaining,
   typedKilos,
 } from '@poultry-market/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/confirm-sheet';
 import { Banknote, Lock, Weight } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
@@ -29,27 +29,48 @@ export type OfferSheetName = 'price' | 'remaining' | 'close';
 
 interface OfferSheetProps {
   offer: Offer;
-  open: (name: OfferSheetName | null) => void;
+  onClose: () => void;
 }
 
-function useSaveAndClose({ offer, open }: OfferSheetProps): (patch: OfferPatch) => Promise<void> {
+function useSaveAndClose({ offer, onClose }: OfferSheetProps): (patch: OfferPatch) => Promise<void> {
   const { t } = useWords();
   const toast = useToast();
   const change = useChangeOffer(offer.id);
   return async (patch) => {
     const { status } = await change(patch);
     toast(t(status === 'closed' ? 'rejectReasons.offer_closed' : 'common.saved'));
-    open(null);
+    onClose();
+  };
+}
+
+function useCloseSheet(props: OfferSheetProps): ConfirmSheetProps {
+  const { t } = useWords();
+  const save = useSaveAndClose(props);
+  const count = props.offer.pendingOrders ?? 0;
+  return {
+    title: t('closeOffer.title'),
+    icon: Lock,
+    tone: 'danger',
+    confirmLabel: t('closeOffer.confirm'),
+    submission: useAttempt(() => save({ status: 'closed' })),
+    onClose: props.onClose,
+    children: (
+      <>
+        {count > 0 && <Notice tone="warning" title={t('closeOffer.rejects', { count })} />}
+        <Text>{t('closeOffer.text')}</Text>
+      </>
+    ),
   };
 }
 
 function PriceSheet(props: OfferSheetProps): ReactElement {
-  const { offer, open } = props;
+  const { offer, onClose } = props;
   const words = useWords();
   const { t } = words;
   const form = useSchemaForm({
     schema: priceForm,
     initial: { pricePerKgMad: words.editable(offer.pricePerKgMad) },
+    follows: true,
     save: useSaveAndClose(props),
   });
   const hint = useMarketHint(offer.region);
@@ -60,7 +81,7 @@ function PriceSheet(props: OfferSheetProps): ReactElement {
       confirmLabel={t('common.save')}
       submission={form}
       dirty={form.dirty}
-      onClose={() => open(null)}
+      onClose={onClose}
     >
       <TextField
         control={form.control}
@@ -77,7 +98,7 @@ function PriceSheet(props: OfferSheetProps): ReactElement {
 }
 
 function RemainingSheet(props: OfferSheetProps): ReactElement {
-  const { offer, open } = props;
+  const { offer, onClose } = props;
   const words = useWords();
   const { t } = words;
   const save = useSaveAndClose(props);
@@ -85,12 +106,17 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
   const form = useSchemaForm({
     schema,
     initial: { remainingKg: words.editable(offer.remainingKg) },
+    follows: true,
     save: ({ remainingKg }) => save({ totalKg: totalForRemaining(offer, remainingKg) }),
   });
   const typed = useWatch({ control: form.control, name: 'remainingKg' });
   const kg = typedKilos.safeParse(typed).data;
   const mustClose =
     schema.safeParse({ remainingKg: typed }).error?.issues[0]?.message === 'correction_too_low';
+  const [closing, setClosing] = useState(false);
+  const closeSheet = useCloseSheet(props);
+  // The same window with other contents: iOS will not present one while another is leaving.
+  if (closing) return <ConfirmSheet {...closeSheet} />;
   return (
     <ConfirmSheet
       title={t('offer.correctRemaining')}
@@ -98,7 +124,7 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
       confirmLabel={t('common.save')}
       submission={form}
       dirty={form.dirty}
-      onClose={() => open(null)}
+      onClose={onClose}
     >
       <Text variant="secondary">{t('offer.correctExplained', { kg: words.kg(soldKg(offer)) })}</Text>
       <TextField
@@ -113,42 +139,33 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
       />
       {kg === 0 && !mustClose && <Notice tone="warning" text={t('offer.zeroCloses')} />}
       {mustClose && (
-        <Button variant="caution" icon={Lock} label={t('offer.closeInstead')} onPress={() => open('close')} />
+        <Button
+          variant="caution"
+          icon={Lock}
+          label={t('offer.closeInstead')}
+          onPress={() => setClosing(true)}
+        />
       )}
     </ConfirmSheet>
   );
 }
 
 function CloseSheet(props: OfferSheetProps): ReactElement {
-  const { t } = useWords();
-  const save = useSaveAndClose(props);
-  const closing = useAttempt(() => save({ status: 'closed' }));
-  const count = props.offer.pendingOrders ?? 0;
-  return (
-    <ConfirmSheet
-      title={t('closeOffer.title')}
-      icon={Lock}
-      tone="danger"
-      confirmLabel={t('closeOffer.confirm')}
-      submission={closing}
-      onClose={() => props.open(null)}
-    >
-      {count > 0 && <Notice tone="warning" title={t('closeOffer.rejects', { count })} />}
-      <Text>{t('closeOffer.text')}</Text>
-    </ConfirmSheet>
-  );
+  return <ConfirmSheet {...useCloseSheet(props)} />;
 }
 
 export function OfferSheet({ name, ...props }: OfferSheetProps & { name: OfferSheetName }): ReactElement {
   const { t } = useWords();
+  // An order that arrives while a figure is being typed takes nothing away: saving then says why it cannot.
+  const [locked] = useState(() => isLockedByOrders(props.offer.pendingOrders ?? 0));
   if (name === 'close') return <CloseSheet {...props} />;
-  if (!isLockedByOrders(props.offer.pendingOrders ?? 0))
-    return name === 'price' ? <PriceSheet {...props} /> : <RemainingSheet {...props} />;
-
-  const close = (): void => props.open(null);
+  if (!locked) return name === 'price' ? <PriceSheet {...props} /> : <RemainingSheet {...props} />;
   return (
-    <Sheet title={t(name === 'price' ? 'offer.changePrice' : 'offer.correctRemaining')} onClose={close}>
-      <PendingLock offer={props.offer} onLeave={close} />
+    <Sheet
+      title={t(name === 'price' ? 'offer.changePrice' : 'offer.correctRemaining')}
+      onClose={props.onClose}
+    >
+      <PendingLock offer={props.offer} onLeave={props.onClose} />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Ban, Check, CheckCheck, Truck, X } from '@/components/ui/icons';
@@ -15,6 +16,7 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useOrderAction } from '@/hooks/use-orders';
+import { orderStatusName } from './order-badge';
 import { noLongerFits } from './order-card';
 import { OrderSheet } from './order-sheets';
 
@@ -59,7 +61,8 @@ function OrderAgainBar({ order }: { order: Order }): ReactElement {
 }
 
 export function OrderActions({ order, role }: { order: Order; role: Role }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const [sheet, setSheet] = useState<OrderAction | null>(null);
 
   function bar(): ReactElement | null {
@@ -84,13 +87,23 @@ export function OrderActions({ order, role }: { order: Order; role: Role }): Rea
     );
   }
 
+  // The order may move under an open sheet: by this very action, told by a live event, or by the other party.
+  const stillPossible = sheet !== null && availableActions(order.status, role).includes(sheet);
+  const overtaken = sheet !== null && !stillPossible && !hasTakenEffect(sheet, order.status);
   return (
     <>
-      {bar()}
-      {/* A live event may tell that it went through before, or in place of, the reply. */}
-      {sheet && !hasTakenEffect(sheet, order.status) && (
-        <OrderSheet action={sheet} order={order} onClose={() => setSheet(null)} />
+      {overtaken && (
+        <View className="px-4 pb-2">
+          <Notice
+            tone="warning"
+            title={orderStatusName(order.status, role, words)}
+            text={t('errors.invalid_transition')}
+            urgent
+          />
+        </View>
       )}
+      {bar()}
+      {stillPossible && <OrderSheet action={sheet} order={order} onClose={() => setSheet(null)} />}
     </>
   );
 }

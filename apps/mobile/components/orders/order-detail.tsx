@@ -11,10 +11,12 @@ import { Quote } from '@/components/ui/quote';
 import { ScrollBody } from '@/components/ui/screen';
 import { useWords } from '@/context/language';
 import { useCounts } from '@/hooks/use-account';
+import { useMarkReadOnOpening } from '@/hooks/use-notifications';
 import { dealText } from '@/lib/i18n/shared-text';
 import { CallButton } from './call-button';
 import { OrderActions } from './order-actions';
 import { OrderBadge } from './order-badge';
+import { noLongerFits } from './order-card';
 import { OrderTimeline } from './order-timeline';
 import { OrderTotals } from './order-totals';
 
@@ -68,6 +70,7 @@ function OfferSummary({ order }: { order: Order }): ReactElement {
 export function OrderDetail({ order, role }: { order: Order; role: Role }): ReactElement {
   const words = useWords();
   const { t } = words;
+  useMarkReadOnOpening(order.id);
   const other = role === 'farmer' ? order.buyer : order.farmer;
   const reason = words.rejection(order);
   return (
@@ -75,6 +78,13 @@ export function OrderDetail({ order, role }: { order: Order; role: Role }): Reac
       <Card>
         <OrderBadge status={order.status} />
         {reason !== '' && <Notice tone="danger" icon={CircleX} title={t('order.reason')} text={reason} />}
+        {role === 'wholesaler' && noLongerFits(order) && (
+          <Notice
+            tone="warning"
+            title={t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) })}
+            text={t('order.noLongerFitsAdvice')}
+          />
+        )}
         <PartySummary party={other} role={role === 'farmer' ? 'wholesaler' : 'farmer'} />
         {other.phone !== null && <CallButton phone={other.phone} />}
         <OrderTotals order={order} />

@@ -9,11 +9,11 @@ import {
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { PendingOrderBar } from '@/components/offers/buyer-offer-detail';
+import { OrderBar } from '@/components/offers/buyer-offer-detail';
 import { OfferMetrics } from '@/components/offers/offer-card';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { MapPin, Scale, Send } from '@/components/ui/icons';
+import { Calendar, MapPin, Scale, Send } from '@/components/ui/icons';
 import { IconLine, Spread } from '@/components/ui/layout';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice, UnsettledNotice } from '@/components/ui/notice';
@@ -98,7 +98,7 @@ function LiveTotal({ form, offer }: PartProps): ReactElement {
 export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { form, terms, change, resolveChange } = useOrderForm(live);
+  const { form, terms, change, dismissChange } = useOrderForm(live);
   const offer = { ...terms, remainingKg: live.remainingKg };
   const summary = (
     <>
@@ -107,8 +107,8 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
     </>
   );
   const footer =
-    live.myPendingOrderId && !form.locked ? (
-      <PendingOrderBar orderId={live.myPendingOrderId} />
+    (live.myPendingOrderId || live.status !== 'active') && !form.locked ? (
+      <OrderBar offer={live} />
     ) : (
       <ActionBar writes={!form.unsettled} error={form.unsettled ? null : form.error} summary={summary}>
         <SubmitButton icon={Send} label={t('orderForm.confirm')} submission={form} />
@@ -122,6 +122,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         <Spread>
           <IconLine icon={MapPin} text={words.region(offer.region)} />
           <IconLine icon={Scale} text={t(`scales.${offer.scaleType}`)} />
+          <IconLine icon={Calendar} text={words.availability(live.availableFrom)} />
         </Spread>
       </View>
       <Quantity form={form} offer={offer} />
@@ -134,13 +135,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         locked={form.locked}
       />
       <LeaveGuard dirty={form.dirty && !form.unsettled} sending={form.running} />
-      {change && (
-        <TermsChangedSheet
-          {...change}
-          submission={{ ...form, submit: () => resolveChange(true) }}
-          onClose={() => resolveChange(false)}
-        />
-      )}
+      {change && <TermsChangedSheet {...change} submission={form} onClose={dismissChange} />}
     </FormBody>
   );
 }

@@ -6,7 +6,7 @@ import {
   type OrderRequest,
 } from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
 import { fetchOffer } from '@/hooks/use-offers';
@@ -24,40 +24,44 @@ interface OrderFormState {
   form: SchemaForm<FormText<OrderRequest>, OrderRequest>;
   /** The terms on screen, and the only ones that an order is ever sent on. */
   terms: Offer;
+  /** While there is one, submitting orders on its new terms. */
   change: TermsChange | null;
-  /** Takes the changed terms onto the screen; with `send`, orders on them too. */
-  resolveChange: (send: boolean) => void;
+  /** Takes the new terms onto the form without ordering. */
+  dismissChange: () => void;
 }
 
 export function useOrderForm(offer: Offer): OrderFormState {
   const words = useWords();
   const toast = useToast();
   const { unsettled, create } = usePlaceOrder(offer.id);
-  // Held still while the offer refreshes behind it, so a price cannot move under the thumb.
+  // Held still from the first keystroke, so that a price cannot move under the thumb.
   const [terms, setTerms] = useState(offer);
-  // The same, for a save that starts before the next render.
-  const agreed = useRef(offer);
   const [change, setChange] = useState<TermsChange | null>(null);
 
-  function agreeTo(next: Offer): void {
-    agreed.current = next;
-    setTerms(next);
-  }
-
   async function place({ requestedKg, message }: OrderRequest): Promise<void> {
-    const seen = agreed.current;
+    const seen = change?.current ?? terms;
+    setTerms(seen);
+    setChange(null);
     try {
-      await create({ offerId: offer.id, requestedKg, message, termsVersion: seen.termsVersion });
+      const order = await create({
+        offerId: offer.id,
+        requestedKg,
+        message,
+        termsVersion: seen.termsVersion,
+      });
+      // The date is no term, so the server takes the order even if it has just moved. The buyer is told.
+      const date = order.offer.availableFrom;
+      const moved = date === offer.availableFrom ? '' : `\n${words.availability(date)}`;
+      toast(words.t('orderForm.sent') + moved);
+      router.dismissTo('/my-orders?tab=underReview');
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'offer_changed')) throw error;
       const current = await fetchOffer(offer.id);
       if (changedTerms(seen, current).length > 0) return setChange({ seen, current, requestedKg });
       // Nothing differs from the screen: they changed and changed back, or the try that was refused was an old one.
-      agreeTo(current);
+      setTerms(current);
       throw error;
     }
-    toast(words.t('orderForm.sent'));
-    router.dismissTo('/my-orders?tab=underReview');
   }
 
   const form = useSchemaForm({
@@ -66,11 +70,11 @@ export function useOrderForm(offer: Offer): OrderFormState {
     unsettled,
     save: place,
   });
+  if (!form.dirty && !form.locked && offer.termsVersion > terms.termsVersion) setTerms(offer);
 
-  function resolveChange(send: boolean): void {
-    if (change) agreeTo(change.current);
+  function dismissChange(): void {
+    if (change) setTerms(change.current);
     setChange(null);
-    if (send) form.submit();
   }
-  return { form, terms, change, resolveChange };
+  return { form, terms, change, dismissChange };
 }

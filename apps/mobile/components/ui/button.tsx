@@ -26,6 +26,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Disables it while offline. */
   writes?: boolean;
+  /** Takes no tap, without looking disabled. */
+  held?: boolean;
 }
 
 export function Button({
@@ -36,6 +38,7 @@ export function Button({
   busy,
   disabled,
   writes,
+  held,
 }: ButtonProps): ReactElement {
   const online = useOnline();
   const { colors } = useTheme();
@@ -46,7 +49,7 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={unavailable || busy}
+      disabled={unavailable || busy || held}
       onPress={() => onPress()}
       className={cn(
         'min-h-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-2xl border px-3 py-2 active:opacity-70',

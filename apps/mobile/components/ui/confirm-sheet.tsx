@@ -6,19 +6,13 @@ import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';
 import { SubmitButton } from './submit-button';
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   confirmLabel: string;
   submission: Submission;
-  disabled?: boolean;
 }
 
 /** A sheet that ends in one write: its consequence or its fields, then the way out and the way on. */
-export function ConfirmSheet({
-  confirmLabel,
-  submission,
-  disabled,
-  ...sheet
-}: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({ confirmLabel, submission, ...sheet }: ConfirmSheetProps): ReactElement {
   const { t } = useWords();
   return (
     <Sheet
@@ -27,10 +21,10 @@ export function ConfirmSheet({
         <ActionBar writes error={submission.error}>
           <Button variant="outline" label={t('common.notNow')} onPress={sheet.onClose} />
           <SubmitButton
+            key={confirmLabel}
             label={confirmLabel}
             variant={sheet.tone === 'danger' ? 'danger' : 'primary'}
             submission={submission}
-            disabled={disabled}
           />
         </ActionBar>
       }

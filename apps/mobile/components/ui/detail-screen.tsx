@@ -7,6 +7,7 @@ import { ApiError } from '@/lib/failures';
 import { Button } from './button';
 import { SearchX } from './icons';
 import { StaleNotice } from './paged-list';
+import { RefreshButton } from './refresh-button';
 import { Screen } from './screen';
 import { EmptyState, FailureState, Loading } from './states';
 
@@ -50,7 +51,12 @@ export function DetailScreen<Data>({
   }
 
   return (
-    <Screen title={title} back updatedAt={query.dataUpdatedAt}>
+    <Screen
+      title={title}
+      back
+      actions={<RefreshButton busy={query.isFetching} onPress={retry} />}
+      updatedAt={query.dataUpdatedAt}
+    >
       {body()}
     </Screen>
   );

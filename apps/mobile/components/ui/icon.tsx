@@ -4,10 +4,10 @@ import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
 import { cn } from '@/lib/cn';
 import type { ColorName } from '@/lib/palette';
-import { ArrowLeft, ChevronRight, LogOut, type LucideIcon, Send } from './icons';
+import { ArrowLeft, LogOut, type LucideIcon, Send } from './icons';
 import { type Tone, TONES } from './tones';
 
-const POINTING = new Set([ArrowLeft, ChevronRight, LogOut, Send]);
+const POINTING = new Set([ArrowLeft, LogOut, Send]);
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type RefObject, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useWords } from '@/context/language';
+import { guardUnload, undoHistoryStep } from '@/lib/browser-exit';
 import { ActionBar } from './action-bar';
 import { Button } from './button';
 import { TriangleAlert } from './icons';
@@ -19,9 +20,12 @@ export function LeaveGuard({ dirty, sending }: LeaveGuardProps): ReactElement | 
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(dirty, ({ data }) =>
-    sending.current ? navigation.dispatch(data.action) : setHeld(data.action),
-  );
+  useEffect(() => (dirty ? guardUnload() : undefined), [dirty]);
+  usePreventRemove(dirty, ({ data: { action } }) => {
+    if (sending.current) return navigation.dispatch(action);
+    if (action.type === 'RESET') undoHistoryStep();
+    setHeld(action);
+  });
 
   if (held === null) return null;
   const stay = (): void => setHeld(null);

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/context/language';
+import { useArmed } from '@/hooks/use-armed';
 import { IconButton } from './button';
 import { IconTile } from './icon';
 import { type LucideIcon, X } from './icons';
@@ -32,6 +33,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  const armed = useArmed();
   return (
     <Modal
       transparent
@@ -48,7 +50,7 @@ export function Sheet({
               aria-hidden
               tabIndex={-1}
               className="absolute inset-0"
-              onPress={dirty ? undefined : onClose}
+              onPress={armed && !dirty ? onClose : undefined}
             />
             <View className="max-h-[90%] w-full max-w-column self-center overflow-hidden rounded-t-4xl bg-card">
               <View className="flex-row items-center gap-3 pb-2 pe-3 ps-6 pt-5">

@@ -31,6 +31,14 @@ export const sessionActions = {
     saveSession({ ...requireSession(), user });
   },
 
+  /** Another device may have edited the profile. */
+  async reloadProfile(signal?: AbortSignal): Promise<void> {
+    const before = requireSession().user;
+    const user = await api.get<Me>('/me', { signal });
+    // A profile saved in the meantime is newer than this reply.
+    if (requireSession().user === before) saveSession({ ...requireSession(), user });
+  },
+
   /** Does not wait for the server. Offline it is never told, but the only copy of the tokens is gone. */
   async signOut(): Promise<void> {
     const ended = reloadSession();

@@ -140,7 +140,8 @@ describe('a wholesaler', () => {
     await buyer.order(offer);
     await openAppAs(buyer, '/my-orders');
     await see('Aicha');
-    await waitFor(() => expect(sentTo('GET /orders')).toHaveLength(2));
+    // This list and the accepted orders, each at the start and again once the stream is open.
+    await waitFor(() => expect(sentTo('GET /orders')).toHaveLength(4));
     const refreshControl = () => screen.getByTestId('paged-list').props.refreshControl.props;
 
     // A new name sends no event.
