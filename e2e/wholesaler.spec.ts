@@ -63,6 +63,11 @@ test('a failed list offers Retry, and pages as it scrolls', async ({ open, farme
   recover();
   await phone.tap('Retry');
   await phone.cards.first().hover();
+  // Space between the list's cells would throw off its guess of which rows to keep mounted.
+  const [upper, lower] = await Promise.all(
+    [0, 1].map((row) => phone.cards.nth(row).locator('../..').boundingBox()),
+  );
+  expect(lower!.y).toBeCloseTo(upper!.y + upper!.height);
   await expect(async () => {
     await phone.page.mouse.wheel(0, 2000);
     expect(await phone.cards.filter({ hasText: '777' }).count()).toBe(1);

@@ -44,7 +44,7 @@ export function MoreRows({ list }: { list: Paged<unknown> }): ReactElement | nul
   );
 }
 
-const CONTENT = { gap: 12, padding: 16 };
+const CONTENT = { padding: 16 };
 const idOf = (item: { id: string }): string => item.id;
 
 export function PagedList<Item extends { id: string }>({
@@ -54,7 +54,16 @@ export function PagedList<Item extends { id: string }>({
   empty,
 }: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
-  const renderItem = useCallback(({ item }: ListRenderItemInfo<Item>) => <ItemRow item={item} />, [ItemRow]);
+  // The gap is inside each row. The list guesses where unmeasured rows lie from the rows' own heights, and with
+  // gaps between them its guesses drift until it mounts hundreds at once.
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<Item>) => (
+      <View className="pb-3">
+        <ItemRow item={item} />
+      </View>
+    ),
+    [ItemRow],
+  );
   const withoutRows = list.loaded ? (
     empty
   ) : list.error ? (
@@ -85,7 +94,7 @@ export function PagedList<Item extends { id: string }>({
         />
       }
       ListHeaderComponent={
-        <View className="gap-3">
+        <View className="gap-3 pb-3">
           {header}
           <StaleNotice error={list.loaded ? list.error : null} onRetry={list.refresh} />
         </View>
