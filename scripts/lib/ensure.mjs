@@ -110,9 +110,15 @@ export function ensureBuilt(name) {
   });
 }
 
+/** @type {(env: NodeJS.ProcessEnv) => boolean} A package always holds the web app. npm makes one to install from git, too. */
+export function needsWebBuild(env) {
+  const isPacking = ['pack', 'publish'].includes(env.npm_command ?? '') || Boolean(env._PACOTE_NO_PREPARE_);
+  return isPacking || !env.SKIP_WEB_BUILD;
+}
+
 /** @type {() => Promise<void>} */
 export async function ensureAll() {
   await ensureInstalled();
   await ensureBuilt('server');
-  if (!process.env.SKIP_WEB_BUILD) await ensureBuilt('web');
+  if (needsWebBuild(process.env)) await ensureBuilt('web');
 }

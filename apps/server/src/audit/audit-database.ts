@@ -1,5 +1,6 @@
-import type { PoolClient } from 'pg';
+import type { ClientBase } from 'pg';
 import type { Database } from '../db/database';
+import { inTransaction, SNAPSHOT } from '../db/transaction';
 import { type Check, CHECKS } from './checks';
 
 export interface Violation {
@@ -12,7 +13,7 @@ export interface Violation {
 /** The rest are only counted, so that a wholly damaged database cannot exhaust memory. */
 export const NAMED_PER_CHECK = 100;
 
-async function violationsOf(client: PoolClient, { rule, query }: Check): Promise<Violation[]> {
+async function violationsOf(client: ClientBase, { rule, query }: Check): Promise<Violation[]> {
   const { rows } = await client.query<{ message: string; found: number }>(
     `select message, (count(*) over ())::int as found from (${query}) breaches limit ${NAMED_PER_CHECK}`,
   );
@@ -23,17 +24,10 @@ async function violationsOf(client: PoolClient, { rule, query }: Check): Promise
 }
 
 /** Checks a whole database against the marketplace's rules. It reads one snapshot, so trading may go on meanwhile. */
-export async function auditDatabase(database: Pick<Database, 'pool'>): Promise<Violation[]> {
-  const client = await database.pool.connect();
-  try {
-    await client.query('begin isolation level repeatable read, read only');
+export function auditDatabase(database: Pick<Database, 'pool'>): Promise<Violation[]> {
+  return inTransaction(database.pool, SNAPSHOT, async (client) => {
     const violations: Violation[] = [];
     for (const check of CHECKS) violations.push(...(await violationsOf(client, check)));
-    await client.query('commit');
-    client.release();
     return violations;
-  } catch (error) {
-    client.release(true);
-    throw error;
-  }
+  });
 }

@@ -1,3 +1,4 @@
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -5,8 +6,9 @@ import pg, { type ClientBase, type CustomTypesConfig } from 'pg';
 
 import type { Database } from '../db/database';
 import { appliedMigrations } from '../db/migrate';
+import { inTransaction, SNAPSHOT } from '../db/transaction';
 import { version } from '../paths';
-import { inTransaction, tableNames } from './catalog';
+import { tableNames } from './catalog';
 import { BACKUP_EXTENSION, type Batch, FORMAT, writeBackupFile } from './file';
 
 const ROWS_PER_BATCH = 500;
@@ -30,7 +32,7 @@ async function* batchesOf(client: ClientBase): AsyncGenerator<Batch> {
 
 /** Writes the database as it was at one instant, whatever is committed meanwhile. Returns the number of rows. */
 export function backUp(database: Database, file: string): Promise<number> {
-  return inTransaction(database.pool, 'ISOLATION LEVEL REPEATABLE READ READ ONLY', async (client) => {
+  return inTransaction(database.pool, SNAPSHOT, async (client) => {
     const migrations = await appliedMigrations(client);
     const createdAt = new Date().toISOString();
     return writeBackupFile(
@@ -41,8 +43,25 @@ export function backUp(database: Database, file: string): Promise<number> {
   });
 }
 
+const FOLDER = 'backups';
+
+/** From the name, since a folder that was copied back may have lost its files' dates. */
+function dayOf(file: string): string {
+  return /\d{4}-\d\d-\d\d/.exec(path.basename(file))?.[0] ?? '';
+}
+
+export function newestBackup(dataDir: string): string | undefined {
+  const folder = path.join(dataDir, FOLDER);
+  if (!existsSync(folder)) return undefined;
+  return readdirSync(folder)
+    .filter((name) => name.endsWith(BACKUP_EXTENSION))
+    .map((name) => path.join(folder, name))
+    .sort((a, b) => dayOf(a).localeCompare(dayOf(b)) || statSync(a).mtimeMs - statSync(b).mtimeMs)
+    .at(-1);
+}
+
 export async function backupsFolder(dataDir: string): Promise<string> {
-  const folder = path.join(dataDir, 'backups');
+  const folder = path.join(dataDir, FOLDER);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return folder;
 }

@@ -7,21 +7,3 @@ export async function tableNames(client: ClientBase | Pool): Promise<string[]> {
   );
   return rows.map((row) => row.tablename);
 }
-
-export async function inTransaction<T>(
-  pool: Pool,
-  mode: string,
-  work: (client: ClientBase) => Promise<T>,
-): Promise<T> {
-  const client = await pool.connect();
-  try {
-    await client.query(`BEGIN ${mode}; SET LOCAL datestyle = 'ISO'; SET LOCAL timezone = 'UTC'`);
-    const result = await work(client);
-    await client.query('COMMIT');
-    client.release();
-    return result;
-  } catch (error) {
-    client.release(true);
-    throw error;
-  }
-}

@@ -2,8 +2,9 @@ import pg, { type ClientBase } from 'pg';
 
 import type { Database } from '../db/database';
 import { applyMigrations } from '../db/migrate';
+import { inTransaction, READ_COMMITTED } from '../db/transaction';
 import { OperatorError } from '../operator-error';
-import { inTransaction, tableNames } from './catalog';
+import { tableNames } from './catalog';
 import { type Backup, type Batch, readBatches } from './file';
 
 async function insert(client: ClientBase, { table, columns, rows }: Batch): Promise<number> {
@@ -27,7 +28,7 @@ async function load(client: ClientBase, backup: Backup): Promise<void> {
   for (const key of keys) await client.query(key.putBack);
 }
 
-async function refuseWhileInUse(client: ClientBase): Promise<void> {
+export async function refuseWhileInUse(client: Pick<ClientBase, 'query'>): Promise<void> {
   const { rowCount } = await client.query(`
     SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND usename IS NOT NULL AND pid <> pg_backend_pid()`);
@@ -38,9 +39,14 @@ async function refuseWhileInUse(client: ClientBase): Promise<void> {
 /**
  * Makes the database hold the backup and nothing else, then brings it up to this release.
  * It is one transaction, so a failure leaves the database as it was.
+ * Sessions are dropped, since any of them may have been ended after the backup was taken.
  */
-export async function restore(database: Database, backup: Backup): Promise<void> {
-  await inTransaction(database.pool, '', async (client) => {
+export async function restore(
+  database: Database,
+  backup: Backup,
+  { keepSessions = false } = {},
+): Promise<void> {
+  await inTransaction(database.pool, READ_COMMITTED, async (client) => {
     const replaced = await tableNames(client);
     if (replaced.length > 0) {
       await refuseWhileInUse(client);
@@ -50,6 +56,7 @@ export async function restore(database: Database, backup: Backup): Promise<void>
     await applyMigrations(client, backup.migrations);
     await load(client, backup);
     await applyMigrations(client);
+    if (!keepSessions) await client.query('DELETE FROM sessions');
 
     const ours = await tableNames(client);
     const foreign = replaced.filter((table) => !ours.includes(table));

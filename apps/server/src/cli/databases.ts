@@ -2,6 +2,7 @@ import { tableNames } from '../backup/catalog';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
 import { hasEmbeddedDatabase, openEmbeddedDatabase } from '../db/embedded';
+import { ledgerOwner } from '../db/migrate';
 import { openPostgres } from '../db/postgres';
 import { OperatorError, reasonOf } from '../operator-error';
 
@@ -12,6 +13,16 @@ export function nameOf({ dataDir, databaseUrl }: Place): string {
   return databaseUrl ? 'the PostgreSQL database of DATABASE_URL' : `the embedded database in ${dataDir}`;
 }
 
+async function refuseAnotherProgram(place: Place, database: Database): Promise<void> {
+  // Tables first: a server that is migrating just now commits them together with its ledger.
+  const isEmpty = !(await hasTables(database));
+  const owner = await ledgerOwner(database.pool);
+  if (owner === 'us' || (owner === 'nobody' && isEmpty)) return;
+  throw new OperatorError(
+    `Another program's tables are in ${nameOf(place)}. Give the market a database of its own.`,
+  );
+}
+
 /** Opens the database for the length of `work`. The embedded one is created if there is none. */
 export async function withDatabase<T>(place: Place, work: (database: Database) => Promise<T>): Promise<T> {
   const opening = place.databaseUrl ? openPostgres(place.databaseUrl) : openEmbeddedDatabase(place.dataDir);
@@ -20,6 +31,7 @@ export async function withDatabase<T>(place: Place, work: (database: Database) =
     throw new OperatorError(`Cannot open ${nameOf(place)}: ${reasonOf(error)}`);
   });
   try {
+    await refuseAnotherProgram(place, database);
     return await work(database);
   } finally {
     await database.close();

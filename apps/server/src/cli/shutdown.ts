@@ -7,7 +7,7 @@ const EXIT_DEADLINE_MS = 9000;
 /** A repeated signal changes nothing: npm passes on the one that the terminal has already sent. */
 export function stopRequested(): Promise<void> {
   return new Promise<void>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
   }).then(() => {
     setTimeout(() => {
       console.error('poultry-market: Could not stop in time. No acknowledged write is lost.');

@@ -4,6 +4,7 @@ import type { ClientBase } from 'pg';
 import { OperatorError } from '../operator-error';
 import { migrationsDir, version } from '../paths';
 import type { Database } from './database';
+import { inTransaction, READ_COMMITTED } from './transaction';
 
 const LEDGER = 'drizzle.__drizzle_migrations';
 
@@ -12,6 +13,16 @@ export async function appliedMigrations(client: Pick<ClientBase, 'query'>): Prom
   const ledger = await client.query(`select 1 where to_regclass('${LEDGER}') is not null`);
   if (ledger.rowCount === 0) return 0;
   return (await client.query(`select 1 from ${LEDGER}`)).rows.length;
+}
+
+/** Any program that uses Drizzle has a ledger of this name, so ours is known by its first entry. */
+export async function ledgerOwner(client: Pick<ClientBase, 'query'>): Promise<'nobody' | 'us' | 'another'> {
+  if ((await appliedMigrations(client)) === 0) return 'nobody';
+  const [first] = readMigrationFiles({ migrationsFolder: migrationsDir });
+  const { rowCount } = await client.query(`select 1 from ${LEDGER} where created_at = $1`, [
+    first?.folderMillis,
+  ]);
+  return rowCount ? 'us' : 'another';
 }
 
 /**
@@ -37,16 +48,6 @@ export async function applyMigrations(client: ClientBase, count?: number): Promi
   }
 }
 
-export async function migrate(database: Database): Promise<void> {
-  const client = await database.pool.connect();
-  try {
-    // At this level, what is read after the lock includes the work of whoever held it.
-    await client.query('begin isolation level read committed');
-    await applyMigrations(client);
-    await client.query('commit');
-  } catch (error) {
-    client.release(true);
-    throw error;
-  }
-  client.release();
+export function migrate(database: Database): Promise<void> {
+  return inTransaction(database.pool, READ_COMMITTED, (client) => applyMigrations(client));
 }

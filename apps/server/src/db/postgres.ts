@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 
 const POOL_SIZE = 20;
@@ -47,7 +48,14 @@ export async function openPostgres(url: string): Promise<Database> {
     idle_in_transaction_session_timeout: 60_000,
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  await pool.query('select 1');
+  const { rows } = await pool.query<{ server_encoding: string }>('show server_encoding');
+  const encoding = rows[0]?.server_encoding;
+  if (encoding !== 'UTF8') {
+    await pool.end();
+    throw new OperatorError(
+      `The PostgreSQL database is in ${encoding}, and Arabic needs UTF8. Make one with: createdb --encoding UTF8 --template template0`,
+    );
+  }
 
   const listeners = new Set<pg.Client>();
   let closed = false;

@@ -30,7 +30,7 @@ function fileOf(content: Buffer | string) {
 }
 
 async function restoreInto(database: Database, file: string) {
-  await restore(database, await verifyBackup(file));
+  await restore(database, await verifyBackup(file), { keepSessions: true });
 }
 
 let market: Database;
@@ -59,6 +59,16 @@ it('carries every value from the embedded database to PostgreSQL and back', asyn
     await restoreInto(to, file);
     expect(await contentsOf(to)).toEqual(before);
   }
+});
+
+it('restores everything but the sessions', async () => {
+  const [before, file] = [await contentsOf(market), newFile()];
+  await backUp(market, file);
+  const copy = await openPostgres(await createTestDatabase());
+  onTestFinished(() => copy.close());
+  await restore(copy, await verifyBackup(file));
+  expect(before.sessions).not.toEqual([]);
+  expect(await contentsOf(copy)).toEqual({ ...before, sessions: [] });
 });
 
 it('has a schema of plain tables, which is all that a backup carries', async () => {

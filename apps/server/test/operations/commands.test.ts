@@ -1,51 +1,17 @@
-import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { ORDER_STATUSES, type Offer, type Order } from '@poultry-market/domain';
-import pg from 'pg';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createTestDatabase } from '../support/postgres';
 import { freePort } from '../support/processes';
-import { runCommand, startServer, tempDir } from '../support/server-process';
-import { Client, ok, orderIn, overHttp, signUp, Trader } from '../support/traders';
+import { runCommand, tempDir } from '../support/server-process';
+import { Client, ok, orderIn, signUp, Trader } from '../support/traders';
+import { type Env, failsInOneLine, sampleOnPostgres, serving, sql, succeeds } from './commands';
 import { SAMPLE } from './contents';
 
-type Env = Record<string, string>;
-
-async function succeeds(args: string[], env: Env) {
-  const result = await runCommand(args, env);
-  expect(result).toMatchObject({ code: 0, stderr: '' });
-  return result.stdout;
-}
-
-async function failsInOneLine(args: string[], env: Env, message: RegExp) {
-  const { code, stderr } = await runCommand(args, env);
-  expect(stderr).toMatch(message);
-  expect(stderr).toMatch(/^.+\n$/);
-  expect(code).toBe(1);
-  return stderr;
-}
-
-async function serving(env: Env, args?: string[]) {
-  const server = await startServer(env, args);
-  onTestFinished(async () => void (await server.kill()));
-  return { ...server, transport: overHttp(server.url) };
-}
-
-async function sql(url: string, statement: string) {
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-async function sampleOnPostgres() {
-  const env = { DATABASE_URL: await createTestDatabase() };
-  await succeeds(['restore', SAMPLE], env);
-  return env;
-}
-
-it('keeps every order and session through a backup, a restore and a move to PostgreSQL', async () => {
+it('keeps every order through a move to PostgreSQL, which keeps sessions, and a restore, which ends them', async () => {
   const first = { DATA_DIR: path.join(tempDir(), 'new/folder') };
   const server = await serving(first);
   expect(server.output()).toContain(first.DATA_DIR);
@@ -64,33 +30,42 @@ it('keeps every order and session through a backup, a restore and a move to Post
   const names = ['', ...readdirSync(first.DATA_DIR, { recursive: true, encoding: 'utf8' })];
   expect(names.filter((name) => statSync(path.join(first.DATA_DIR, name)).mode & 0o077)).toEqual([]);
 
+  const moved = { ...first, DATABASE_URL: await createTestDatabase() };
+  await succeeds(['move-to-postgres'], moved);
+  const onPostgres = await serving(moved);
+  expect(await farmer.on(onPostgres.transport).all('/orders')).toEqual(orders);
+  expect(await succeeds(['check'], moved)).toMatch(/^No violations/);
+
   const second = { DATA_DIR: tempDir() };
-  await succeeds(['restore', file!], second);
-  const third = { ...second, DATABASE_URL: await createTestDatabase() };
-  await succeeds(['move-to-postgres'], third);
-  expect(await farmer.on((await serving(third)).transport).all('/orders')).toEqual(orders);
-  expect(await succeeds(['check'], third)).toMatch(/^No violations/);
+  const copy = path.join(second.DATA_DIR, 'backups', path.basename(file!));
+  cpSync(file!, copy);
+  await succeeds(['restore', copy], second);
+  // A start that fails does not spend the day's backup.
+  await failsInOneLine(['serve'], { ...second, PORT: new URL(onPostgres.url).port }, /Port \d+ is in use/);
+  expect(readdirSync(path.dirname(copy))).toHaveLength(1);
+
+  const restored = (await serving(second)).transport;
+  expect((await farmer.on(restored).get('/me')).status).toBe(401);
+  expect((await farmer.on(restored).refresh(farmer.session.refreshToken)).status).toBe(401);
+  const again = new Trader(restored, await ok(new Client(restored).login(farmer.me.identifier)));
+  expect(await again.all('/orders')).toEqual(orders);
 });
 
 describe('restore', () => {
   it('replaces data only when told to, with no server on it, and after saving it', async () => {
-    const env = await sampleOnPostgres();
+    const env = { ...(await sampleOnPostgres()), DATA_DIR: tempDir() };
     const server = await serving(env);
     const { me } = await signUp(server.transport);
     await failsInOneLine(['restore', SAMPLE], env, /already data .* --replace/);
     await failsInOneLine(['restore', SAMPLE, '--replace'], env, /Stop its servers first/);
+    await failsInOneLine(['move-to-postgres'], env, /already data .* --replace/);
+    expect(readdirSync(env.DATA_DIR)).toEqual([]);
     await server.stop();
 
-    const [, saved] = /present data to (.+)\n/.exec(await succeeds(['restore', SAMPLE, '--replace'], env))!;
+    const [, saved] = /replaced data to (.+)\n/.exec(await succeeds(['restore', SAMPLE, '--replace'], env))!;
     await failsInOneLine(['reset-password', me.identifier], env, /No account/);
     await succeeds(['restore', saved!, '--replace'], env);
     await succeeds(['reset-password', me.identifier], env);
-  });
-
-  it("leaves another program's database alone", async () => {
-    const DATABASE_URL = await createTestDatabase();
-    await sql(DATABASE_URL, 'CREATE TABLE users ()');
-    await failsInOneLine(['restore', SAMPLE, '--replace'], { DATABASE_URL }, /Another program's tables/);
   });
 });
 
@@ -119,7 +94,7 @@ it('reset-password sets a new password and ends the sessions', async () => {
 it('demo serves a lively market to the printed sign-ins, and touches no real data', async () => {
   const [DATA_DIR, TMPDIR] = [tempDir(), tempDir()];
   const DATABASE_URL = `postgres://127.0.0.1:${await freePort()}/closed`;
-  const { transport, output, stop } = await serving({ DATA_DIR, DATABASE_URL, TMPDIR }, ['demo']);
+  const { transport, output, pid, ended } = await serving({ DATA_DIR, DATABASE_URL, TMPDIR }, ['demo']);
   const signIns = [...output().matchAll(/(Farmer|Wholesaler): +(\S+) +password (\S+)/g)];
   expect(signIns).toHaveLength(2);
   for (const [, role, phone, password] of signIns) {
@@ -131,7 +106,8 @@ it('demo serves a lively market to the printed sign-ins, and touches no real dat
     if (trader.me.role === 'farmer') continue;
     expect(new Set((await trader.all<Offer>('/offers')).map((offer) => offer.region)).size).toBe(8);
   }
-  expect((await stop()).code).toBe(0);
+  process.kill(pid, 'SIGHUP');
+  expect((await ended).code).toBe(0);
   expect([...readdirSync(DATA_DIR), ...readdirSync(TMPDIR)]).toEqual([]);
 });
 

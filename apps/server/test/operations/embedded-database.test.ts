@@ -1,10 +1,10 @@
-import { existsSync, fsyncSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, fsyncSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { Database } from '../../src/db/database';
 import { openEmbeddedDatabase, openMemoryDatabase } from '../../src/db/embedded';
@@ -117,4 +117,14 @@ describe('the database on disk', () => {
     const vacuumed = 'SELECT array_agg(relname::text) FROM pg_stat_user_tables WHERE last_vacuum IS NOT NULL';
     expect(await valueOf(vacuumed)).toEqual(['worn']);
   });
+});
+
+it.each(['database', 'lock'])("leaves alone a data folder whose %s is another user's", async (name) => {
+  const dataDir = tempDir();
+  mkdirSync(path.join(dataDir, name));
+  const { uid } = statSync(dataDir);
+  const getuid = vi.spyOn(process, 'getuid').mockReturnValue(uid + 1);
+  onTestFinished(() => getuid.mockRestore());
+  await expect(openEmbeddedDatabase(dataDir)).rejects.toThrow(`sudo -u '#${uid}' env DATA_DIR=${dataDir} `);
+  expect(readdirSync(dataDir, { recursive: true })).toEqual([name]);
 });
