@@ -3,6 +3,8 @@ import { type Decision, type ErrorCode, ERRORS, type FieldProblem } from '@poult
 export interface ErrorDetails {
   /** Each bad field with its FieldProblem key, or with English where the domain has no key for the fault. */
   readonly fields?: Readonly<Record<string, FieldProblem | (string & {})>>;
+  /** In place of the code's usual one. */
+  readonly message?: string;
   readonly retryAfterSeconds?: number;
 }
 
@@ -12,7 +14,7 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     readonly details: ErrorDetails = {},
   ) {
-    super(ERRORS[code].message);
+    super(details.message ?? ERRORS[code].message);
   }
 }
 

@@ -15,7 +15,8 @@ export function idOf(text: string): string {
 
 export const idParams = z.object({ id: z.string().transform(idOf) });
 
-export const noContent = { 204: z.void().describe('Done') };
+/** The API's document gives no body to a reply of type null. */
+export const noContent = { 204: z.void().meta({ type: 'null', description: 'Done' }) };
 
 /** The six decimals of a stored instant, "2027-01-06 07:01:01.5+00", which PostgreSQL writes without end zeros. */
 export function microsecondsOf(stored: string): string {

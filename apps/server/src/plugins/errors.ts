@@ -4,6 +4,8 @@ import { DatabaseUnavailableError } from '../db/store';
 import { ApiError } from '../modules/api-error';
 
 export const UNKNOWN_FIELD = 'This route does not take this field';
+export const NOT_JSON = 'The body is not JSON. Send valid JSON, with Content-Type: application/json';
+const NOT_JSON_CODES = ['FST_ERR_CTP_INVALID_JSON_BODY', 'FST_ERR_CTP_INVALID_MEDIA_TYPE'];
 
 /** The first fault of each field. A body that is no object at all has no field to name. */
 function badFields(issues: FastifySchemaValidationError[]): Record<string, string> {
@@ -19,6 +21,7 @@ function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailableError) return new ApiError('unavailable');
   if (error.validation) return new ApiError('invalid_input', { fields: badFields(error.validation) });
+  if (NOT_JSON_CODES.includes(error.code)) return new ApiError('invalid_input', { message: NOT_JSON });
   const status = error.statusCode ?? 500;
   if (status === 413) return new ApiError('too_large');
   if (status === 403 || status === 404 || error instanceof URIError) return new ApiError('not_found');

@@ -3,7 +3,7 @@ import fastifyPlugin from 'fastify-plugin';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from '../modules/api-error';
-import { UNKNOWN_FIELD } from './errors';
+import { NOT_JSON, UNKNOWN_FIELD } from './errors';
 
 const JSON_TYPE = /^application\/json\b/i;
 
@@ -41,7 +41,7 @@ export const json = fastifyPlugin(async (app) => {
     // Many clients label even an empty body.
     if (text === '') done(null, undefined);
     else if (JSON_TYPE.test(request.headers['content-type'] ?? '')) void parseJson(request, text, done);
-    else done(new ApiError('invalid_input'));
+    else done(new ApiError('invalid_input', { message: NOT_JSON }));
   });
 
   // No body is the same as an empty one, and a route that declares no fields takes none.

@@ -51,10 +51,38 @@ onBothDatabases((server) => {
       ['a common word', 'Password', 'password_common'],
       ['a run of digits', '123456789', 'password_common'],
       ['a key held down', '0000000000000', 'password_common'],
+      ['digits counting up', '23456789012', 'password_common'],
+      ['digits counting down', '٩٨٧٦٥٤٣٢', 'password_common'],
+      ['the example phone', '0612345678', 'password_common'],
+      ['a short repeat', '123123123', 'password_common'],
+      ['a long repeat', '123'.repeat(8), undefined],
+      ['a local favourite', 'Maroc123', 'password_common'],
+      ['a phrase with that word', 'maroc sous la pluie', undefined],
+      ['digits in no order', '83920571', undefined],
       ['the top row of a French keyboard', 'azertyuiop', 'password_common'],
     ])('a password of %s', async (_, password, problem) => {
       const reply = await server.anyone.register(newEmail(), password);
       expect([reply.status, reply.body.fieldCodes?.password]).toEqual([problem ? 400 : 201, problem]);
+    });
+
+    test.each([
+      ['0655512399', '+212 655-512399'],
+      ['+212655512399', '٠٦٥٥٥١٢٣٩٩'],
+      ['karim@example.com', 'Karim@Example.com'],
+    ])('%s cannot have %s as its password', async (identifier, password) => {
+      const reply = await server.anyone.register(identifier, password);
+      expect(reply.body.fieldCodes).toEqual({ password: 'password_common' });
+    });
+
+    test("a new password cannot be the account's e-mail or its profile's phone", async () => {
+      const user = await server.farmer();
+      for (const newPassword of [user.me.identifier, user.me.phone!.replace('+212', '0')]) {
+        const reply = await user.send<object>('PUT', '/me/password', {
+          currentPassword: PASSWORD,
+          newPassword,
+        });
+        expect(reply.body.fieldCodes).toEqual({ newPassword: 'password_common' });
+      }
     });
 
     test('an unknown identifier and a wrong password get the same answer', async () => {

@@ -68,6 +68,15 @@ onBothDatabases((server) => {
       );
     });
 
+    test.each([
+      ['{', 'application/json'],
+      ['a=1', 'application/x-www-form-urlencoded'],
+      ['{}', 'json'],
+    ])('%s sent as %s is told that it is not JSON', async (payload, type) => {
+      const reply = await server.anyone.sendRaw('POST', '/auth/login', payload, { 'content-type': type });
+      expect(reply.body).toEqual({ code: 'invalid_input', message: expect.stringContaining('not JSON') });
+    });
+
     test('who is calling is settled before what they sent', async () => {
       expect(await answerOf(server.anyone.sendRaw('POST', '/orders', '{'))).toBe('401 unauthenticated');
       expect(await answerOf(server.testUser.sendRaw('POST', '/orders', '{'))).toBe('403 forbidden');
@@ -107,6 +116,34 @@ onBothDatabases((server) => {
         content: { 'application/json': { schema: { required: ['offerId', 'requestedKg'] } } },
       });
       expect(paths['/orders/{id}/reject']?.post?.requestBody).toMatchObject({ required: false });
+    });
+
+    test('the OpenAPI document gives the limits of fields, and no body for a 204', async () => {
+      const { paths = {} } = await server.anyone.read<OpenAPIV3_1.Document>('/openapi.json');
+      const taking = (properties: object) => ({
+        content: { 'application/json': { schema: { properties } } },
+      });
+      const saying = (words: string) => ({ description: expect.stringContaining(words) });
+      expect(paths['/offers']?.post?.requestBody).toMatchObject(
+        taking({
+          pricePerKgMad: saying('dirhams per kg, from 5 to 100'),
+          avgWeightKg: saying('from 0.5 to 6'),
+          note: { anyOf: [{ maxLength: 300 }, { type: 'null' }] },
+        }),
+      );
+      expect(paths['/auth/register']?.post?.requestBody).toMatchObject(
+        taking({ password: { minLength: 8, maxLength: 128 } }),
+      );
+      expect(paths['/me']?.put?.requestBody).toMatchObject(
+        taking({ displayName: { minLength: 1, maxLength: 60 } }),
+      );
+      expect(paths['/orders']?.get?.parameters).toEqual(
+        expect.arrayContaining([
+          expect.objectContaining({ name: 'limit', ...saying('from 1 to 100') }),
+          expect.objectContaining({ name: 'status', ...saying('pending, accepted') }),
+        ]),
+      );
+      expect(paths['/auth/logout']?.post?.responses?.[204]).toEqual({ description: 'Done' });
     });
 
     test('health and info are open', async () => {

@@ -1,33 +1,40 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { normaliseTyping, withoutInvisible } from '../typing/normalise';
+import { hasVisibleCharacter, normaliseTyping } from '../typing/normalise';
 import { readPhone } from '../typing/phone';
 import { PLATFORMS, ROLES } from '../vocabulary';
-import { fail, problem, regionField, storableText, trimmedText } from './fields';
+import { fail, lengthBounds, problem, regionField, storableText, trimmedText } from './fields';
 
 const email = z.email().max(254);
 
 /** One spelling per account: a phone in E.164 or an e-mail address in lower case. */
-export const identifierField = z.string(problem('identifier_invalid')).transform((typed, context) => {
-  const identifier = typed.includes('@') ? email.safeParse(normaliseTyping(typed)).data : readPhone(typed);
-  return identifier ?? fail(context, 'identifier_invalid');
-});
+export const identifierField = z
+  .string(problem('identifier_invalid'))
+  .transform((typed, context) => {
+    const identifier = typed.includes('@') ? email.safeParse(normaliseTyping(typed)).data : readPhone(typed);
+    return identifier ?? fail(context, 'identifier_invalid');
+  })
+  .describe('A Moroccan phone number or an e-mail address');
 
 const phone = z
   .string(problem('phone_invalid'))
-  .transform((typed, context) => readPhone(typed) ?? fail(context, 'phone_invalid'));
+  .transform((typed, context) => readPhone(typed) ?? fail(context, 'phone_invalid'))
+  .describe('A Moroccan phone number, in any usual spelling');
 
-const displayName = trimmedText(LIMITS.displayName, 'name_length').refine(
-  (name) => withoutInvisible(name).trim() !== '',
-  problem('name_length'),
-);
+const displayName = trimmedText(LIMITS.displayName, 'name_length')
+  .refine(hasVisibleCharacter, problem('name_length'))
+  .meta(lengthBounds(LIMITS.displayName));
 
-const newPassword = storableText(LIMITS.password, 'password_length');
+const newPassword = storableText(LIMITS.password, 'password_length').meta({
+  ...lengthBounds(LIMITS.password),
+  description: "Not a common password, nor the account's own phone or e-mail",
+});
 /** One that is too short is merely wrong, like any other. */
 const existingPassword = z
   .string(problem('required'))
   .min(1)
-  .pipe(storableText({ ...LIMITS.password, min: 1 }, 'password_length'));
+  .pipe(storableText({ ...LIMITS.password, min: 1 }, 'password_length'))
+  .meta({ maxLength: LIMITS.password.max });
 
 const role = z.enum(ROLES, problem('role_invalid'));
 /** Printable ASCII, short enough for a database index. */

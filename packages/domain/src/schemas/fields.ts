@@ -17,15 +17,20 @@ export function fail(context: z.RefinementCtx, key: FieldProblem): never {
 
 export function decimalField(
   range: Range,
+  unit: string,
   outOfRange: FieldProblem,
   tooFine: FieldProblem,
 ): z.ZodType<Decimal, string | number> {
-  return z.union([z.string(), z.number()], problem(outOfRange)).transform((input, context) => {
-    const text = String(input);
-    if (!DECIMAL_PATTERN.test(text)) return fail(context, /^\d+\.\d{3,}$/.test(text) ? tooFine : outOfRange);
-    const hundredths = toHundredths(text);
-    return isWithin(hundredths / 100, range) ? fromHundredths(hundredths) : fail(context, outOfRange);
-  });
+  return z
+    .union([z.string(), z.number()], problem(outOfRange))
+    .transform((input, context) => {
+      const text = String(input);
+      if (!DECIMAL_PATTERN.test(text))
+        return fail(context, /^\d+\.\d{3,}$/.test(text) ? tooFine : outOfRange);
+      const hundredths = toHundredths(text);
+      return isWithin(hundredths / 100, range) ? fromHundredths(hundredths) : fail(context, outOfRange);
+    })
+    .meta({ description: `In ${unit}, from ${range.min} to ${range.max}, with at most 2 decimals` });
 }
 
 export function kilosField(range: Range, outOfRange: FieldProblem): z.ZodNumber {
@@ -34,6 +39,11 @@ export function kilosField(range: Range, outOfRange: FieldProblem): z.ZodNumber 
 
 /** With the u flag the range matches only a surrogate that has no partner. PostgreSQL stores neither it nor NUL. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** For the API's document, which cannot see into a refinement. */
+export function lengthBounds({ min, max }: Range): { minLength: number; maxLength: number } {
+  return { minLength: min, maxLength: max };
+}
 
 export function storableText(length: Range, wrongLength: FieldProblem): z.ZodString {
   return z
@@ -48,7 +58,10 @@ export function trimmedText(length: Range, wrongLength: FieldProblem): z.ZodType
 
 /** A note, a message or a reason. Blank means none. */
 export const writtenText = trimmedText(LIMITS.freeText, 'text_too_long').transform((text) => text || null);
-export const freeText = writtenText.nullable();
+export const freeText = writtenText
+  .meta(lengthBounds(LIMITS.freeText))
+  .nullable()
+  .describe('Blank means none');
 
 export const regionField = z.enum(REGION_CODES, problem('region_invalid'));
 
@@ -59,6 +72,9 @@ export const pageQuery = z.strictObject({
     .regex(/^\d+$/)
     .transform(Number)
     .pipe(z.number().min(LIMITS.pageSize.min).max(LIMITS.pageSize.max))
-    .default(DEFAULT_PAGE_SIZE),
+    .default(DEFAULT_PAGE_SIZE)
+    .meta({
+      description: `Items in a page, from ${LIMITS.pageSize.min} to ${LIMITS.pageSize.max}. Default: ${DEFAULT_PAGE_SIZE}`,
+    }),
 });
 export type PageQuery = z.output<typeof pageQuery>;

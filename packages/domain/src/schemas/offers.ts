@@ -6,10 +6,10 @@ import type { WeightRange } from '../weight';
 import { decimalField, freeText, kilosField, pageQuery, problem, regionField } from './fields';
 
 export const offerFields = {
-  avgWeightKg: decimalField(LIMITS.avgWeightKg, 'weight_range', 'weight_decimals'),
+  avgWeightKg: decimalField(LIMITS.avgWeightKg, 'kg per bird', 'weight_range', 'weight_decimals'),
   totalKg: kilosField(LIMITS.totalKg, 'total_range'),
   scaleType: z.enum(SCALE_TYPES, problem('scale_invalid')),
-  pricePerKgMad: decimalField(LIMITS.pricePerKgMad, 'price_range', 'price_decimals'),
+  pricePerKgMad: decimalField(LIMITS.pricePerKgMad, 'dirhams per kg', 'price_range', 'price_decimals'),
   region: regionField,
   availableFrom: z.iso.date(problem('date_invalid')),
   note: freeText,
@@ -23,7 +23,12 @@ export function isOrderedRange({ minKg, maxKg }: WeightRange): boolean {
 }
 
 /** A filter may reach past what any offer weighs: "from 0" is a fair thing to ask. */
-const weightBound = decimalField({ min: 0, max: 99.99 }, 'weight_range', 'weight_decimals').optional();
+const weightBound = decimalField(
+  { min: 0, max: 99.99 },
+  'kg per bird',
+  'weight_range',
+  'weight_decimals',
+).optional();
 
 export const browseQuery = pageQuery
   .extend({

@@ -22,7 +22,8 @@ export const ordersQuery = pageQuery.extend({
     .string()
     .transform((list) => [...new Set(list.split(','))])
     .pipe(z.array(z.enum(ORDER_STATUSES)))
-    .optional(),
+    .optional()
+    .meta({ description: `One or more of ${ORDER_STATUSES.join(', ')}, with commas` }),
   offerId: z.string().optional(),
 });
 

@@ -97,6 +97,11 @@ const profile = { displayName: 'Hassan', role: 'farmer', region: 'MA-09', phone:
 describeFields('a profile', onboardingBody, profile, [
   ['displayName', ' ح ', 'ح'],
   ['displayName', ' ', 'name_length'],
+  ['displayName', '\u3164', 'name_length'],
+  ['displayName', '\u2800 \uffa0', 'name_length'],
+  ['displayName', '\u0007', 'name_length'],
+  ['displayName', '\ufe0f\u{e0020}\u064e', 'name_length'],
+  ['displayName', 'ⵣ', 'ⵣ'],
   ['displayName', '\u200f \u200b', 'name_length'],
   ['role', undefined, 'role_invalid'],
 ]);

@@ -20,6 +20,13 @@ describe('the labelled phones', () => {
 it.each([
   'GSM : 06 12 34 56 78',
   'WhatsApp +212 612 345 678',
+  'tel0612345678',
+  'Tél.0612345678',
+  'GSM+212612345678',
+  'Nº0612345678',
+  '☎️0612345678',
+  'الهاتف0612345678',
+  'Ahmed 0612345678',
   'N° 0612345678',
   '📞 0612345678',
   'رقم الهاتف ٠٦ ١٢ ٣٤ ٥٦ ٧٨',
@@ -37,6 +44,18 @@ it.each(['+61 2345 6789', '+0612345678', '00612345678', '06123456**', 'tel:', '0
     expect(readPhone(typed)).toBeNull();
   },
 );
+
+it.each([
+  'ahmed0655512345',
+  'fatima.655512346',
+  'ali_0655512345',
+  'said-0655512345',
+  'ali+212655512345',
+  'hotel0655512345',
+  'أحمدُ0655512345',
+])('does not take the user name %s for a phone', (typed) => {
+  expect(readPhone(typed)).toBeNull();
+});
 
 describe('beside libphonenumber', () => {
   it('reads a number of every Moroccan mobile and landline range, in each of its formats', () => {

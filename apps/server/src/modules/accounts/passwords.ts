@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { identifierField, normaliseTyping } from '@poultry-market/domain';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
 import type { Runner } from '../../db/store';
@@ -15,8 +16,14 @@ const hashing = pLimit(2);
 const MOST_WAITING = 200;
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
-/** Such as 00000000 and 12121212, which the list leaves out. */
-const REPEATED_PATTERN = /^(?=.{1,16}$)(.{1,2})\1+.?$/su;
+/** Such as 00000000 and 123123123, which the list leaves out. */
+const REPEATED_PATTERN = /^(?=.{1,16}$)(.{1,5})\1+.{0,2}$/su;
+/** The list is of English speakers' passwords. */
+const LOCAL_WORD =
+  /^(?:maroc|morocco|(?:al|el)?maghrib|dimamaghrib|casa|casablanca|rabat|marrakech|(?:dima)?(?:raja|wydad)|bismillah|motdepasse|poulet|djaj|المغرب)(?:\d{0,4}|12345\d*)$/;
+const DIGIT_RUNS = ['0123456789'.repeat(14), '9876543210'.repeat(14)];
+/** The number that the app shows as its example. */
+const EXAMPLE_PHONE = '+212612345678';
 
 /** Checked when an identifier has no account, so that the answer takes as long as for one that has. */
 let decoyHash: Promise<string> | undefined;
@@ -31,9 +38,20 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return hashing(work);
 }
 
-export function refuseIfCommon(password: string, field: string): void {
-  const plain = canonical(password).toLowerCase();
-  if (COMMON_PASSWORDS.has(plain) || REPEATED_PATTERN.test(plain)) {
+function isCommon(password: string): boolean {
+  const plain = normaliseTyping(password);
+  return (
+    COMMON_PASSWORDS.has(plain) ||
+    REPEATED_PATTERN.test(canonical(password).toLowerCase()) ||
+    LOCAL_WORD.test(plain) ||
+    DIGIT_RUNS.some((run) => run.includes(plain))
+  );
+}
+
+/** `own` holds the account's identifier and phone, as stored. */
+export function refuseIfGuessable(password: string, field: string, own: (string | null)[]): void {
+  const asIdentifier = identifierField.safeParse(password).data;
+  if (isCommon(password) || (asIdentifier && [EXAMPLE_PHONE, ...own].includes(asIdentifier))) {
     throw new ApiError('invalid_input', { fields: { [field]: 'password_common' } });
   }
 }

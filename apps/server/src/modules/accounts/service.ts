@@ -11,7 +11,7 @@ import { createStore, type Store } from '../../db/store';
 import { ApiError } from '../api-error';
 import type { Caller } from '../context';
 import { holdUser, stillThere, takeUser } from './locks';
-import { forgetGuesses, hashPassword, isRightPassword, refuseIfCommon } from './passwords';
+import { forgetGuesses, hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
 import {
   type Account,
   findAccount,
@@ -56,7 +56,7 @@ export async function confirmPassword(store: Store, userId: string, password: st
 export async function changePassword(store: Store, caller: Caller, change: PasswordChange): Promise<void> {
   const { userId, sessionId } = caller;
   const confirmed = await confirmPassword(store, userId, change.currentPassword);
-  refuseIfCommon(change.newPassword, 'newPassword');
+  refuseIfGuessable(change.newPassword, 'newPassword', [confirmed.identifier, confirmed.phone]);
   const passwordHash = await hashPassword(change.newPassword);
   await store.transaction(async (tx) => {
     const account = await takeUser(tx, userId);

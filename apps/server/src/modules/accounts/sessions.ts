@@ -7,7 +7,7 @@ import { ApiError } from '../api-error';
 import { batched } from '../batched';
 import type { Caller } from '../context';
 import { stillThere } from './locks';
-import { forgetGuesses, hashPassword, isRightPassword, refuseIfCommon } from './passwords';
+import { forgetGuesses, hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
 import { type Account, findAccount, findByIdentifier, insertUser, lockAccount } from './queries';
 import { endSession, findLiveSessions, insertSession, renewSession } from './session-queries';
 import type { RefreshClaims, Tokens } from './tokens';
@@ -45,7 +45,7 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
     findLive: async (sessionId) => (await findTogether(sessionId)).get(sessionId),
 
     async register({ identifier, password }) {
-      refuseIfCommon(password, 'password');
+      refuseIfGuessable(password, 'password', [identifier]);
       const passwordHash = await hashPassword(password);
       const [userId, sessionId] = [randomUUID(), randomUUID()];
       return store.transaction(async (tx) => {
