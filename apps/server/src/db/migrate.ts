@@ -10,7 +10,10 @@ const LEDGER = 'drizzle.__drizzle_migrations';
 
 /** How many migrations the database has had. */
 export async function appliedMigrations(client: Pick<ClientBase, 'query'>): Promise<number> {
-  const ledger = await client.query(`select 1 where to_regclass('${LEDGER}') is not null`);
+  // Not to_regclass(): it answers from the connection's cache, which may predate another server's migration.
+  const ledger = await client.query(
+    `select 1 from pg_tables where schemaname || '.' || tablename = '${LEDGER}'`,
+  );
   if (ledger.rowCount === 0) return 0;
   return (await client.query(`select 1 from ${LEDGER}`)).rows.length;
 }

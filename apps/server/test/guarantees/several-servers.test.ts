@@ -1,6 +1,7 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { appliedMigrations, applyMigrations } from '../../src/db/migrate';
 import { migrationsDir } from '../../src/paths';
 import { openEvents, PATIENTLY } from '../support/event-stream';
 import { startCluster } from '../support/postgres';
@@ -30,6 +31,18 @@ async function withOwnConnection<Result>(work: (client: pg.Client) => Promise<Re
   await client.connect();
   return work(client).finally(() => client.end());
 }
+
+it('sees a migration that was committed after its own connection found none', async () => {
+  const url = await cluster.createDatabase();
+  const [late, early] = [new pg.Client(url), new pg.Client(url)];
+  await Promise.all([late.connect(), early.connect()]);
+  await late.query('begin');
+  expect(await appliedMigrations(late)).toBe(0);
+  await applyMigrations(early);
+  const seen = await appliedMigrations(late);
+  await Promise.all([late.end(), early.end()]);
+  expect(seen).toBe(readMigrationFiles({ migrationsFolder: migrationsDir }).length);
+});
 
 it('two servers that start at once migrate an empty database once, and honour each other’s tokens', async () => {
   const applied = await withOwnConnection((client) =>
