@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { changedTerms, decideNewOffer, decideOfferChange, type OfferState } from './offer-rules';
+import {
+  changedTerms,
+  decideNewOffer,
+  decideOfferChange,
+  isPatchApplied,
+  type OfferState,
+  patchBetween,
+} from './offer-rules';
 import type { NewOffer, OfferPatch } from './schemas/offers';
 
 const TODAY = '2027-01-06';
@@ -107,4 +114,19 @@ it('refuses a far date before any conflict, unless the offer already has it', ()
   const availableFrom = '2020-01-01';
   expect(edit({ availableFrom }, 0, { ...partlySold, status: 'closed' })).toEqual(BAD_DATE);
   expect(edit({ availableFrom, note: null }, 0, { ...partlySold, availableFrom }).ok).toBe(true);
+});
+
+describe('the patch that a form sends', () => {
+  it('holds only what differs, a cleared note included', () => {
+    expect(patchBetween(partlySold, posted)).toEqual({});
+    expect(patchBetween(partlySold, { ...posted, pricePerKgMad: '15.00', note: null })).toEqual({
+      pricePerKgMad: '15.00',
+      note: null,
+    });
+  });
+
+  it('counts as applied only when each of its fields is', () => {
+    expect(isPatchApplied({ status: 'active', totalKg: 3000 }, partlySold)).toBe(true);
+    expect(isPatchApplied({ status: 'active', totalKg: 2999 }, partlySold)).toBe(false);
+  });
 });

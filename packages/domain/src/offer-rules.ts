@@ -27,6 +27,17 @@ export function changedTerms(before: Terms, after: Terms): TermField[] {
   return TERM_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
+/** The part of `wanted` that differs from the offer. Sending only this never undoes another device's change. */
+export function patchBetween(offer: Required<OfferPatch>, wanted: OfferPatch): OfferPatch {
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => value !== offer[field as keyof OfferPatch]),
+  );
+}
+
+export function isPatchApplied(patch: OfferPatch, offer: Required<OfferPatch>): boolean {
+  return Object.keys(patchBetween(offer, patch)).length === 0;
+}
+
 /** While it holds, only the note, the date and the status may change. */
 export function isLockedByOrders(pendingOrders: number): boolean {
   return pendingOrders > 0;
@@ -70,7 +81,7 @@ export function decideOfferChange(
   const status = statusWithStock(wanted.status, remainingKg);
   return allow({
     offer: { ...wanted, remainingKg, status, termsVersion: offer.termsVersion + (termsMove ? 1 : 0) },
-    changed: (Object.keys(wanted) as (keyof typeof wanted)[]).some((field) => wanted[field] !== offer[field]),
+    changed: !isPatchApplied(wanted, offer),
     rejectsPendingAs: status === 'closed' ? 'offer_closed' : null,
   });
 }

@@ -5,9 +5,10 @@ import { LIMITS } from '../limits';
 import { fitsStock, type Stock, totalForRemaining } from '../stock';
 import { readBirdWeight, readKilos, readPrice, type Reading } from '../typing/figures';
 import type { WeightRange } from '../weight';
+import { onboardingBody, type ProfileInput } from './accounts';
 import { fail, problem, writtenText } from './fields';
 import { isOrderedRange, type NewOffer, offerFields } from './offers';
-import { type NewOrder, newOrderBody } from './orders';
+import { type NewOrder, newOrderBody, rejectBody, type RejectInput } from './orders';
 
 function typed<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
   return z.string().transform((text, context) => {
@@ -70,3 +71,16 @@ const optionalWeight = z
 export const weightRangeForm: FormSchema<WeightRange> = z
   .object({ minKg: optionalWeight, maxKg: optionalWeight })
   .refine(isOrderedRange, { ...problem('weight_order'), path: ['maxKg'] });
+
+export const profileForm: FormSchema<ProfileInput> = onboardingBody.extend({
+  role: z.string().pipe(onboardingBody.shape.role),
+  region: z.string().pipe(onboardingBody.shape.region),
+});
+
+export const rejectForm: FormSchema<RejectInput> = z.object({
+  reason: writtenText,
+  reasonCode: z
+    .string()
+    .transform((code): unknown => code || null)
+    .pipe(rejectBody.shape.reasonCode),
+});
