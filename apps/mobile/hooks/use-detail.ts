@@ -7,7 +7,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { api } from '@/lib/api';
 import { ApiError } from '@/lib/failures';
 import { refreshQueries } from '@/lib/refresh-queries';
@@ -60,21 +60,23 @@ function refreshLists(client: QueryClient, { lists }: Resource): void {
 /** Opens at once, and offline, from the row that was tapped; the server's fuller answer follows. */
 export function useDetail<Item extends { id: string }>(resource: Resource, id: string): UseQueryResult<Item> {
   const client = useQueryClient();
-  const listed = (): Sighting<Item> | undefined => latestInLists<Item>(client, resource, id);
+  const tapped = useMemo(() => latestInLists<Item>(client, resource, id), [client, resource, id]);
+  const listed = (): Item | undefined => latestInLists<Item>(client, resource, id)?.item;
 
   // A detail cached on an earlier visit must not contradict the newer row that led here.
   useLayoutEffect(() => {
-    const row = latestInLists<Item>(client, resource, id);
     const cachedAt = client.getQueryState(resource.detail(id))?.dataUpdatedAt ?? 0;
-    if (row && row.at > cachedAt) client.setQueryData(resource.detail(id), row.item, { updatedAt: row.at });
-  }, [client, resource, id]);
+    if (tapped && tapped.at > cachedAt) {
+      client.setQueryData(resource.detail(id), tapped.item, { updatedAt: tapped.at });
+    }
+  }, [client, resource, id, tapped]);
 
   return useQuery<Item>({
     queryKey: resource.detail(id),
     queryFn: async ({ signal }) => {
       try {
         const item = await fetchDetail<Item>(resource, id, signal);
-        if (contradicts(item, listed()?.item)) refreshLists(client, resource);
+        if (contradicts(item, listed())) refreshLists(client, resource);
         return item;
       } catch (error) {
         if (error instanceof ApiError && error.code === 'not_found' && listed())
@@ -82,7 +84,7 @@ export function useDetail<Item extends { id: string }>(resource: Resource, id: s
         throw error;
       }
     },
-    initialData: () => listed()?.item as Item,
-    initialDataUpdatedAt: () => listed()?.at,
+    initialData: tapped?.item,
+    initialDataUpdatedAt: tapped?.at,
   });
 }
