@@ -1,4 +1,5 @@
-import { existsSync, fsyncSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import fs, { existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
@@ -9,11 +10,6 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import type { Database } from '../../src/db/database';
 import { openEmbeddedDatabase, openMemoryDatabase } from '../../src/db/embedded';
 import { tempDir } from '../support/server-process';
-
-vi.mock('node:fs', async (original) => {
-  const fs = await original<typeof import('node:fs')>();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
-});
 
 describe('the adapter', () => {
   let database: Database;
@@ -95,9 +91,15 @@ describe('the database on disk', () => {
   });
 
   it('syncs each commit to the disk before answering', async () => {
+    const fsyncSync = vi.spyOn(fs, 'fsyncSync');
+    syncBuiltinESMExports();
+    onTestFinished(() => {
+      fsyncSync.mockRestore();
+      syncBuiltinESMExports();
+    });
     await database.pool.query('CREATE TABLE synced (n int)');
     for (let n = 0; n < 10; n++) {
-      vi.mocked(fsyncSync).mockClear();
+      fsyncSync.mockClear();
       await database.pool.query('INSERT INTO synced VALUES ($1)', [n]);
       expect(fsyncSync).toHaveBeenCalled();
     }
