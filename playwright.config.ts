@@ -2,6 +2,23 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/lib/tools.mjs';
 
+const DISABLED_FEATURES = [
+  // Each window would render its hidden address bar's menus, at a second of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // A renderer made in advance, which a context of one page never uses.
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last list, so those of Playwright's that matter here are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
@@ -27,6 +44,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-sync',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
     },
   },

@@ -42,7 +42,13 @@ function deviceStorage(session: Session | null, theme = 'light') {
     'preference.theme': theme,
     ...(session && { session: JSON.stringify({ ...session, id: randomUUID(), renewAt: null }) }),
   };
-  return Object.entries(values).map(([key, value]) => ({ name: `poultry-market.device.${key}`, value }));
+  return Object.entries(values).map(([key, value]) => [`poultry-market.device.${key}`, value] as const);
+}
+
+/** Runs in the page, and only on a new device. Playwright's `storageState` would open a second window for it. */
+function fillStorage(entries: ReturnType<typeof deviceStorage>) {
+  if (location.protocol !== 'http:' || localStorage.length > 0) return;
+  for (const [key, value] of entries) localStorage.setItem(key, value);
 }
 
 export const test = base.extend<Fixtures, { workerMarket: Market }>({
@@ -78,16 +84,13 @@ export const test = base.extend<Fixtures, { workerMarket: Market }>({
         locale: device.locale ?? language,
         timezoneId: device.timezoneId ?? 'UTC',
         permissions: ['clipboard-read', 'clipboard-write', ...(notifications ? ['notifications'] : [])],
-        storageState: {
-          cookies: [],
-          origins: [{ origin: market.url, localStorage: deviceStorage(session, device.theme) }],
-        },
       });
       contexts.push(context);
       context.on('weberror', (event) => faults.push(event.error().stack ?? event.error().message));
       context.on('console', (message) => {
         if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) faults.push(message.text());
       });
+      await context.addInitScript(fillStorage, deviceStorage(session, device.theme));
       await context.addInitScript(observeDevice);
       // A violation that the page catches is not logged by itself.
       await context.addInitScript(() =>
