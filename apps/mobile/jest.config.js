@@ -3,6 +3,9 @@ process.env.TZ = 'Etc/GMT-1';
 
 const NEEDS_BABEL = ['@?react-native', '@?expo', '@react-navigation', 'lucide-react-native', 'nativewind'];
 
+/** These reach no code that differs between the two phones, so one platform runs them. */
+const SAME_ON_BOTH = ['browser-tabs', 'deep-lists', 'live-updates', 'transport', 'wording'];
+
 function nativeProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
@@ -14,10 +17,10 @@ function nativeProject(platform) {
     transform: { ...preset.transform, '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/support/native/stylesheet.ts',
+      // The app animates nothing, yet expo-router's test helper would compile all of Reanimated.
+      '\\.css$|^react-native-reanimated(/mock)?$': '<rootDir>/test/support/native/nothing.ts',
       '^(expo-sqlite|expo-secure-store|expo-network|expo-notifications)$':
         '<rootDir>/test/support/native/$1.ts',
-      '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
       ...preset.moduleNameMapper,
     },
     setupFiles: [
@@ -45,7 +48,7 @@ module.exports = {
   maxWorkers: 2,
   projects: [
     nativeProject('android'),
-    nativeProject('ios'),
+    { ...nativeProject('ios'), testPathIgnorePatterns: SAME_ON_BOTH.map((name) => `/layer/${name}\\.test`) },
     { displayName: 'build', roots: ['<rootDir>/test/build'], transform: { '\\.ts$': 'babel-jest' } },
   ],
 };
