@@ -8,20 +8,20 @@ import { findChromium, findPostgresBin } from './lib/tools.mjs';
 
 /** @typedef {import('node:child_process').SpawnOptions} Output */
 
-const PROJECTS = ['packages/domain', 'apps/server', 'apps/mobile', 'e2e', '.'];
+const PROJECTS = ['packages/domain', 'apps/mobile', '.'];
 const SCRATCH = inRoot('.cache/test');
 
 /** @type {(output: Output) => Promise<void>} The phone bundles catch imports that only the web accepts. */
 async function bundle(output) {
   await run(process.execPath, ['scripts/build.mjs', 'web'], output);
   const outDir = inRoot('apps/mobile/.cache/phones');
-  // Hermes ships no compiler for Linux on Arm.
-  const bytecode = process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  // Hermes ships no compiler for Linux on Arm, and minifying in its place would check nothing.
+  const bytecode = process.arch === 'arm64' ? ['--no-bytecode', '--no-minify'] : [];
   await expoExport(['--platform', 'android', '--platform', 'ios', ...bytecode], outDir, output);
   rmSync(outDir, { recursive: true });
 }
 
-/** @satisfies {Record<string, (output: Output) => Promise<void>>} Longest first, so that both lanes end together. */
+/** @satisfies {Record<string, (output: Output) => Promise<void>>} */
 const STEPS = {
   server: (output) => run(tool('vitest'), ['run'], output),
   bundles: bundle,
@@ -36,6 +36,16 @@ const STEPS = {
     await run(tool('playwright'), ['test'], output);
   },
 };
+
+/**
+ * Each stage keeps two cores busy, longest step first. The browser's tests tap against the clock,
+ * so only the light checks run beside them.
+ * @type {(keyof typeof STEPS)[][]}
+ */
+const STAGES = [
+  ['bundles', 'server', 'app'],
+  ['browser', 'types', 'lint', 'format'],
+];
 
 /** @type {(packages: string[]) => Promise<void>} */
 async function installFromDebian(packages) {
@@ -56,16 +66,15 @@ async function installFromDebian(packages) {
 /** @type {string[]} */
 const failed = [];
 
-/** @type {(queue: [string, (output: Output) => Promise<void>][]) => Promise<void>} */
+/** @type {(queue: (keyof typeof STEPS)[]) => Promise<void>} */
 async function lane(queue) {
-  for (let next; (next = queue.shift());) {
-    const [name, step] = next;
+  for (let name; (name = queue.shift());) {
     // Steps overlap, so each one's output is held until it ends.
     const logFile = `${SCRATCH}/${name}.log`;
     const log = openSync(logFile, 'w');
     const started = Date.now();
     say(`${name}: started`);
-    const verdict = await step({ stdio: ['ignore', log, log] }).then(
+    const verdict = await STEPS[name]({ stdio: ['ignore', log, log] }).then(
       () => 'passed',
       (error) => {
         failed.push(name);
@@ -83,6 +92,8 @@ if (!wanted.every((name) => name in STEPS)) fail(`The steps are: ${Object.keys(S
 
 // Each tool chooses its own, and React's test helpers do not exist under "production".
 delete process.env.NODE_ENV;
+// Babel and TypeScript make short-lived objects faster than Node's small nursery can clear them.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 await Promise.all([
   ensureInstalled().then(() => ensureBuilt('server')),
   installFromDebian([
@@ -92,11 +103,10 @@ await Promise.all([
 ]).catch(fail);
 
 mkdirSync(SCRATCH, { recursive: true });
-const steps = Object.entries(STEPS).filter(([name]) => wanted.includes(name));
-const overlapping = steps.filter(([name]) => name !== 'browser');
-await Promise.all([lane(overlapping), lane(overlapping)]);
-// The browser has the machine to itself.
-await lane(steps.filter(([name]) => name === 'browser'));
+for (const stage of STAGES) {
+  const queue = stage.filter((name) => wanted.includes(name));
+  await Promise.all([lane(queue), lane(queue)]);
+}
 
 say(failed.length > 0 ? `Failed: ${failed.join(', ')}` : 'All passed');
 process.exitCode = failed.length > 0 ? 1 : 0;
