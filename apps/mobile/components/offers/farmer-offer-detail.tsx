@@ -1,11 +1,11 @@
-import type { Offer } from '@poultry-market/domain';
+import { isLockedByOrders, type Offer } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ShareButton } from '@/components/navigation/share-button';
 import { OrderGroups } from '@/components/orders/order-groups';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { Banknote, CopyPlus, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
+import { Banknote, CopyPlus, Lock, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
@@ -29,6 +29,37 @@ function PostAgain({ offer, variant }: { offer: Offer; variant: 'primary' | 'out
       label={t('offer.postAgain')}
       onPress={() => router.navigate(`/offer/new?from=${offer.id}`)}
     />
+  );
+}
+
+/** While orders lock them, these only explain why, so they step back. */
+function QuickEdits({
+  offer,
+  onOpen,
+}: {
+  offer: Offer;
+  onOpen: (sheet: OfferSheetName) => void;
+}): ReactElement {
+  const { t } = useWords();
+  const locked = isLockedByOrders(offer.pendingOrders ?? 0) && ({ variant: 'outline', icon: Lock } as const);
+  return (
+    <Row>
+      <Button
+        writes
+        icon={Banknote}
+        {...locked}
+        label={t('offer.changePrice')}
+        onPress={() => onOpen('price')}
+      />
+      <Button
+        writes
+        variant="tinted"
+        icon={Weight}
+        {...locked}
+        label={t('offer.correctRemaining')}
+        onPress={() => onOpen('remaining')}
+      />
+    </Row>
   );
 }
 
@@ -77,20 +108,9 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
         {offer.status === 'paused' && (
           <Notice tone="warning" icon={Pause} text={t('offer.pausedExplained')} />
         )}
-        {!closed && (
-          <Row>
-            <Button writes icon={Banknote} label={t('offer.changePrice')} onPress={() => setSheet('price')} />
-            <Button
-              writes
-              variant="tinted"
-              icon={Weight}
-              label={t('offer.correctRemaining')}
-              onPress={() => setSheet('remaining')}
-            />
-          </Row>
-        )}
       </OfferHeadline>
       <OrderGroups offerId={offer.id} statuses={['pending']} />
+      {!closed && <QuickEdits offer={offer} onOpen={setSheet} />}
       <OfferFacts offer={offer} />
       {!closed && (
         <Row>
