@@ -61,7 +61,7 @@ test('pending orders lock the price and the stock until they are answered', asyn
   await phone.fill({ Remaining: '1000' });
   await expect(phone.sheet).toShow('1,000 kg ≈ 455 birds');
   await phone.tap('Save');
-  await expect(phone.screen).toShow('Free 1,000 kg');
+  await expect(phone.screen).toShow('Still free 1,000 kg');
   await phone.tap('Correct remaining kg');
   await phone.fill({ Remaining: '10' });
   await phone.tap('Close the offer instead', 'Close offer');
@@ -73,7 +73,7 @@ test('an order that no longer fits is marked in the list', async ({ open, farmer
   await buyer.order(offer, 2000);
   await ok(farmer.act(await rival.order(offer, 2500), 'accept'));
   const phone = await open(farmer);
-  await expect(phone.cards).toShow('Sold 2,500 kg', 'Asked for 2,000 kg', 'Free 0 kg');
+  await expect(phone.cards).toShow('Sold 2,500 kg', 'Asked for 2,000 kg', 'Still free 0 kg');
   await phone.openTab('Orders');
   await expect(phone.cards).toShow('Volailles du Sud', 'Only 500 kg left');
 });

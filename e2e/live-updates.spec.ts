@@ -10,9 +10,9 @@ test("the farmer's stock bar, counts, bell and inbox follow orders", async ({
 }) => {
   const offer = await farmer.offer();
   const phone = await open(farmer);
-  await expect(phone.cards).toShow('Free 3,000 kg');
+  await expect(phone.cards).toShow('Still free 3,000 kg');
   const order = await buyer.order(offer, 1000);
-  await expect(phone.cards).toShow('1 pending', 'Sold 0 kg', 'Asked for 1,000 kg', 'Free 2,000 kg');
+  await expect(phone.cards).toShow('1 pending', 'Sold 0 kg', 'Asked for 1,000 kg', 'Still free 2,000 kg');
   await expect(phone.tab('Orders')).toHaveAccessibleName('Orders, 1 pending');
   await expect(phone.bell).toHaveAccessibleName('Notifications, 1 unread');
 

@@ -80,7 +80,7 @@ test('a sheet gives way when the other party moves first', async ({ open, farmer
   await phone.tap('Cancel order');
   await ok(farmer.act(order, 'reject'));
   await expect(phone.sheet).toHaveCount(0);
-  await expect(phone.page.getByRole('alert')).toShow('Rejected', 'no longer allows that');
+  await expect(phone.page.getByRole('alert')).toShow('Rejected', 'This order changed before you confirmed');
 });
 
 test('opening an order reads its notification', async ({ open, farmer, buyer }) => {

@@ -288,6 +288,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     othersPending_many: 'عندك {{count, number}} طلباً آخر قيد المراجعة',
     othersPending_other: 'عندك {{count, number}} طلب آخر قيد المراجعة',
     othersPendingAdvice: 'ألغِ ما لم تعد تحتاجه قبل أن يقبله المربي.',
+    overtaken: 'تغيّر هذا الطلب قبل أن تؤكّد.',
     seeOthers: 'افتح الطلبات قيد المراجعة',
   },
   orderActions: {

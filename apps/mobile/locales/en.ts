@@ -165,7 +165,7 @@ export const en = {
     offers_other: '{{count, number}} offers',
   },
   metrics: { weight: 'Avg. weight', remaining: 'Remaining', price: 'Price', quantity: 'Quantity' },
-  stock: { sold: 'Sold', asked: 'Asked for', free: 'Free', unsold: 'Unsold' },
+  stock: { sold: 'Sold', asked: 'Asked for', free: 'Still free', unsold: 'Unsold' },
   myOffers: {
     new: 'New offer',
     empty: 'No offers yet – create your first',
@@ -269,6 +269,7 @@ export const en = {
     othersPending_one: 'You still have {{count, number}} other order under review',
     othersPending_other: 'You still have {{count, number}} other orders under review',
     othersPendingAdvice: 'Cancel what you no longer need before a farmer accepts it.',
+    overtaken: 'This order changed before you confirmed.',
     seeOthers: 'See orders under review',
   },
   orderActions: {

@@ -276,6 +276,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     othersPending_many: "Vous avez encore {{count, number}} d'autres commandes en cours d'examen",
     othersPending_other: "Vous avez encore {{count, number}} autres commandes en cours d'examen",
     othersPendingAdvice: "Annulez ce dont vous n'avez plus besoin avant qu'un éleveur ne l'accepte.",
+    overtaken: 'Cette commande a changé avant votre confirmation.',
     seeOthers: 'Voir ces commandes',
   },
   orderActions: {

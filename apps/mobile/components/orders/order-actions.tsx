@@ -97,7 +97,7 @@ export function OrderActions({ order, role }: { order: Order; role: Role }): Rea
           <Notice
             tone="warning"
             title={orderStatusName(order.status, role, words)}
-            text={t('errors.invalid_transition')}
+            text={t('order.overtaken')}
             urgent
           />
         </View>
