@@ -47,7 +47,7 @@ export function Segments<Value extends string>({
               chosen ? 'border-outline bg-card' : 'border-transparent',
             )}
           >
-            <Text variant="label" color={color} centered>
+            <Text variant={chosen ? 'label' : 'secondary'} color={color} centered>
               {segment.label}
             </Text>
             {segment.count !== undefined && (
