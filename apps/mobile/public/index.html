@@ -21,12 +21,16 @@
         display: flex;
       }
       #starting {
+        display: grid;
+        gap: 12px;
         margin: auto;
         color: #117d39;
         font: bold 24px sans-serif;
         text-align: center;
       }
       #starting progress {
+        /* Tailwind's reset would turn the browser's moving bar into a still, grey block. */
+        all: revert;
         accent-color: currentColor;
       }
     </style>
