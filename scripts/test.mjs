@@ -8,7 +8,7 @@ import { findChromium, findPostgresBin } from './lib/tools.mjs';
 
 /** @typedef {import('node:child_process').SpawnOptions} Output */
 
-const PROJECTS = ['packages/domain', 'apps/mobile', '.'];
+const PROJECTS = ['packages/domain', 'apps/mobile', 'e2e', '.'];
 const SCRATCH = inRoot('.cache/test');
 
 /** @type {(output: Output) => Promise<void>} The phone bundles catch imports that only the web accepts. */
