@@ -8,16 +8,21 @@ const SAME_ON_BOTH = ['browser-tabs', 'deep-lists', 'live-updates', 'transport',
 
 function nativeProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
+  // Compiled for Hermes, as on a phone, except that React Native's mocks cannot wrap an arrow function.
+  const babel = [
+    'babel-jest',
+    { caller: { ...caller, engine: 'hermes' }, plugins: ['@babel/plugin-transform-arrow-functions'] },
+  ];
   return {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/test'],
     testMatch: ['<rootDir>/test/{layer,screens}/*.test.{ts,tsx}'],
-    transform: { ...preset.transform, '\\.mjs$': ['babel-jest', babelOptions] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
     moduleNameMapper: {
-      // The app animates nothing, yet expo-router's test helper would compile all of Reanimated.
+      // Nothing under test uses Reanimated, yet expo-router's test helper would compile all of it.
       '\\.css$|^react-native-reanimated(/mock)?$': '<rootDir>/test/support/native/nothing.ts',
       '^(expo-sqlite|expo-secure-store|expo-network|expo-notifications)$':
         '<rootDir>/test/support/native/$1.ts',
