@@ -9,6 +9,8 @@ import { findChromium, findPostgresBin } from './lib/tools.mjs';
 /** @typedef {import('node:child_process').SpawnOptions} Output */
 
 const PROJECTS = ['packages/domain', 'apps/mobile', 'e2e', '.'];
+// TypeScript 7 checks five times faster. ESLint and Expo need the API of 5, so both are installed.
+const TSC = inRoot('node_modules/typescript-native/bin/tsc');
 const SCRATCH = inRoot('.cache/test');
 
 /** @type {(output: Output) => Promise<void>} The phone bundles catch imports that only the web accepts. */
@@ -28,7 +30,7 @@ const STEPS = {
   app: (output) => run(tool('jest'), ['--ci'], { ...output, cwd: inRoot('apps/mobile') }),
   lint: (output) => run(tool('eslint'), ['--max-warnings', '0'], output),
   async types(output) {
-    for (const project of PROJECTS) await run(tool('tsc'), ['-p', project], output);
+    for (const project of PROJECTS) await run(TSC, ['-p', project], output);
   },
   format: (output) => run(tool('prettier'), ['--check', '.'], output),
   async browser(output) {
@@ -92,8 +94,9 @@ if (!wanted.every((name) => name in STEPS)) fail(`The steps are: ${Object.keys(S
 
 // Each tool chooses its own, and React's test helpers do not exist under "production".
 delete process.env.NODE_ENV;
-// Babel and TypeScript make short-lived objects faster than Node's small nursery can clear them.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// Babel and ESLint make short-lived objects faster than Node's small nursery can clear them.
+// With every core busy, more helper threads for V8 would only wait on each other.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
 await Promise.all([
   ensureInstalled().then(() => ensureBuilt('server')),
   installFromDebian([

@@ -1,10 +1,33 @@
 // Morocco's offset in the zone data of older phones. Half an hour after midnight there, UTC is still on yesterday.
 process.env.TZ = 'Etc/GMT-1';
 
-const NEEDS_BABEL = ['@?react-native', '@?expo', '@react-navigation', 'lucide-react-native', 'nativewind'];
+const NEEDS_COMPILING = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'lucide-react-native',
+  'nativewind',
+];
 
 /** These reach no code that differs between the two phones, so one platform runs them. */
 const SAME_ON_BOTH = ['browser-tabs', 'deep-lists', 'live-updates', 'transport', 'wording'];
+
+const FLOW = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
+
+/** Native specs need Babel's codegen, and these two folders mock in ways that rely on its output. */
+const BABEL_ONLY = 'NativeComponent\\.|/react-native/jest/|/datetimepicker/';
+
+/** SWC compiles the other libraries, on which Babel would spend longer than the tests take. */
+function swc(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic', importSource: 'nativewind' },
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  // React Native's lists rely on fields being assigned, not defined.
+  const jsc = { parser, transform, assumptions: { setPublicClassFields: true } };
+  const include = ['transform-arrow-functions', 'transform-class-properties', 'transform-class-static-block'];
+  return ['@swc/jest', { swcrc: false, jsc, env: { targets: { node: '20' }, include } }];
+}
 
 function nativeProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -19,8 +42,14 @@ function nativeProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/test'],
     testMatch: ['<rootDir>/test/{layer,screens}/*.test.{ts,tsx}'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
-    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
+    transform: {
+      [BABEL_ONLY]: babel,
+      '/node_modules/.*\\.m?js$': swc(platform, FLOW),
+      '/node_modules/.*\\.tsx?$': swc(platform, { syntax: 'typescript' }),
+      ...preset.transform,
+      '\\.[jt]sx?$': babel,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_COMPILING.join('|')})`],
     moduleNameMapper: {
       // Nothing under test uses Reanimated, yet expo-router's test helper would compile all of it.
       '\\.css$|^react-native-reanimated(/mock)?$': '<rootDir>/test/support/native/nothing.ts',
