@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
-import { exchange } from './api/transport';
+import { exchange, noteNetworkLoss } from './api/transport';
 import type { Unsubscribe } from './listeners';
 import { isVisible, onForeground } from './visibility';
 
@@ -38,7 +38,7 @@ export function watchConnectivity(): Unsubscribe {
 
   const network = addNetworkStateListener(({ isConnected }) => {
     if (isConnected) probeAfter(0);
-    else onlineManager.setOnline(false);
+    else noteNetworkLoss();
   });
   const subscriptions = [
     onConnectivityChange(() => probeAfter(FIRST_PROBE_MS)),

@@ -24,6 +24,7 @@ const messages = z.record(z.string(), z.string()).optional();
 const errorBody = z.object({ code: z.string(), message: z.string(), fields: messages, fieldCodes: messages });
 
 let repliesSoFar = 0;
+let lossesSoFar = 0;
 
 export function urlOf(path: string, query: QueryParameters = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -70,7 +71,15 @@ async function fetchWhole(
   }
 }
 
-function noteReply(): void {
+/** For when the system reports that the network is gone. */
+export function noteNetworkLoss(): void {
+  lossesSoFar += 1;
+  onlineManager.setOnline(false);
+}
+
+function noteReply(lossesBefore: number): void {
+  // A reply that was on its way when the network went does not show that it is back.
+  if (lossesSoFar !== lossesBefore) return;
   repliesSoFar += 1;
   onlineManager.setOnline(true);
 }
@@ -78,16 +87,16 @@ function noteReply(): void {
 /** One request, never repeated. Its outcome is what tells the app whether it is online. */
 export async function exchange(call: Call, token?: string): Promise<unknown> {
   const url = urlOf(call.path, call.query);
-  const repliesBefore = repliesSoFar;
+  const [repliesBefore, lossesBefore] = [repliesSoFar, lossesSoFar];
   try {
     const { status, text } = await fetchWhole(url, call, token);
     const body = parseJson(text);
     const succeeded = status === 204 || (status >= 200 && status < 300 && typeof body === 'object');
     if (!succeeded) throw failureOf(status, text);
-    noteReply();
+    noteReply(lossesBefore);
     return body;
   } catch (error) {
-    if (error instanceof ApiError) noteReply();
+    if (error instanceof ApiError) noteReply(lossesBefore);
     // A request that its caller dropped, or that later ones overtook, says nothing about the signal.
     else if (!call.signal?.aborted && repliesSoFar === repliesBefore) onlineManager.setOnline(false);
     throw error;

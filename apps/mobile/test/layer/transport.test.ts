@@ -2,7 +2,7 @@ import type { Order, Page } from '@poultry-market/domain';
 import { MutationObserver } from '@tanstack/react-query';
 import { READ_DEADLINE_MS, WRITE_DEADLINE_MS } from '@/lib/api/transport';
 import { launch, launchSignedIn } from '../support/launch';
-import { intercept, link, loseNextReply, sentTo, stall } from '../support/link';
+import { holdNextReply, intercept, link, loseNextReply, sentTo, stall } from '../support/link';
 import { newMarket, newTrader } from '../support/market';
 import { reportNetwork, setAppState } from '../support/phone';
 import { stopClock, until } from '../support/time';
@@ -112,6 +112,24 @@ describe('being offline', () => {
     reportNetwork(true);
     await until(() => expect(sentTo('GET /health')).not.toHaveLength(0));
     expect(app.isOnline()).toBe(false);
+  });
+
+  it.each([
+    ['an answer', '/info'],
+    ['a refusal', '/orders/unknown'],
+  ])('outlasts %s that was on its way when the network went', async (_case, path) => {
+    const app = await launchSignedIn(await newTrader('farmer'));
+    const held = holdNextReply(`GET ${path}`);
+    const reply = app.api.get(path).catch((error) => error);
+    await held.answered;
+    link.up = false;
+    reportNetwork(false);
+    held.release();
+    expect(await reply).not.toMatchObject(UNREACHABLE);
+    expect(app.isOnline()).toBe(false);
+
+    link.up = true;
+    await until(() => expect(app.isOnline()).toBe(true));
   });
 
   it('looks for the server less and less often, and not at all in the background', async () => {
