@@ -24,7 +24,9 @@ const messages = z.record(z.string(), z.string()).optional();
 const errorBody = z.object({ code: z.string(), message: z.string(), fields: messages, fieldCodes: messages });
 
 let repliesSoFar = 0;
-let lossesSoFar = 0;
+let requestsSoFar = 0;
+/** The number of the last request sent before the signal was lost. */
+let lostAfter = 0;
 
 export function urlOf(path: string, query: QueryParameters = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -71,15 +73,15 @@ async function fetchWhole(
   }
 }
 
-/** For when the system reports that the network is gone. */
-export function noteNetworkLoss(): void {
-  lossesSoFar += 1;
+/** The signal went after the given request was sent, or else just now. */
+export function noteNetworkLoss(request: number = requestsSoFar): void {
+  lostAfter = Math.max(lostAfter, request);
   onlineManager.setOnline(false);
 }
 
-function noteReply(lossesBefore: number): void {
-  // A reply that was on its way when the network went does not show that it is back.
-  if (lossesSoFar !== lossesBefore) return;
+function noteReply(request: number): void {
+  // A reply that was on its way when the signal went does not show that it is back.
+  if (request <= lostAfter) return;
   repliesSoFar += 1;
   onlineManager.setOnline(true);
 }
@@ -87,18 +89,19 @@ function noteReply(lossesBefore: number): void {
 /** One request, never repeated. Its outcome is what tells the app whether it is online. */
 export async function exchange(call: Call, token?: string): Promise<unknown> {
   const url = urlOf(call.path, call.query);
-  const [repliesBefore, lossesBefore] = [repliesSoFar, lossesSoFar];
+  const request = ++requestsSoFar;
+  const repliesBefore = repliesSoFar;
   try {
     const { status, text } = await fetchWhole(url, call, token);
     const body = parseJson(text);
     const succeeded = status === 204 || (status >= 200 && status < 300 && typeof body === 'object');
     if (!succeeded) throw failureOf(status, text);
-    noteReply(lossesBefore);
+    noteReply(request);
     return body;
   } catch (error) {
-    if (error instanceof ApiError) noteReply(lossesBefore);
+    if (error instanceof ApiError) noteReply(request);
     // A request that its caller dropped, or that later ones overtook, says nothing about the signal.
-    else if (!call.signal?.aborted && repliesSoFar === repliesBefore) onlineManager.setOnline(false);
+    else if (!call.signal?.aborted && repliesSoFar === repliesBefore) noteNetworkLoss(request);
     throw error;
   }
 }

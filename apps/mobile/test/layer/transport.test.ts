@@ -115,21 +115,40 @@ describe('being offline', () => {
   });
 
   it.each([
-    ['an answer', '/info'],
-    ['a refusal', '/orders/unknown'],
-  ])('outlasts %s that was on its way when the network went', async (_case, path) => {
+    ['an answer', 'the system reported no network', '/info'],
+    ['a refusal', 'the system reported no network', '/orders/unknown'],
+    ['an answer', 'a later request failed', '/info'],
+  ])('outlasts %s that was on its way when %s', async (_reply, loss, path) => {
     const app = await launchSignedIn(await newTrader('farmer'));
     const held = holdNextReply(`GET ${path}`);
     const reply = app.api.get(path).catch((error) => error);
     await held.answered;
     link.up = false;
-    reportNetwork(false);
+    if (loss === 'a later request failed')
+      await expect(app.api.get('/me')).rejects.toMatchObject(UNREACHABLE);
+    else reportNetwork(false);
     held.release();
     expect(await reply).not.toMatchObject(UNREACHABLE);
     expect(app.isOnline()).toBe(false);
 
     link.up = true;
     await until(() => expect(app.isOnline()).toBe(true));
+  });
+
+  it('ends on the reply to a newer request, although an older one fails meanwhile', async () => {
+    const app = await launchSignedIn(await newTrader('farmer'));
+    let fail!: (error: Error) => void;
+    intercept('GET /info', () => new Promise((_resolve, reject) => (fail = reject)));
+    const older = app.api.get('/info');
+    const held = holdNextReply('GET /me');
+    const newer = app.api.get('/me');
+    await held.answered;
+    fail(new TypeError('Network request failed'));
+    await expect(older).rejects.toMatchObject(UNREACHABLE);
+    expect(app.isOnline()).toBe(false);
+    held.release();
+    await newer;
+    expect(app.isOnline()).toBe(true);
   });
 
   it('looks for the server less and less often, and not at all in the background', async () => {
