@@ -64,6 +64,11 @@ const STYLE_TRAPS = [
   ...inStrings(/(^|[ :])(rtl|ltr):\w/, 'On phones these variants apply in both directions.'),
 ];
 
+const FOR_AWAIT = {
+  selector: 'ForOfStatement[await=true]',
+  message: 'The types let any stream be iterated, but not every engine does. Use getReader().',
+};
+
 const CLOCK = [
   "NewExpression[callee.name='Date'][arguments.length=0]",
   "[object.name='Date'][property.name='now']",
@@ -113,7 +118,7 @@ export default defineConfig(
     ignores: [...TESTS, ...NODE_IN_MOBILE],
     rules: {
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
-      'no-restricted-syntax': ['error', ...STYLE_TRAPS],
+      'no-restricted-syntax': ['error', ...STYLE_TRAPS, FOR_AWAIT],
     },
   },
   {
