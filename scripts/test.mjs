@@ -6,14 +6,14 @@ import { ensureBuilt, ensureInstalled } from './lib/ensure.mjs';
 import { fail, inRoot, run, say, tool } from './lib/run.mjs';
 import { findChromium, findPostgresBin } from './lib/tools.mjs';
 
-/** @typedef {import('node:child_process').SpawnOptions} Output */
+/** @typedef {(output: import('node:child_process').SpawnOptions) => Promise<void>} Step */
 
 const PROJECTS = ['packages/domain', 'apps/mobile', 'e2e', '.'];
 // TypeScript 7 checks five times faster. ESLint and Expo need the API of 5, so both are installed.
 const TSC = inRoot('node_modules/typescript-native/bin/tsc');
 const SCRATCH = inRoot('.cache/test');
 
-/** @type {(output: Output) => Promise<void>} The phone bundles catch imports that only the web accepts. */
+/** @type {Step} The phone bundles catch imports that only the web accepts. */
 async function bundle(output) {
   await run(process.execPath, ['scripts/build.mjs', 'web'], output);
   const outDir = inRoot('apps/mobile/.cache/phones');
@@ -23,31 +23,30 @@ async function bundle(output) {
   rmSync(outDir, { recursive: true });
 }
 
-/** @satisfies {Record<string, (output: Output) => Promise<void>>} */
-const STEPS = {
-  server: (output) => run(tool('vitest'), ['run'], output),
-  bundles: bundle,
-  app: (output) => run(tool('jest'), ['--ci'], { ...output, cwd: inRoot('apps/mobile') }),
-  lint: (output) => run(tool('eslint'), ['--max-warnings', '0'], output),
-  async types(output) {
-    for (const project of PROJECTS) await run(TSC, ['-p', project], output);
-  },
-  format: (output) => run(tool('prettier'), ['--check', '.'], output),
-  async browser(output) {
-    await run(process.execPath, ['scripts/build.mjs', 'web'], output);
-    await run(tool('playwright'), ['test'], output);
-  },
-};
-
 /**
  * Each stage keeps two cores busy, longest step first. The browser's tests tap against the clock,
  * so only the light checks run beside them.
- * @type {(keyof typeof STEPS)[][]}
+ * @type {Record<string, Step>[]}
  */
 const STAGES = [
-  ['bundles', 'server', 'app'],
-  ['browser', 'types', 'lint', 'format'],
+  {
+    bundles: bundle,
+    server: (output) => run(tool('vitest'), ['run'], output),
+    app: (output) => run(tool('jest'), ['--ci'], { ...output, cwd: inRoot('apps/mobile') }),
+  },
+  {
+    async browser(output) {
+      await run(process.execPath, ['scripts/build.mjs', 'web'], output);
+      await run(tool('playwright'), ['test'], output);
+    },
+    async types(output) {
+      for (const project of PROJECTS) await run(TSC, ['-p', project], output);
+    },
+    lint: (output) => run(tool('eslint'), ['--max-warnings', '0'], output),
+    format: (output) => run(tool('prettier'), ['--check', '.'], output),
+  },
 ];
+const STEP_NAMES = STAGES.flatMap((stage) => Object.keys(stage));
 
 /** @type {(packages: string[]) => Promise<void>} */
 async function installFromDebian(packages) {
@@ -68,15 +67,16 @@ async function installFromDebian(packages) {
 /** @type {string[]} */
 const failed = [];
 
-/** @type {(queue: (keyof typeof STEPS)[]) => Promise<void>} */
+/** @type {(queue: [string, Step][]) => Promise<void>} */
 async function lane(queue) {
-  for (let name; (name = queue.shift());) {
+  for (let next; (next = queue.shift());) {
+    const [name, step] = next;
     // Steps overlap, so each one's output is held until it ends.
     const logFile = `${SCRATCH}/${name}.log`;
     const log = openSync(logFile, 'w');
     const started = Date.now();
     say(`${name}: started`);
-    const verdict = await STEPS[name]({ stdio: ['ignore', log, log] }).then(
+    const verdict = await step({ stdio: ['ignore', log, log] }).then(
       () => 'passed',
       (error) => {
         failed.push(name);
@@ -89,8 +89,8 @@ async function lane(queue) {
   }
 }
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
-if (!wanted.every((name) => name in STEPS)) fail(`The steps are: ${Object.keys(STEPS).join(', ')}`);
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : STEP_NAMES;
+if (!wanted.every((name) => STEP_NAMES.includes(name))) fail(`The steps are: ${STEP_NAMES.join(', ')}`);
 
 // Each tool chooses its own, and React's test helpers do not exist under "production".
 delete process.env.NODE_ENV;
@@ -107,7 +107,7 @@ await Promise.all([
 
 mkdirSync(SCRATCH, { recursive: true });
 for (const stage of STAGES) {
-  const queue = stage.filter((name) => wanted.includes(name));
+  const queue = Object.entries(stage).filter(([name]) => wanted.includes(name));
   await Promise.all([lane(queue), lane(queue)]);
 }
 
