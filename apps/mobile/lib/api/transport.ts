@@ -23,10 +23,11 @@ export const WRITE_DEADLINE_MS = 15_000;
 const messages = z.record(z.string(), z.string()).optional();
 const errorBody = z.object({ code: z.string(), message: z.string(), fields: messages, fieldCodes: messages });
 
-let repliesSoFar = 0;
 let requestsSoFar = 0;
 /** The number of the last request sent before the signal was lost. */
 let lostAfter = 0;
+/** The number of the last request sent before the latest reply came. */
+let heardAfter = 0;
 
 export function urlOf(path: string, query: QueryParameters = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -82,7 +83,7 @@ export function noteNetworkLoss(request: number = requestsSoFar): void {
 function noteReply(request: number): void {
   // A reply that was on its way when the signal went does not show that it is back.
   if (request <= lostAfter) return;
-  repliesSoFar += 1;
+  heardAfter = requestsSoFar;
   onlineManager.setOnline(true);
 }
 
@@ -90,7 +91,6 @@ function noteReply(request: number): void {
 export async function exchange(call: Call, token?: string): Promise<unknown> {
   const url = urlOf(call.path, call.query);
   const request = ++requestsSoFar;
-  const repliesBefore = repliesSoFar;
   try {
     const { status, text } = await fetchWhole(url, call, token);
     const body = parseJson(text);
@@ -101,7 +101,7 @@ export async function exchange(call: Call, token?: string): Promise<unknown> {
   } catch (error) {
     if (error instanceof ApiError) noteReply(request);
     // A request that its caller dropped, or that later ones overtook, says nothing about the signal.
-    else if (!call.signal?.aborted && repliesSoFar === repliesBefore) noteNetworkLoss(request);
+    else if (!call.signal?.aborted && request > heardAfter) noteNetworkLoss(request);
     throw error;
   }
 }
