@@ -23,6 +23,7 @@ export const ERRORS = {
   invalid_transition: { status: 409, message: 'The status of this order no longer allows that' },
   too_large: { status: 413, message: 'The request is too large' },
   idempotency_key_reused: { status: 422, message: 'This request was already sent with other details' },
+  update_required: { status: 426, message: 'Update the app' },
   rate_limited: { status: 429, message: 'Too many tries. Wait a little, then try again.' },
   internal: { status: 500, message: 'Something went wrong on the server' },
   unavailable: { status: 503, message: 'The service is unavailable. Try again shortly.' },

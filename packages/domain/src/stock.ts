@@ -14,6 +14,18 @@ export function fitsStock(requestedKg: number, stock: Pick<Stock, 'remainingKg'>
   return requestedKg <= stock.remainingKg;
 }
 
+export interface Sale {
+  readonly remainingKg: number;
+  /** The offer closes, and its other pending orders are rejected. */
+  readonly sellsOut: boolean;
+}
+
+/** What accepting an order that fits would leave. */
+export function stockAfterSale(requestedKg: number, stock: Pick<Stock, 'remainingKg'>): Sale {
+  const remainingKg = stock.remainingKg - requestedKg;
+  return { remainingKg, sellsOut: remainingKg === 0 };
+}
+
 /** An offer with nothing left is closed, whatever else was asked. */
 export function statusWithStock(status: OfferStatus, remainingKg: number): OfferStatus {
   return remainingKg === 0 ? 'closed' : status;

@@ -13,11 +13,20 @@ export type OfferSort = (typeof OFFER_SORTS)[number];
 export const ORDER_STATUSES = ['pending', 'accepted', 'rejected', 'cancelled', 'completed'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** These still wait on someone. The rest are history. */
+export const OPEN_ORDER_STATUSES = ['pending', 'accepted'] as const satisfies readonly OrderStatus[];
+export const OPEN_OFFER_STATUSES = ['active', 'paused'] as const satisfies readonly OfferStatus[];
+
+/** What an order's history records. */
+export const ORDER_EVENTS = ['placed', 'accepted', 'rejected', 'cancelled', 'completed'] as const;
+export type OrderEventType = (typeof ORDER_EVENTS)[number];
+
 export const NOTIFICATION_TYPES = [
   'order_created',
   'order_accepted',
   'order_rejected',
   'order_cancelled',
+  'party_left',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
@@ -25,3 +34,8 @@ export const PLATFORMS = ['android', 'ios', 'web'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 export const DELETED_USER_NAME = 'Deleted user';
+
+/** Vocabularies grow, so a value from a newer server may be none of those known here. */
+export function isOneOf<Value extends string>(known: readonly Value[], value: unknown): value is Value {
+  return known.includes(value as Value);
+}

@@ -2,7 +2,14 @@
 import { z } from 'zod';
 import { REGION_CODES } from '../regions';
 import { REJECT_CODES } from '../rejections';
-import { NOTIFICATION_TYPES, OFFER_STATUSES, ORDER_STATUSES, ROLES, SCALE_TYPES } from '../vocabulary';
+import {
+  NOTIFICATION_TYPES,
+  OFFER_STATUSES,
+  ORDER_EVENTS,
+  ORDER_STATUSES,
+  ROLES,
+  SCALE_TYPES,
+} from '../vocabulary';
 import { WEIGHT_CLASSES } from '../weight';
 
 const id = z.string().meta({ format: 'uuid' });
@@ -93,17 +100,24 @@ export const orderShape = z.object({
   createdAt: instant,
   decidedAt: instant.nullable(),
   completedAt: instant.nullable(),
+  history: z
+    .array(z.object({ type: z.enum(ORDER_EVENTS), at: instant }))
+    .describe('Oldest first. It is only added to'),
 });
 
 export const notificationShape = z.object({
   id,
-  orderId: id,
+  orderId: id.nullable().describe('Null when it is about an offer alone'),
+  offerId: id,
   type: z.enum(NOTIFICATION_TYPES),
   read: z.boolean(),
   createdAt: instant,
-  from: partyShape.pick({ displayName: true, deleted: true }).describe("The order's other party"),
-  requestedKg: z.int(),
-  totalMad: decimal,
+  from: partyShape
+    .pick({ id: true, displayName: true, deleted: true })
+    .nullable()
+    .describe("The order's other party"),
+  requestedKg: z.int().nullable(),
+  totalMad: decimal.nullable(),
 });
 
 export const groupShape = z.object({
@@ -124,6 +138,25 @@ export const groupsShape = z.object({ items: z.array(groupShape) });
 export const countsShape = z.object({
   offers: z.record(offerStatus, z.int()),
   orders: z.record(orderStatus, z.int()),
+});
+export const changesShape = z.object({
+  cursor: z.string().describe('Send it as `since` next time'),
+  changes: z
+    .object({
+      fresh: z
+        .boolean()
+        .describe('True when these are the whole open business, in place of all that was held'),
+      orders: z.array(orderShape),
+      offers: z.array(offerShape),
+      parties: z
+        .array(orderParty)
+        .describe('A phone is given while the two share an accepted or completed order'),
+      notifications: z.array(notificationShape),
+      counts: countsShape,
+      unread: z.int(),
+    })
+    .nullable()
+    .describe('Null when nothing has changed'),
 });
 export const infoShape = z.object({ version: z.string(), supportContact: z.string().nullable() });
 
@@ -146,6 +179,8 @@ export type Notification = z.infer<typeof notificationShape>;
 export type Group = z.infer<typeof groupShape>;
 export type InboxPage = z.infer<typeof inboxPageShape>;
 export type Counts = z.infer<typeof countsShape>;
+export type ChangesReply = z.infer<typeof changesShape>;
+export type Changes = NonNullable<ChangesReply['changes']>;
 export type Info = z.infer<typeof infoShape>;
 export type ErrorBody = z.infer<typeof errorShape>;
 
