@@ -12,14 +12,17 @@ export interface Runner {
  * The first round trip goes out with BEGIN, and must only lock and read.
  */
 export interface Transaction extends Runner {
-  /** Sends COMMIT right behind the statements given. If one of them fails, PostgreSQL rolls back instead. */
+  /**
+   * Sends COMMIT right behind the statements given. If one of them fails, PostgreSQL rolls back instead.
+   * All must have started: COMMIT does not wait for their replies, so a later statement is refused.
+   */
   commitWith<Last extends readonly unknown[] | []>(
     last: Last,
   ): Promise<{ -readonly [Index in keyof Last]: Awaited<Last[Index]> }>;
 }
 
 export interface Store extends Runner {
-  /** Whatever `work` does not commit is rolled back. */
+  /** `work` ends with `commitWith`, or throws to roll back. Anything else is an error. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 }
 
@@ -65,7 +68,8 @@ async function withConnection<Result>(
     run(query) {
       if (socket?.writableCorked === 0) {
         socket.cork();
-        process.nextTick(() => socket.uncork());
+        // The second tick lets a COMMIT, which waits for the first, join the same write.
+        process.nextTick(() => process.nextTick(() => socket.uncork()));
       }
       return client.query(query).catch(rethrow);
     },
@@ -87,23 +91,48 @@ async function withConnection<Result>(
 }
 
 async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-  const send = (text: string): Promise<unknown> => runner.run({ text, rowMode: 'array' });
+  const send = (text: string): Promise<QueryArrayResult> => runner.run({ text, rowMode: 'array' });
   const begun = send('begin');
-  let committed = false;
+  let isOpen = true;
+  let committing: Promise<QueryArrayResult> | undefined;
+  let lateStatement: Error | undefined;
+
   const tx: Transaction = {
-    // Should BEGIN fail, so do the reads sent with it, and no write follows outside a transaction.
-    run: (query) => Promise.all([begun, runner.run(query)]).then(([, result]) => result),
+    run(query) {
+      if (!isOpen) {
+        lateStatement = new Error(`A statement was started after commitWith or a rollback: ${query.text}`);
+        return Promise.reject(lateStatement);
+      }
+      // Should BEGIN fail, so do the reads sent with it, and no write follows outside a transaction.
+      return Promise.all([begun, runner.run(query)]).then(([, result]) => result);
+    },
     async commitWith(last) {
-      const [results] = await Promise.all([Promise.all(last), send('commit')]);
-      committed = true;
+      if (!isOpen) throw new Error('The transaction has already ended');
+      isOpen = false;
+      const finishing = Promise.all(last);
+      let hasFailed = false;
+      finishing.catch(() => (hasFailed = true));
+      // By the next tick, every failure that needs no reply has shown, and PostgreSQL would know of none.
+      committing = new Promise((resolve) => {
+        process.nextTick(() => resolve(send(hasFailed || lateStatement ? 'rollback' : 'commit')));
+      });
+      const [results] = await Promise.all([finishing, committing]);
       return results;
     },
   };
+
   const working = work(tx);
-  // Both must have settled before the connection goes back to the pool.
+  // All must have settled before the connection goes back to the pool.
   await Promise.allSettled([begun, working]);
-  if (!committed) await send('rollback');
-  return working;
+  isOpen = false;
+  const ending = await committing?.catch(() => undefined);
+  if (!ending) await send('rollback');
+
+  const result = await working;
+  if (lateStatement) throw lateStatement;
+  if (!committing) throw new Error('A transaction returned without commitWith, and was rolled back');
+  if (ending?.command !== 'COMMIT') throw new Error('A transaction hid a failure, and was rolled back');
+  return result;
 }
 
 interface Waiting {

@@ -86,7 +86,7 @@ export async function resetPassword(database: Database, typedIdentifier: string)
   const password = randomPassword();
   const passwordHash = await hashPassword(password);
   return store.transaction(async (tx) => {
-    if (!(await lockAccount(tx, { userId }))) return null;
+    if (!(await lockAccount(tx, { userId }))) return tx.commitWith([]).then(() => null);
     await tx.commitWith([
       savePassword(tx, { userId, passwordHash }),
       endSessionsOf(tx, { userId }),
