@@ -1,6 +1,14 @@
 // Drizzle writes each statement once; every connection then prepares it under a name and reuses its plan.
 import { createHash } from 'node:crypto';
-import { fillPlaceholders, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  Column,
+  type DriverValueDecoder,
+  fillPlaceholders,
+  is,
+  SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import pg, { type CustomTypesConfig, type QueryArrayResult } from 'pg';
@@ -14,7 +22,7 @@ export type Slots<Values> = { readonly [Name in keyof Values]-?: SQL<Values[Name
 export type Statement<Values, Result> = (on: Runner, values: Values) => Promise<Result>;
 
 interface Selection<Row> extends SQLWrapper {
-  readonly _: { readonly selectedFields: object; readonly result: Row[] };
+  readonly _: { readonly config: { readonly fields: object }; readonly result: Row[] };
 }
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -42,17 +50,33 @@ function prepare<Values extends object>(query: SQLWrapper): Statement<Values, Qu
     });
 }
 
+type Decoder = DriverValueDecoder<unknown, unknown>;
+
+function decoderOf(name: string, field: unknown): Decoder {
+  if (is(field, Column)) return field;
+  if (is(field, SQL.Aliased)) return decoderOf(name, field.sql);
+  // What `mapWith` has set. Drizzle's types leave it out.
+  if (is(field, SQL)) return (field as SQL & { decoder: Decoder }).decoder;
+  throw new Error(`The field "${name}" is nested. Select a flat list of columns and SQL expressions.`);
+}
+
 /** A SELECT with a flat list of fields. Drizzle's own row mapper is left out, as it costs more than the query. */
 export function rows<Values extends object, Row>(
   build: (values: Slots<Values>) => Selection<Row>,
 ): Statement<Values, Row[]> {
   const query = build(slots());
+  const fields = Object.entries(query._.config.fields).map(([name, field]) => {
+    const decoder = decoderOf(name, field);
+    return { name, decode: decoder.mapFromDriverValue.bind(decoder) };
+  });
   const run = prepare<Values>(query);
-  const names = Object.keys(query._.selectedFields);
   const toRow = (cells: unknown[]): Row => {
     const row: Record<string, unknown> = {};
     let index = 0;
-    for (const name of names) row[name] = cells[index++];
+    for (const { name, decode } of fields) {
+      const cell = cells[index++];
+      row[name] = cell === null ? null : decode(cell);
+    }
     return row as Row;
   };
   return (on, values) => run(on, values).then((result) => result.rows.map(toRow));
