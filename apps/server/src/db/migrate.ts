@@ -1,5 +1,6 @@
 // Drizzle's migrator takes no lock and cannot stop at a given migration, which a restore needs. Its files are used as they are.
-import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { createHash } from 'node:crypto';
+import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import type { ClientBase } from 'pg';
 import { OperatorError } from '../operator-error';
 import { migrationsDir, version } from '../paths';
@@ -28,6 +29,23 @@ export async function ledgerOwner(client: Pick<ClientBase, 'query'>): Promise<'n
   return rowCount ? 'us' : 'another';
 }
 
+/** Git may check a file out with either line ending, and the ledger has the hash of whichever was applied. */
+function hashesOf({ sql, hash }: MigrationMeta): string[] {
+  const lines = sql.join('--> statement-breakpoint').split(/\r?\n/);
+  const hashWith = (ending: string): string => createHash('sha256').update(lines.join(ending)).digest('hex');
+  return [hash, hashWith('\n'), hashWith('\r\n')];
+}
+
+async function refuseEdited(client: ClientBase, known: MigrationMeta[]): Promise<void> {
+  const { rows } = await client.query<{ hash: string }>(`select hash from ${LEDGER} order by id`);
+  const applied = rows.map(({ hash }) => hash);
+  const edited = known.findIndex((file, index) => applied[index] && !hashesOf(file).includes(applied[index]));
+  if (edited === -1) return;
+  throw new OperatorError(
+    `Migration ${String(edited).padStart(4, '0')} in ${migrationsDir} is not the one that this database has had. Put the original file back, or install the release again. Nothing was changed.`,
+  );
+}
+
 /**
  * Brings the schema to the first `count` migrations, inside the caller's transaction.
  * Servers that start together take turns, and the later ones find nothing left to do.
@@ -45,6 +63,7 @@ export async function applyMigrations(client: ClientBase, count?: number): Promi
     await client.query(`create schema if not exists drizzle;
       create table if not exists ${LEDGER} (id serial primary key, hash text not null, created_at bigint)`);
   }
+  await refuseEdited(client, known);
   for (const { sql, hash, folderMillis } of known.slice(applied, count)) {
     for (const statement of sql) await client.query(statement);
     await client.query(`insert into ${LEDGER} (hash, created_at) values ($1, $2)`, [hash, folderMillis]);

@@ -1,35 +1,21 @@
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Order } from '@poultry-market/domain';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildApp } from '../../src/app';
 import { auditDatabase } from '../../src/audit/audit-database';
 import { verifyBackup } from '../../src/backup/file';
 import { restore } from '../../src/backup/restore';
 import { migrate } from '../../src/db/migrate';
-import * as paths from '../../src/paths';
 import { DATABASES } from '../support/both-databases';
-import { tempDir } from '../support/server-process';
 import { TEST_SETTINGS } from '../support/stand-in';
 import { Client, ok, overInject, Trader } from '../support/traders';
 import { SAMPLE, SAMPLES_DIR } from './contents';
+import { addMigration } from './migrations-folder';
 
 const samples = readdirSync(SAMPLES_DIR).filter((name) => name.endsWith('.gz'));
-
-/** The migrations as a later release might have them. */
-function addMigration(sql: string) {
-  const folder = tempDir();
-  cpSync(paths.migrationsDir, folder, { recursive: true });
-  const journalFile = path.join(folder, 'meta/_journal.json');
-  const journal = JSON.parse(readFileSync(journalFile, 'utf8'));
-  journal.entries.push({ tag: 'later', when: journal.entries.at(-1).when + 1 });
-  writeFileSync(journalFile, JSON.stringify(journal));
-  writeFileSync(path.join(folder, 'later.sql'), sql);
-  const spy = vi.spyOn(paths, 'migrationsDir', 'get').mockReturnValue(folder);
-  onTestFinished(() => spy.mockRestore());
-}
 
 it('has a sample of this release', () => {
   expect(samples).toContain(path.basename(SAMPLE));
