@@ -1,5 +1,5 @@
-const { PALETTES } = require('./lib/palette');
-const { FONT_FAMILIES, TEXT_SIZES } = require('./lib/typography');
+const { PALETTES } = require('./lib/look/palette');
+const { FONT_FAMILIES, TEXT_SIZES } = require('./lib/look/typography');
 
 const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24];
 

@@ -1,8 +1,8 @@
-// Renders the icons in this folder from the hen in lib/brand.ts: npx tsx apps/mobile/assets/draw.mts
+// Renders the icons in this folder from the hen in lib/look/brand.ts: npx tsx apps/mobile/assets/draw.mts
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { BRAND_GREEN, HEN_PATH } from '../lib/brand';
+import { BRAND_GREEN, HEN_PATH } from '../lib/look/brand';
 
 /** `hen` is the share of the width that the hen takes; `corner` is absent where there is no green ground. */
 const PICTURES: { file: string; pixels: number; hen: number; corner?: number }[] = [

@@ -1,8 +1,8 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { createQueryClient, followSession } from '@/lib/cache/query-client';
-import { watchConnectivity } from '@/lib/connectivity';
-import { onVisibilityChange } from '@/lib/visibility';
+import { createQueryClient, followSession } from '@/lib/copy/query-client';
+import { watchConnectivity } from '@/lib/api/connectivity';
+import { onVisibilityChange } from '@/lib/device/visibility';
 
 focusManager.setEventListener(onVisibilityChange);
 

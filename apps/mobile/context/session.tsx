@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { sessionActions } from '@/lib/session/actions';
 import { currentSession, onSessionChange, reloadSession } from '@/lib/session/store';
-import { onForeground } from '@/lib/visibility';
+import { onForeground } from '@/lib/device/visibility';
 
 type SessionValue = typeof sessionActions & {
   readonly status: 'loading' | 'signedOut' | 'signedIn';

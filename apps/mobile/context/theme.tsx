@@ -8,8 +8,8 @@ import {
   useState,
 } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { type Palette, PALETTES, type ThemeName } from '@/lib/palette';
-import { readPreference, writePreference } from '@/lib/preferences';
+import { type Palette, PALETTES, type ThemeName } from '@/lib/look/palette';
+import { readPreference, writePreference } from '@/lib/storage/preferences';
 
 interface Theme {
   name: ThemeName;

@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { shorten } from './cache/lists';
-import { isOnline } from './connectivity';
+import { isOnline } from './api/connectivity';
 
 async function refresh(client: QueryClient, queryKey: QueryKey): Promise<void> {
   // A reader is waiting for a first reply or for the next page, so those arrive first.

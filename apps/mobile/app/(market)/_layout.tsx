@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { LiveConnection } from '@/components/notifications/live-connection';
 import { FailureState, Loading } from '@/components/ui/states';
 import { useSession } from '@/context/session';
-import { holdReturnPath, takeReturnPath } from '@/lib/return-path';
+import { holdReturnPath, takeReturnPath } from '@/lib/navigation/return-path';
 
 /** A link straight to an offer or an order has the tabs behind it, so Back leads home. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -6,8 +6,8 @@ import { FormBody, Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-import { isOutcomeUnknown } from '@/lib/failures';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { isOutcomeUnknown } from '@/lib/api/failures';
 import { ForgotPassword } from './forgot-password';
 
 /** After a lost reply the account may exist already, and then signing in is the way to finish. */

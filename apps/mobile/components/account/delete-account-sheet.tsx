@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
-import { useCounts } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useCounts } from '@/hooks/account/use-account';
+import { useAttempt } from '@/hooks/writes/use-attempt';
 
 export function DeleteAccountSheet({ role, onClose }: { role: Role; onClose: () => void }): ReactElement {
   const { t } = useWords();

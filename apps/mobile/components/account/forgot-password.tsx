@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { FailureState, Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { useServerInfo } from '@/hooks/use-account';
+import { useServerInfo } from '@/hooks/account/use-account';
 
 function SupportContact(): ReactElement {
   const words = useWords();

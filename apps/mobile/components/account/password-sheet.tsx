@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useChangePassword } from '@/hooks/use-account';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useChangePassword } from '@/hooks/account/use-account';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useWords();

@@ -10,8 +10,8 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
-import { useProfileRefresh } from '@/hooks/use-account';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useProfileRefresh } from '@/hooks/account/use-account';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { regionChoices } from './region-choices';
 
 /** Onboarding while the user has no role, and Edit profile afterwards. */

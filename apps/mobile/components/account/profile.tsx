@@ -12,7 +12,7 @@ import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
-import { useProfileRefresh } from '@/hooks/use-account';
+import { useProfileRefresh } from '@/hooks/account/use-account';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { PasswordSheet } from './password-sheet';
 import { LanguagePicker, ThemePicker } from './preference-pickers';

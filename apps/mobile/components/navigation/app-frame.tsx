@@ -10,7 +10,7 @@ import { Surface } from '@/components/ui/surface';
 import { ToastProvider } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import { FONT_FAMILIES } from '@/lib/typography';
+import { FONT_FAMILIES } from '@/lib/look/typography';
 
 const FONTS = {
   [FONT_FAMILIES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },

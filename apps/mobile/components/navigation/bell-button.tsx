@@ -4,7 +4,7 @@ import { CornerCount } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/button';
 import { Bell } from '@/components/ui/icons';
 import { useWords } from '@/context/language';
-import { useUnreadCount } from '@/hooks/use-notifications';
+import { useUnreadCount } from '@/hooks/notifications/use-notifications';
 
 export function BellButton(): ReactElement {
   const { t } = useWords();

@@ -4,8 +4,8 @@ import { Share2 } from '@/components/ui/icons';
 import { FailureNotice } from '@/components/ui/notice';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/use-attempt';
-import { shareText } from '@/lib/share';
+import { useAttempt } from '@/hooks/writes/use-attempt';
+import { shareText } from '@/lib/device/share';
 
 export function ShareButton({ text }: { text: () => string }): ReactElement {
   const { t } = useWords();

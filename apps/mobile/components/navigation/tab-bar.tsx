@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/icon';
 import { ClipboardList, type LucideIcon, Package, Search, User } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { useCounts } from '@/hooks/use-account';
-import { cn } from '@/lib/cn';
+import { useCounts } from '@/hooks/account/use-account';
+import { cn } from '@/lib/look/cn';
 
 const TABS = {
   '(farmer)/my-offers': { icon: Package, label: 'tabs.myOffers' },

@@ -7,9 +7,9 @@ import { FailureNotice, Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/use-notifications';
-import { usePages } from '@/hooks/use-paged';
-import { useNotificationPermission } from '@/hooks/use-push';
+import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
+import { usePages } from '@/hooks/copy/use-paged';
+import { useNotificationPermission } from '@/hooks/notifications/use-push';
 import { queryKeys } from '@/lib/query-keys';
 import { NotificationRow } from './notification-row';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { useOrders } from '@/hooks/use-orders';
-import { usePush } from '@/hooks/use-push';
+import { useLiveUpdates } from '@/hooks/copy/use-live-updates';
+import { useOrders } from '@/hooks/orders/use-orders';
+import { usePush } from '@/hooks/notifications/use-push';
 
 const openOrder = (orderId: string): void => router.navigate(`/order/${orderId}`);
 

@@ -6,7 +6,7 @@ import { ORDER_LOOKS } from '@/components/orders/order-badge';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { notificationText } from '@/lib/i18n/notification-text';
 
 const ANNOUNCED_STATUS: Record<NotificationType, OrderStatus> = {

@@ -4,8 +4,8 @@ import { SearchX } from '@/components/ui/icons';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useBrowseFilters } from '@/hooks/use-browse-filters';
-import { useBrowse } from '@/hooks/use-offers';
+import { useBrowseFilters } from '@/hooks/offers/use-browse-filters';
+import { useBrowse } from '@/hooks/offers/use-offers';
 import { FilterBar } from './filter-bar';
 import { BrowseCard } from './offer-card';
 

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useChangeOffer } from '@/hooks/use-offers';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-import { today } from '@/lib/plain-date';
+import { useChangeOffer } from '@/hooks/offers/use-offers';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { today } from '@/lib/device/plain-date';
 import { offerAsTyped, OfferForm } from './offer-form';
 import { PendingLock } from './pending-lock';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { ArrowUpDown, ChevronDown, X } from '@/components/ui/icons';
 import { useWords } from '@/context/language';
-import type { BrowseControls } from '@/hooks/use-browse-filters';
+import type { BrowseControls } from '@/hooks/offers/use-browse-filters';
 import { RegionFilter, ScaleFilter, WeightFilter } from './filter-sheets';
 
 const SHEETS = { region: RegionFilter, weight: WeightFilter, scale: ScaleFilter };

@@ -18,10 +18,10 @@ import { Half, Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
-import type { BrowseControls } from '@/hooks/use-browse-filters';
-import { useGroups } from '@/hooks/use-offers';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTrader } from '@/hooks/account/use-account';
+import type { BrowseControls } from '@/hooks/offers/use-browse-filters';
+import { useGroups } from '@/hooks/offers/use-offers';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 
 type FilterSheetProps = Pick<BrowseControls, 'filters' | 'change'> & { onClose: () => void };
 

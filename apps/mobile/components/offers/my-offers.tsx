@@ -9,9 +9,9 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useCounts } from '@/hooks/use-account';
-import { useMyOffers } from '@/hooks/use-offers';
-import { useTabParam } from '@/hooks/use-tab-param';
+import { useCounts } from '@/hooks/account/use-account';
+import { useMyOffers } from '@/hooks/offers/use-offers';
+import { useTabParam } from '@/hooks/navigation/use-tab-param';
 import { MyOfferCard } from './offer-card';
 
 export function MyOffers(): ReactElement {

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
-import { usePostOffer } from '@/hooks/use-offers';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-import { today } from '@/lib/plain-date';
+import { useTrader } from '@/hooks/account/use-account';
+import { usePostOffer } from '@/hooks/offers/use-offers';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { today } from '@/lib/device/plain-date';
 import { offerAsTyped, OfferForm } from './offer-form';
 
 /** Blank, or filled in from an earlier offer to post it again. */

@@ -17,8 +17,8 @@ import { FormBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
-import type { SchemaForm } from '@/hooks/use-schema-form';
+import { useTrader } from '@/hooks/account/use-account';
+import type { SchemaForm } from '@/hooks/writes/use-schema-form';
 import type { Wording } from '@/lib/i18n/wording';
 import { useMarketHint } from './market-hint';
 

@@ -2,7 +2,7 @@ import type { Offer } from '@poultry-market/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { DetailScreen } from '@/components/ui/detail-screen';
 import { useWords } from '@/context/language';
-import { useOffer } from '@/hooks/use-offers';
+import { useOffer } from '@/hooks/offers/use-offers';
 
 interface OfferScreenProps {
   id: string;

@@ -19,9 +19,9 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/use-attempt';
-import { useChangeOffer } from '@/hooks/use-offers';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useAttempt } from '@/hooks/writes/use-attempt';
+import { useChangeOffer } from '@/hooks/offers/use-offers';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useMarketHint } from './market-hint';
 import { PendingLock } from './pending-lock';
 

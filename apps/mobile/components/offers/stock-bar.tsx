@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 
 export function StockBar({ offer }: { offer: Offer }): ReactElement {
   const words = useWords();

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { Phone } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { useWords } from '@/context/language';
-import { callPhone } from '@/lib/phone-call';
+import { callPhone } from '@/lib/device/phone-call';
 
 export function CallButton({ phone }: { phone: string }): ReactElement {
   const words = useWords();

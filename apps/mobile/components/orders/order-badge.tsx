@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge, type BadgeLook } from '@/components/ui/badge';
 import { Ban, CheckCheck, CircleCheck, CircleX, Clock } from '@/components/ui/icons';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
+import { useTrader } from '@/hooks/account/use-account';
 import type { Wording } from '@/lib/i18n/wording';
 
 export const ORDER_LOOKS: Record<OrderStatus, BadgeLook> = {

@@ -7,7 +7,7 @@ import { IconLine, PressableCard, Spread } from '@/components/ui/layout';
 import { Metric, MetricStrip } from '@/components/ui/metrics';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
+import { useTrader } from '@/hooks/account/use-account';
 import { OrderBadge } from './order-badge';
 
 export function noLongerFits(order: Order): boolean {

@@ -22,7 +22,7 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
-import type { SchemaForm } from '@/hooks/use-schema-form';
+import type { SchemaForm } from '@/hooks/writes/use-schema-form';
 import { TermsChangedSheet } from './terms-changed-sheet';
 import { useOrderForm } from './use-order-form';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/layout';
 import { MoreRows, StaleNotice } from '@/components/ui/paged-list';
 import { useWords } from '@/context/language';
-import { useOrders } from '@/hooks/use-orders';
+import { useOrders } from '@/hooks/orders/use-orders';
 import { OrderCard } from './order-card';
 
 /** An offer's orders under a heading per status. A status with none is left out. */

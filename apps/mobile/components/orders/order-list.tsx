@@ -6,9 +6,9 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useCounts } from '@/hooks/use-account';
-import { useOrders } from '@/hooks/use-orders';
-import { useTabParam } from '@/hooks/use-tab-param';
+import { useCounts } from '@/hooks/account/use-account';
+import { useOrders } from '@/hooks/orders/use-orders';
+import { useTabParam } from '@/hooks/navigation/use-tab-param';
 import { OrderCard } from './order-card';
 
 const TAB_STATUSES = {

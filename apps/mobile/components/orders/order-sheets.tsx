@@ -15,9 +15,9 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/use-attempt';
-import { useOrderAction } from '@/hooks/use-orders';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useAttempt } from '@/hooks/writes/use-attempt';
+import { useOrderAction } from '@/hooks/orders/use-orders';
+import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { noLongerFits } from './order-card';
 import { OrderTotals } from './order-totals';
 

@@ -7,7 +7,7 @@ import { Send } from '@/components/ui/icons';
 import { Spread } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
+import { useTrader } from '@/hooks/account/use-account';
 import { ORDER_LOOKS, orderStatusName } from './order-badge';
 
 interface Step extends BadgeLook {

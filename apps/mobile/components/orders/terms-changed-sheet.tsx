@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { TriangleAlert } from '@/components/ui/icons';
 import { FactRow, Section } from '@/components/ui/layout';
 import { useWords } from '@/context/language';
-import type { Submission } from '@/hooks/use-attempt';
+import type { Submission } from '@/hooks/writes/use-attempt';
 
 interface TermsChangedSheetProps {
   seen: Offer;

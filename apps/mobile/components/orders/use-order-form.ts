@@ -9,10 +9,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { fetchOffer } from '@/hooks/use-offers';
-import { usePlaceOrder } from '@/hooks/use-orders';
-import { type SchemaForm, useSchemaForm } from '@/hooks/use-schema-form';
-import { ApiError } from '@/lib/failures';
+import { fetchOffer } from '@/hooks/offers/use-offers';
+import { usePlaceOrder } from '@/hooks/orders/use-orders';
+import { type SchemaForm, useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { ApiError } from '@/lib/api/failures';
 
 export interface TermsChange {
   seen: Offer;

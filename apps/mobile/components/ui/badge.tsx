@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
 import { Text } from './text';

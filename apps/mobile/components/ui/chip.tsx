@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
 import { Text } from './text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Icon, IconTile } from './icon';
 import { Check, type LucideIcon } from './icons';
 import { Text } from './text';

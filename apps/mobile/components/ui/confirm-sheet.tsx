@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/context/language';
-import type { Submission } from '@/hooks/use-attempt';
+import type { Submission } from '@/hooks/writes/use-attempt';
 import { ActionBar } from './action-bar';
 import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { today } from '@/lib/plain-date';
+import { today } from '@/lib/device/plain-date';
 import { DateInput } from './date-input';
 import { type BoundFieldProps, Field } from './field';
 

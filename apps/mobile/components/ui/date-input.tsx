@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import { fromPlainDate, toPlainDate } from '@/lib/plain-date';
+import { fromPlainDate, toPlainDate } from '@/lib/device/plain-date';
 import type { DateInputProps } from './date-input-types';
 import { PickerBox } from './field';
 import { Calendar } from './icons';

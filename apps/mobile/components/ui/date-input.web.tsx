@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
-import { fromPlainDate } from '@/lib/plain-date';
+import { fromPlainDate } from '@/lib/device/plain-date';
 import type { DateInputProps } from './date-input-types';
 import { fieldBox } from './field';
 import { Icon } from './icon';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
-import { ApiError } from '@/lib/failures';
+import { ApiError } from '@/lib/api/failures';
 import { Button } from './button';
 import { SearchX } from './icons';
 import { StaleNotice } from './paged-list';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
 import { Text } from './text';

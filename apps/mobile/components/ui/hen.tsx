@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/theme';
-import { HEN_PATH } from '@/lib/brand';
-import type { ColorName } from '@/lib/palette';
+import { HEN_PATH } from '@/lib/look/brand';
+import type { ColorName } from '@/lib/look/palette';
 
 export function Hen({ size, color }: { size: number; color: ColorName }): ReactElement {
   return (

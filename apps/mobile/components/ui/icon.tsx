@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import { cn } from '@/lib/cn';
-import type { ColorName } from '@/lib/palette';
+import { cn } from '@/lib/look/cn';
+import type { ColorName } from '@/lib/look/palette';
 import { ArrowLeft, LogOut, type LucideIcon, Send } from './icons';
 import { type Tone, TONES } from './tones';
 

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import { useWords } from '@/context/language';
-import { guardUnload, undoHistoryStep } from '@/lib/browser-exit';
+import { guardUnload, undoHistoryStep } from '@/lib/navigation/browser-exit';
 import { ActionBar } from './action-bar';
 import { Button } from './button';
 import { TriangleAlert } from './icons';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Text } from './text';
 
 const FILLS = {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import { CircleAlert, Info, type LucideIcon, TriangleAlert } from './icons';
 import { Text } from './text';

@@ -3,7 +3,7 @@ import { FlatList, type ListRenderItemInfo, RefreshControl, View } from 'react-n
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import type { Paged } from '@/hooks/use-paged';
+import type { Paged } from '@/hooks/copy/use-paged';
 import { Button } from './button';
 import { FailureNotice } from './notice';
 import { FailureState, Loading } from './states';

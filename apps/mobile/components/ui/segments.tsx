@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { Text } from './text';
 
 export interface Segment<Value> {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/context/language';
-import { useArmed } from '@/hooks/use-armed';
+import { useArmed } from '@/hooks/writes/use-armed';
 import { IconButton } from './button';
 import { IconTile } from './icon';
 import { type LucideIcon, X } from './icons';

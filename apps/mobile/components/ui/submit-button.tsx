@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/context/language';
-import { useArmed } from '@/hooks/use-armed';
-import type { Submission } from '@/hooks/use-attempt';
+import { useArmed } from '@/hooks/writes/use-armed';
+import type { Submission } from '@/hooks/writes/use-attempt';
 import { Button, type ButtonProps } from './button';
 import { RefreshCw } from './icons';
 

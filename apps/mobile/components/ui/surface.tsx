@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import { type Palette, PALETTES } from '@/lib/palette';
+import { type Palette, PALETTES } from '@/lib/look/palette';
 
 function colorVariables(palette: Palette): ReturnType<typeof vars> {
   const channels = (hex: string): string =>

@@ -4,7 +4,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import { cn } from '@/lib/cn';
+import { cn } from '@/lib/look/cn';
 import { IconButton } from './button';
 import { type BoundFieldProps, Field, fieldBox } from './field';
 import { Eye, EyeOff } from './icons';

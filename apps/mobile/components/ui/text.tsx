@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import type { ColorName } from '@/lib/palette';
-import { TEXT_SIZES } from '@/lib/typography';
+import type { ColorName } from '@/lib/look/palette';
+import { TEXT_SIZES } from '@/lib/look/typography';
 
 const textClasses = cva('min-w-0', {
   variants: {

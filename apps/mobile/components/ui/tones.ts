@@ -1,4 +1,4 @@
-import type { ColorName } from '@/lib/palette';
+import type { ColorName } from '@/lib/look/palette';
 
 export type Tone = 'primary' | 'warning' | 'danger' | 'info' | 'muted';
 

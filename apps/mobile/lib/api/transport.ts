@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
-import { ApiError, NetworkError } from '../failures';
-import { parseJson } from '../json';
+import { ApiError, NetworkError } from './failures';
+import { parseJson } from '../runtime/json';
 import { apiOrigin } from './origin';
 
 export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,9 +1,9 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
-import { ApiError } from '../failures';
-import { parseJson } from '../json';
-import type { Unsubscribe } from '../listeners';
-import { accountKeysStartingWith, readAccountValue, writeAccountValue } from '../preferences';
+import { ApiError } from '../api/failures';
+import { parseJson } from '../runtime/json';
+import type { Unsubscribe } from '../runtime/listeners';
+import { accountKeysStartingWith, readAccountValue, writeAccountValue } from '../storage/preferences';
 import { queryKeys } from '../query-keys';
 import { firstPages, isList, SHALLOW_PAGES, shorten, type List } from './lists';
 

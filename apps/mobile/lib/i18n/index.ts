@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import { formatNumber, type Language, LANGUAGES } from '@poultry-market/domain';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { readPreference, writePreference } from '@/lib/preferences';
+import { readPreference, writePreference } from '@/lib/storage/preferences';
 import { ar } from '@/locales/ar';
 import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';

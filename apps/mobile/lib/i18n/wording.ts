@@ -19,8 +19,8 @@ import { arMA } from 'date-fns/locale/ar-MA';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
-import { ApiError, NetworkError } from '@/lib/failures';
-import { fromPlainDate, today, toPlainDate } from '@/lib/plain-date';
+import { ApiError, NetworkError } from '@/lib/api/failures';
+import { fromPlainDate, today, toPlainDate } from '@/lib/device/plain-date';
 import { leftToRight, userText } from './bidi';
 import { i18n } from './index';
 

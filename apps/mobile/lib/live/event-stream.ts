@@ -1,8 +1,8 @@
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 import { failureOf, READ_DEADLINE_MS, urlOf } from '../api/transport';
-import { NetworkError } from '../failures';
-import type { Unsubscribe } from '../listeners';
+import { NetworkError } from '../api/failures';
+import type { Unsubscribe } from '../runtime/listeners';
 import { withAccessToken } from '../session/tokens';
 
 /** Two of the server's heartbeats, and some slack. */

@@ -1,12 +1,12 @@
 import type { Counts, InboxPage } from '@poultry-market/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { api } from '../api';
-import { isOnline, onConnectivityChange } from '../connectivity';
-import { isOutcomeUnknown } from '../failures';
-import type { Unsubscribe } from '../listeners';
+import { isOnline, onConnectivityChange } from '../api/connectivity';
+import { isOutcomeUnknown } from '../api/failures';
+import type { Unsubscribe } from '../runtime/listeners';
 import { queryKeys } from '../query-keys';
 import { refreshQueries } from '../refresh-queries';
-import { isVisible, onVisibilityChange } from '../visibility';
+import { isVisible, onVisibilityChange } from '../device/visibility';
 import { coalesce } from './coalesce';
 import { holdEventStream } from './event-stream';
 

@@ -1,9 +1,9 @@
 import type { DeviceTokenInput, Notification } from '@poultry-market/domain';
 import { Platform } from 'react-native';
 import { api } from '../api';
-import { newId } from '../ids';
-import { createListeners } from '../listeners';
-import { readAccountValue, readPreference, writeAccountValue, writePreference } from '../preferences';
+import { newId } from '../runtime/ids';
+import { createListeners } from '../runtime/listeners';
+import { readAccountValue, readPreference, writeAccountValue, writePreference } from '../storage/preferences';
 import { permissionState } from './permission';
 import type { PushGateway } from './types';
 

@@ -1,4 +1,4 @@
-import { createListeners } from '../listeners';
+import { createListeners } from '../runtime/listeners';
 import type { Notifier, Tap } from './types';
 
 const taps = createListeners<Tap>();

@@ -1,5 +1,5 @@
-import { createListeners } from '../listeners';
-import { readPreference, writePreference } from '../preferences';
+import { createListeners } from '../runtime/listeners';
+import { readPreference, writePreference } from '../storage/preferences';
 import { notifier } from './notifier';
 import type { PermissionState } from './types';
 

@@ -1,5 +1,5 @@
 import type { Notification } from '@poultry-market/domain';
-import type { Unsubscribe } from '../listeners';
+import type { Unsubscribe } from '../runtime/listeners';
 
 /** 'unavailable' is a browser that has no notifications to allow. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined' | 'unavailable';

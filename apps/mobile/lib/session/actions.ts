@@ -1,8 +1,8 @@
 import type { Credentials, Me, ProfileInput } from '@poultry-market/domain';
 import { api } from '../api';
 import { exchange } from '../api/transport';
-import { isUnauthenticated } from '../failures';
-import { newId } from '../ids';
+import { isUnauthenticated } from '../api/failures';
+import { newId } from '../runtime/ids';
 import { reloadSession, saveSession, type StoredSession } from './store';
 import { requestSession, requireSession } from './tokens';
 

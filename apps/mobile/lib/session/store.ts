@@ -1,7 +1,7 @@
 import type { Me } from '@poultry-market/domain';
 import { z } from 'zod';
-import { parseJson } from '../json';
-import { createListeners } from '../listeners';
+import { parseJson } from '../runtime/json';
+import { createListeners } from '../runtime/listeners';
 import { accountStore } from '../storage/stores';
 import { vault } from '../storage/vault';
 

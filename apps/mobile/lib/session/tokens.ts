@@ -1,7 +1,7 @@
 import { ERRORS } from '@poultry-market/domain';
 import { jwtDecode } from 'jwt-decode';
 import { exchange } from '../api/transport';
-import { ApiError, isUnauthenticated, NetworkError } from '../failures';
+import { ApiError, isUnauthenticated, NetworkError } from '../api/failures';
 import { reloadSession, saveSession, tokensAndUser, type StoredSession } from './store';
 
 const RENEW_AFTER_SHARE_OF_LIFETIME = 0.95;

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../listeners';
+import type { Unsubscribe } from '../runtime/listeners';
 
 /** 'device' lasts as long as the install. 'account' holds what must not outlive a session. */
 export type StoreName = 'device' | 'account';

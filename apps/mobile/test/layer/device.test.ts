@@ -1,9 +1,9 @@
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 import { apiOrigin } from '@/lib/api/origin';
-import { newId } from '@/lib/ids';
-import { callPhone } from '@/lib/phone-call';
-import { shareText } from '@/lib/share';
+import { newId } from '@/lib/runtime/ids';
+import { callPhone } from '@/lib/device/phone-call';
+import { shareText } from '@/lib/device/share';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 

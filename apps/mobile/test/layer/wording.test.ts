@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@poultry-market/domain';
-import { ApiError, NetworkError } from '@/lib/failures';
+import { ApiError, NetworkError } from '@/lib/api/failures';
 import { ar } from '@/locales/ar';
 import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';

@@ -6,7 +6,7 @@ import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 // NativeWind leaves this out under test.
 import 'react-native-css-interop/dist/runtime/components';
-import { writePreference } from '@/lib/preferences';
+import { writePreference } from '@/lib/storage/preferences';
 import { newMarket } from '../support/market';
 import { openAppAs, press, see } from '../support/screens';
 

@@ -17,11 +17,11 @@ export function launch() {
     require('@tanstack/react-query') as typeof import('@tanstack/react-query');
   const modules = {
     ...(require('@/lib/api') as typeof import('@/lib/api')),
-    ...(require('@/lib/cache/query-client') as typeof import('@/lib/cache/query-client')),
-    ...(require('@/lib/connectivity') as typeof import('@/lib/connectivity')),
-    ...(require('@/lib/failures') as typeof import('@/lib/failures')),
+    ...(require('@/lib/copy/query-client') as typeof import('@/lib/copy/query-client')),
+    ...(require('@/lib/api/connectivity') as typeof import('@/lib/api/connectivity')),
+    ...(require('@/lib/api/failures') as typeof import('@/lib/api/failures')),
     ...(require('@/lib/live') as typeof import('@/lib/live')),
-    ...(require('@/lib/preferences') as typeof import('@/lib/preferences')),
+    ...(require('@/lib/storage/preferences') as typeof import('@/lib/storage/preferences')),
     ...(require('@/lib/refresh-queries') as typeof import('@/lib/refresh-queries')),
     ...(require('@/lib/session/store') as typeof import('@/lib/session/store')),
     ...(require('@/lib/session/actions') as typeof import('@/lib/session/actions')).sessionActions,

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TabBar } from '@/components/navigation/tab-bar';
-import { useTrader } from '@/hooks/use-account';
+import { useTrader } from '@/hooks/account/use-account';
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { OrderDetail } from '@/components/orders/order-detail';
 import { DetailScreen } from '@/components/ui/detail-screen';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
-import { useOrder } from '@/hooks/use-orders';
+import { useTrader } from '@/hooks/account/use-account';
+import { useOrder } from '@/hooks/orders/use-orders';
 
 export default function OrderRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

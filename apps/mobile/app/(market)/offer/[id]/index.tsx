@@ -4,7 +4,7 @@ import { BuyerOfferDetail } from '@/components/offers/buyer-offer-detail';
 import { FarmerOfferDetail } from '@/components/offers/farmer-offer-detail';
 import { OfferScreen } from '@/components/offers/offer-screen';
 import { useWords } from '@/context/language';
-import { useTrader } from '@/hooks/use-account';
+import { useTrader } from '@/hooks/account/use-account';
 
 export default function OfferRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,11 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
-import { isOnline } from '../connectivity';
-import { isOutcomeUnknown } from '../failures';
-import type { Unsubscribe } from '../listeners';
+import { isOnline } from '../api/connectivity';
+import { isOutcomeUnknown } from '../api/failures';
+import type { Unsubscribe } from '../runtime/listeners';
 import { queryKeys } from '../query-keys';
 import { currentSession, onSessionChange } from '../session/store';
-import { fetchListWithinBudget } from './lists';
-import { belongsToAccount, persistCache, restoreCache } from './persistence';
+import { fetchListWithinBudget } from '../cache/lists';
+import { belongsToAccount, persistCache, restoreCache } from '../cache/persistence';
 
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({

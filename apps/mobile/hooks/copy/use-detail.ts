@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
 import { api } from '@/lib/api';
-import { ApiError } from '@/lib/failures';
+import { ApiError } from '@/lib/api/failures';
 import { refreshQueries } from '@/lib/refresh-queries';
 
 export interface Resource {

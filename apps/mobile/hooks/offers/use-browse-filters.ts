@@ -1,7 +1,7 @@
 import { type BrowseFilters, browseQuery } from '@poultry-market/domain';
 import { useState } from 'react';
-import { parseJson } from '@/lib/json';
-import { readAccountValue, writeAccountValue } from '@/lib/preferences';
+import { parseJson } from '@/lib/runtime/json';
+import { readAccountValue, writeAccountValue } from '@/lib/storage/preferences';
 
 const SLOT = 'browse-filters';
 

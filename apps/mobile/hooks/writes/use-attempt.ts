@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type RefObject, useRef } from 'react';
-import { isOutcomeUnknown } from '@/lib/failures';
+import { isOutcomeUnknown } from '@/lib/api/failures';
 
 export interface Submission {
   submit: () => void;

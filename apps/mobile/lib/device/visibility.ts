@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Unsubscribe } from './listeners';
+import type { Unsubscribe } from '../runtime/listeners';
 
 /** iOS is "inactive" under a system prompt or the app switcher, where the app can still be seen. */
 export function isVisible(): boolean {

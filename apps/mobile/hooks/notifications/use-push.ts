@@ -6,9 +6,9 @@ import { feedPushGateway, installToken, pushGateway } from '@/lib/push';
 import { notifier } from '@/lib/push/notifier';
 import { askPermissionOnce, onPermissionAnswered } from '@/lib/push/permission';
 import { currentSession } from '@/lib/session/store';
-import { onForeground } from '@/lib/visibility';
+import { onForeground } from '@/lib/device/visibility';
 import { useMarkRead, useNewestNotifications } from './use-notifications';
-import { useSessionId } from './use-session-id';
+import { useSessionId } from '../account/use-session-id';
 
 /** The inbox holds every event, so a notification that fails is no reason to trouble the user. */
 function logFailure(error: unknown): void {

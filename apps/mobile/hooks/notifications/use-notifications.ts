@@ -11,7 +11,7 @@ import {
 import { useEffect } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
-import { isOnline } from '@/lib/connectivity';
+import { isOnline } from '@/lib/api/connectivity';
 import { queryKeys } from '@/lib/query-keys';
 import { refreshQueries } from '@/lib/refresh-queries';
 

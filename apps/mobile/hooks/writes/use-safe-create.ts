@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import { api } from '@/lib/api';
-import { ApiError, isOutcomeUnknown } from '@/lib/failures';
-import { newId } from '@/lib/ids';
-import { parseJson } from '@/lib/json';
-import { readAccountValue, writeAccountValue } from '@/lib/preferences';
+import { ApiError, isOutcomeUnknown } from '@/lib/api/failures';
+import { newId } from '@/lib/runtime/ids';
+import { parseJson } from '@/lib/runtime/json';
+import { readAccountValue, writeAccountValue } from '@/lib/storage/preferences';
 
 interface Intent<Body> {
   key: string;

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { ApiError } from '@/lib/failures';
+import { ApiError } from '@/lib/api/failures';
 import { queryKeys } from '@/lib/query-keys';
 import { refreshQueries } from '@/lib/refresh-queries';
-import type { Resource } from './use-detail';
+import type { Resource } from '../copy/use-detail';
 
 const TRADE = [queryKeys.offers, queryKeys.orders, queryKeys.counts];
 

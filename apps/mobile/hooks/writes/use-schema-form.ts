@@ -10,7 +10,7 @@ import {
   type UseFormSetValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiError } from '@/lib/failures';
+import { ApiError } from '@/lib/api/failures';
 import { type Submission, useAttempt } from './use-attempt';
 
 interface FormOptions<Values extends FieldValues, Output> {

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
-import { exchange, noteNetworkLoss } from './api/transport';
-import type { Unsubscribe } from './listeners';
-import { isVisible, onForeground } from './visibility';
+import { exchange, noteNetworkLoss } from './transport';
+import type { Unsubscribe } from '../runtime/listeners';
+import { isVisible, onForeground } from '../device/visibility';
 
 const FIRST_PROBE_MS = 1000;
 const SLOWEST_PROBE_MS = 10_000;

@@ -10,12 +10,12 @@ import {
 } from '@poultry-market/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/lib/api';
-import { ApiError } from '@/lib/failures';
+import { ApiError } from '@/lib/api/failures';
 import { queryKeys } from '@/lib/query-keys';
-import { fetchDetail, type Resource, useDetail } from './use-detail';
-import { type Paged, usePagedRoute } from './use-paged';
-import { type SafeCreate, useSafeCreate } from './use-safe-create';
-import { useTradeWrite } from './use-trade-write';
+import { fetchDetail, type Resource, useDetail } from '../copy/use-detail';
+import { type Paged, usePagedRoute } from '../copy/use-paged';
+import { type SafeCreate, useSafeCreate } from '../writes/use-safe-create';
+import { useTradeWrite } from '../writes/use-trade-write';
 
 const OFFERS: Resource = { path: '/offers', lists: queryKeys.offerLists, detail: queryKeys.offer };
 

@@ -1,5 +1,5 @@
-import { accountPrefix, currentSession } from './session/store';
-import { accountStore, deviceStore } from './storage/stores';
+import { accountPrefix, currentSession } from '../session/store';
+import { accountStore, deviceStore } from './stores';
 
 /** Belongs to the device, and stays when its user signs out. */
 export function readPreference(key: string): string | null {

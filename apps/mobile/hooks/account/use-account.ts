@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
-import { ApiError, isOutcomeUnknown } from '@/lib/failures';
+import { ApiError, isOutcomeUnknown } from '@/lib/api/failures';
 import { queryKeys } from '@/lib/query-keys';
 
 /** For the screens behind sign-in. Both are null for the one render in which a session ends. */
