@@ -29,7 +29,11 @@ const ZONES = [
   ...layers(SERVER, ['modules/*/*routes.ts', 'modules/*/*service.ts', 'modules/*/*queries.ts', 'db/**']),
   ...layers(SERVER, ['cli', 'app.ts', 'modules', 'db']),
   never(`${MOBILE}/components/ui/**`, `${MOBILE}/components/!(ui)/**`, 'Primitives know no feature.'),
-  never(`${MOBILE}/{app,components}/**`, `${MOBILE}/lib/api/**`, 'Only hooks and context call the API.'),
+  never(
+    `${MOBILE}/{app,components}/**`,
+    `${MOBILE}/lib/api/{index,transport}.ts`,
+    'Only hooks and context call the API.',
+  ),
   never(`${MOBILE}/**`, 'apps/server/**', 'The apps share only the domain package.'),
   never('apps/server/**', `${MOBILE}/**`, 'The apps share only the domain package.'),
   never('packages/**', 'apps/**', 'The domain depends on no app.'),

@@ -18,6 +18,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     save: 'حفظ',
     saved: 'تم الحفظ',
     showMore: 'عرض المزيد',
+    notSaved: 'هذا غير محفوظ في هاتفك',
   },
   units: {
     kg: 'كلغ',
@@ -349,6 +350,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
       order_accepted: 'تم قبول الطلب',
       order_rejected: 'تم رفض الطلب',
       order_cancelled: 'تم إلغاء الطلب',
+      party_left: 'الطرف الآخر حذف حسابه',
     },
   },
   share: {
@@ -358,6 +360,13 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     dealHeading: 'صفقة متفق عليها: دجاج حي',
   },
   leave: { title: 'الخروج بدون حفظ؟', text: 'سيضيع ما كتبته.', discard: 'خروج', stay: 'واصل الكتابة' },
+  unknown: {
+    value: 'غير ذلك',
+    reason: 'سبب آخر',
+    news: 'خبر جديد',
+    row: 'تعذّر عرض هذا. حدّث التطبيق.',
+    actions: 'حدّث التطبيق للتعامل مع هذا العرض',
+  },
   failures: {
     network: 'لم يصل أي جواب. تحقق من الشبكة وأعد المحاولة.',
     unexpected: 'حدث خطأ. أعد المحاولة.',
@@ -425,5 +434,6 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     rate_limited: 'محاولات كثيرة. انتظر قليلاً ثم أعد المحاولة.',
     internal: 'حدث خطأ في الخادم',
     unavailable: 'الخدمة غير متاحة حالياً. أعد المحاولة بعد قليل.',
+    update_required: 'حدّث التطبيق',
   },
 };

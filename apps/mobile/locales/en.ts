@@ -22,6 +22,7 @@ export const en = {
     save: 'Save',
     saved: 'Saved',
     showMore: 'Show more',
+    notSaved: 'This is not saved on your phone',
   },
   units: {
     kg: 'kg',
@@ -331,6 +332,7 @@ export const en = {
       order_accepted: 'Order accepted',
       order_rejected: 'Order rejected',
       order_cancelled: 'Order cancelled',
+      party_left: 'The other party deleted their account',
     },
   },
   share: {
@@ -344,6 +346,13 @@ export const en = {
     text: 'What you typed will be lost.',
     discard: 'Leave',
     stay: 'Keep editing',
+  },
+  unknown: {
+    value: 'Other',
+    reason: 'Another reason',
+    news: 'News',
+    row: 'This cannot be shown. Update the app.',
+    actions: 'Update the app to act on this offer',
   },
   failures: {
     network: 'No answer from the server. Check your signal and try again.',

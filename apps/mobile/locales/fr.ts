@@ -18,6 +18,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     save: 'Enregistrer',
     saved: 'Enregistré',
     showMore: 'Afficher plus',
+    notSaved: "Ce n'est pas enregistré sur votre téléphone",
   },
   units: {
     kg: 'kg',
@@ -338,6 +339,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
       order_accepted: 'Commande acceptée',
       order_rejected: 'Commande refusée',
       order_cancelled: 'Commande annulée',
+      party_left: "L'autre partie a supprimé son compte",
     },
   },
   share: {
@@ -351,6 +353,13 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     text: 'Votre saisie sera perdue.',
     discard: 'Quitter',
     stay: 'Rester',
+  },
+  unknown: {
+    value: 'Autre',
+    reason: 'Autre motif',
+    news: 'Du nouveau',
+    row: "Affichage impossible. Mettez l'application à jour.",
+    actions: "Mettez l'application à jour pour agir sur cette offre",
   },
   failures: {
     network: 'Le serveur ne répond pas. Vérifiez votre réseau et réessayez.',
@@ -421,5 +430,6 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     rate_limited: 'Trop de tentatives. Patientez un peu, puis réessayez.',
     internal: 'Une erreur est survenue sur le serveur',
     unavailable: 'Le service est indisponible. Réessayez bientôt.',
+    update_required: "Mettez l'application à jour",
   },
 };

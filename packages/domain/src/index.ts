@@ -2,6 +2,7 @@ export * from './dates';
 export * from './errors';
 export * from './groups';
 export * from './limits';
+export * from './listing';
 export * from './money';
 export * from './number-format';
 export * from './offer-rules';

@@ -1,8 +1,9 @@
 import { type ErrorBoundaryProps, router, Stack, usePathname } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { Fragment, type ReactElement, useEffect, useState } from 'react';
 import { LiveConnection } from '@/components/notifications/live-connection';
 import { FailureState, Loading } from '@/components/ui/states';
 import { useSession } from '@/context/session';
+import { useSessionId } from '@/hooks/account/use-session-id';
 import { holdReturnPath, takeReturnPath } from '@/lib/navigation/return-path';
 
 /** A link straight to an offer or an order has the tabs behind it, so Back leads home. */
@@ -12,28 +13,33 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
   return <FailureState error={error} onRetry={() => void retry()} />;
 }
 
-function ToSignIn({ href }: { href: string }): null {
+function ToSignIn({ href, lastUserId }: { href: string; lastUserId?: string }): null {
   const pathname = usePathname();
-  useEffect(() => holdReturnPath(pathname), [pathname]);
+  useEffect(() => holdReturnPath(pathname, lastUserId), [pathname, lastUserId]);
   useEffect(() => router.replace(href), [href]);
   return null;
 }
 
-function ToHeldLink(): null {
+function ToHeldLink({ userId }: { userId: string }): null {
   useEffect(() => {
-    const path = takeReturnPath();
-    if (path !== null) router.push(path);
-  }, []);
+    const path = takeReturnPath(userId);
+    if (path) router.push(path);
+  }, [userId]);
   return null;
 }
 
 export default function MarketLayout(): ReactElement {
   const { status, user } = useSession();
+  const sessionId = useSessionId();
+  const [lastUserId, setLastUserId] = useState(user?.id);
+  if (user && user.id !== lastUserId) setLastUserId(user.id);
+
   if (status === 'loading') return <Loading />;
-  if (!user?.role) return <ToSignIn href={user ? '/onboarding' : '/welcome'} />;
+  if (!user?.role) return <ToSignIn href={user ? '/onboarding' : '/welcome'} lastUserId={lastUserId} />;
   return (
-    <>
-      <Stack key={user.id} screenOptions={{ headerShown: false }}>
+    // Each session has a copy of its own, and screens that watch it.
+    <Fragment key={sessionId}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={user.role === 'farmer'}>
           <Stack.Screen name="offer/new" />
@@ -44,8 +50,8 @@ export default function MarketLayout(): ReactElement {
           <Stack.Screen name="offer/[id]/order" />
         </Stack.Protected>
       </Stack>
-      <ToHeldLink />
+      <ToHeldLink userId={user.id} />
       <LiveConnection />
-    </>
+    </Fragment>
   );
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { RefreshButton } from '@/components/ui/refresh-button';
 import { Screen } from '@/components/ui/screen';
-import type { Paged } from '@/hooks/copy/use-paged';
+import type { Paged } from '@/hooks/copy/use-list';
 import { BellButton } from './bell-button';
 
 interface ListScreenProps extends PropsWithChildren {

@@ -7,10 +7,11 @@ import { FailureNotice, Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useInbox, useMarkAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
-import { usePages } from '@/hooks/copy/use-paged';
+import { useList } from '@/hooks/copy/use-list';
+import { markAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
 import { useNotificationPermission } from '@/hooks/notifications/use-push';
-import { queryKeys } from '@/lib/query-keys';
+import { useAttempt } from '@/hooks/writes/use-attempt';
+import { inboxList } from '@/lib/copy/lists';
 import { NotificationRow } from './notification-row';
 
 function PermissionBanner(): ReactElement | null {
@@ -33,7 +34,7 @@ function PermissionBanner(): ReactElement | null {
 
 function MarkAllRead(): ReactElement | null {
   const { t } = useWords();
-  const { mutate, isPending, error } = useMarkAllRead();
+  const { submit, busy, error } = useAttempt(markAllRead);
   return useUnreadCount() === 0 ? null : (
     <>
       <Button
@@ -41,8 +42,8 @@ function MarkAllRead(): ReactElement | null {
         variant="tinted"
         icon={CheckCheck}
         label={t('notifications.markAllRead')}
-        busy={isPending}
-        onPress={mutate}
+        busy={busy}
+        onPress={submit}
       />
       <ConnectHint />
       <FailureNotice error={error} />
@@ -52,7 +53,7 @@ function MarkAllRead(): ReactElement | null {
 
 export function Inbox(): ReactElement {
   const { t } = useWords();
-  const list = usePages(queryKeys.inbox, useInbox());
+  const list = useList(inboxList);
   const header = (
     <>
       <PermissionBanner />

@@ -1,29 +1,32 @@
-import type { Notification, NotificationType, OrderStatus } from '@poultry-market/domain';
-import { router } from 'expo-router';
+import type { Notification, NotificationType } from '@poultry-market/domain';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ORDER_LOOKS } from '@/components/orders/order-badge';
+import { type BadgeLook, lookOf } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon';
+import { TriangleAlert } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
+import { openNotification } from '@/hooks/notifications/use-notifications';
 import { cn } from '@/lib/look/cn';
 import { notificationText } from '@/lib/i18n/notification-text';
 
-const ANNOUNCED_STATUS: Record<NotificationType, OrderStatus> = {
-  order_created: 'pending',
-  order_accepted: 'accepted',
-  order_rejected: 'rejected',
-  order_cancelled: 'cancelled',
+const LOOKS: Record<NotificationType, BadgeLook> = {
+  order_created: ORDER_LOOKS.pending,
+  order_accepted: ORDER_LOOKS.accepted,
+  order_rejected: ORDER_LOOKS.rejected,
+  order_cancelled: ORDER_LOOKS.cancelled,
+  party_left: { tone: 'warning', icon: TriangleAlert },
 };
 
 export const NotificationRow = memo(function NotificationRow({ item }: { item: Notification }): ReactElement {
   const words = useWords();
   const { title, body } = notificationText(item, words);
-  const { icon, tone } = ORDER_LOOKS[ANNOUNCED_STATUS[item.type]];
+  const { icon, tone } = lookOf(LOOKS, item.type);
   return (
     <Pressable
       role="link"
-      onPress={() => router.navigate(`/order/${item.orderId}`)}
+      onPress={() => openNotification(item)}
       className={cn(
         'flex-row gap-3 rounded-xl border p-3 active:bg-muted',
         item.read ? 'border-border bg-card' : 'border-primary/20 bg-primary/5',

@@ -4,15 +4,16 @@ import { SearchX } from '@/components/ui/icons';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
+import { useList } from '@/hooks/copy/use-list';
 import { useBrowseFilters } from '@/hooks/offers/use-browse-filters';
-import { useBrowse } from '@/hooks/offers/use-offers';
+import { browseList } from '@/lib/copy/lists';
 import { FilterBar } from './filter-bar';
 import { BrowseCard } from './offer-card';
 
 export function Browse(): ReactElement {
   const { t } = useWords();
   const controls = useBrowseFilters();
-  const list = useBrowse(controls.filters);
+  const list = useList(browseList(controls.filters));
   const empty = (
     <EmptyState
       icon={SearchX}

@@ -1,9 +1,9 @@
-import type { Offer } from '@poultry-market/domain';
+import { isUnderstood, type Offer } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PartySummary } from '@/components/account/party-summary';
 import { ShareButton } from '@/components/navigation/share-button';
-import { ActionBar } from '@/components/ui/action-bar';
+import { ActionBar, UpdateBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Clock, Truck } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
@@ -25,6 +25,7 @@ function PendingOrderBar({ orderId }: { orderId: string }): ReactElement {
 export function OrderBar({ offer }: { offer: Offer }): ReactElement {
   const { t } = useWords();
   if (offer.myPendingOrderId) return <PendingOrderBar orderId={offer.myPendingOrderId} />;
+  if (!isUnderstood(offer)) return <UpdateBar />;
   const open = offer.status === 'active';
   return (
     <ActionBar writes={open} summary={!open && <Notice tone="muted" title={t('errors.offer_not_active')} />}>

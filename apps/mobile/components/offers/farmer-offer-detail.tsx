@@ -1,9 +1,9 @@
-import { isLockedByOrders, type Offer } from '@poultry-market/domain';
+import { isLockedByOrders, isUnderstood, type Offer, OPEN_ORDER_STATUSES } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ShareButton } from '@/components/navigation/share-button';
 import { OrderGroups } from '@/components/orders/order-groups';
-import { ActionBar } from '@/components/ui/action-bar';
+import { ActionBar, UpdateBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Banknote, CopyPlus, Lock, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
@@ -92,8 +92,9 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
   const words = useWords();
   const { t } = words;
   const [sheet, setSheet] = useState<OfferSheetName | null>(null);
-  const closed = offer.status === 'closed';
-  const footer = closed ? (
+  const understood = isUnderstood(offer);
+  const open = understood && offer.status !== 'closed';
+  const footer = !open ? (
     <ActionBar writes>
       <PostAgain offer={offer} variant="primary" />
     </ActionBar>
@@ -102,23 +103,23 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
     <ManageBar key={offer.status} offer={offer} onCloseOffer={() => setSheet('close')} />
   );
   return (
-    <ScrollBody footer={footer}>
+    <ScrollBody footer={understood ? footer : <UpdateBar />}>
       <OfferHeadline offer={offer}>
         <StockBar offer={offer} />
         {offer.status === 'paused' && (
           <Notice tone="warning" icon={Pause} text={t('offer.pausedExplained')} />
         )}
       </OfferHeadline>
-      <OrderGroups offerId={offer.id} statuses={['pending']} />
-      {!closed && <QuickEdits offer={offer} onOpen={setSheet} />}
+      <OrderGroups offerId={offer.id} statuses={OPEN_ORDER_STATUSES} />
+      {open && <QuickEdits offer={offer} onOpen={setSheet} />}
       <OfferFacts offer={offer} />
-      {!closed && (
+      {open && (
         <Row>
           <PostAgain offer={offer} variant="outline" />
           <ShareButton text={() => offerText(offer, words)} />
         </Row>
       )}
-      <OrderGroups offerId={offer.id} statuses={['accepted', 'completed', 'rejected', 'cancelled']} />
+      <OrderGroups offerId={offer.id} statuses={['completed', 'rejected', 'cancelled']} />
       {sheet && <OfferSheet name={sheet} offer={offer} onClose={() => setSheet(null)} />}
     </ScrollBody>
   );

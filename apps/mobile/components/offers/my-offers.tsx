@@ -10,14 +10,15 @@ import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
 import { useCounts } from '@/hooks/account/use-account';
-import { useMyOffers } from '@/hooks/offers/use-offers';
+import { useList } from '@/hooks/copy/use-list';
 import { useTabParam } from '@/hooks/navigation/use-tab-param';
+import { ownOffersList } from '@/lib/copy/lists';
 import { MyOfferCard } from './offer-card';
 
 export function MyOffers(): ReactElement {
   const { t } = useWords();
   const [status, setStatus] = useTabParam(OFFER_STATUSES);
-  const list = useMyOffers(status);
+  const list = useList(ownOffersList(status));
   const counts = useCounts()?.offers;
   const hasPosted = OFFER_STATUSES.some((each) => counts?.[each]);
 

@@ -1,6 +1,6 @@
 import type { Offer, OfferStatus } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
-import { Badge, type BadgeLook } from '@/components/ui/badge';
+import { Badge, type BadgeLook, lookOf } from '@/components/ui/badge';
 import { CircleCheck, Lock, Pause } from '@/components/ui/icons';
 import { useWords } from '@/context/language';
 
@@ -11,12 +11,12 @@ const LOOKS: Record<OfferStatus, BadgeLook> = {
 };
 
 export function OfferBadge({ offer }: { offer: Pick<Offer, 'status' | 'remainingKg'> }): ReactElement {
-  const { t } = useWords();
-  const status = t(`offerStatuses.${offer.status}`);
+  const words = useWords();
+  const status = words.offerStatus(offer.status);
   return (
     <Badge
-      {...LOOKS[offer.status]}
-      label={offer.remainingKg === 0 ? `${status} · ${t('rejectReasons.sold_out')}` : status}
+      {...lookOf(LOOKS, offer.status)}
+      label={offer.remainingKg === 0 ? `${status} · ${words.t('rejectReasons.sold_out')}` : status}
     />
   );
 }

@@ -73,7 +73,7 @@ export const BrowseCard = memo(function BrowseCard({ item: offer }: { item: Offe
   return (
     <OfferCard offer={offer}>
       <View className="gap-0.5">
-        <IconLine icon={Scale} text={words.t(`scales.${offer.scaleType}`)} />
+        <IconLine icon={Scale} text={words.scale(offer.scaleType)} />
         <IconLine icon={Calendar} text={words.availability(offer.availableFrom)} />
         <IconLine icon={Warehouse} text={words.name(offer.farmer)} />
       </View>

@@ -10,7 +10,7 @@ export function OfferFacts({ offer }: { offer: Offer }): ReactElement {
   return (
     <Card>
       <FactRow label={t('offer.avgWeight')} value={words.weight(offer.avgWeightKg)} />
-      <FactRow label={t('offer.scale')} value={t(`scales.${offer.scaleType}`)} />
+      <FactRow label={t('offer.scale')} value={words.scale(offer.scaleType)} />
       <FactRow label={t('offer.availableFrom')} value={words.date(offer.availableFrom)} />
       <FactRow label={t('offer.total')} value={words.kg(offer.totalKg)} />
       <FactRow label={t('offer.posted')} value={words.time(offer.createdAt)} />

@@ -2,7 +2,7 @@ import type { Offer } from '@poultry-market/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { DetailScreen } from '@/components/ui/detail-screen';
 import { useWords } from '@/context/language';
-import { useOffer } from '@/hooks/offers/use-offers';
+import { useDetail } from '@/hooks/copy/use-detail';
 
 interface OfferScreenProps {
   id: string;
@@ -13,7 +13,7 @@ interface OfferScreenProps {
 export function OfferScreen({ id, title, children }: OfferScreenProps): ReactElement {
   const { t } = useWords();
   return (
-    <DetailScreen key={id} title={title} query={useOffer(id)} missing={t('offer.missing')}>
+    <DetailScreen key={id} title={title} detail={useDetail('offers', id)} missing={t('offer.missing')}>
       {children}
     </DetailScreen>
   );

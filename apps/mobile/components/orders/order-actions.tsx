@@ -16,7 +16,6 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
 import { useAttempt } from '@/hooks/writes/use-attempt';
 import { useOrderAction } from '@/hooks/orders/use-orders';
-import { orderStatusName } from './order-badge';
 import { noLongerFits } from './order-card';
 import { OrderSheet } from './order-sheets';
 
@@ -96,7 +95,7 @@ export function OrderActions({ order, role }: { order: Order; role: Role }): Rea
         <View className="px-4 pb-2">
           <Notice
             tone="warning"
-            title={orderStatusName(order.status, role, words)}
+            title={words.orderStatus(order.status, role)}
             text={t('order.overtaken')}
             urgent
           />

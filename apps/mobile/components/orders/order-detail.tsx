@@ -11,7 +11,7 @@ import { Quote } from '@/components/ui/quote';
 import { ScrollBody } from '@/components/ui/screen';
 import { useWords } from '@/context/language';
 import { useCounts } from '@/hooks/account/use-account';
-import { useMarkReadOnOpening } from '@/hooks/notifications/use-notifications';
+import { useMarkReadWhileShown } from '@/hooks/notifications/use-notifications';
 import { dealText } from '@/lib/i18n/shared-text';
 import { CallButton } from './call-button';
 import { OrderActions } from './order-actions';
@@ -47,7 +47,7 @@ function OfferSummary({ order }: { order: Order }): ReactElement {
   return (
     <Card>
       <FactRow label={t('offer.avgWeight')} value={words.weight(offer.avgWeightKg)} />
-      <FactRow label={t('offer.scale')} value={t(`scales.${offer.scaleType}`)} />
+      <FactRow label={t('offer.scale')} value={words.scale(offer.scaleType)} />
       <FactRow label={t('offer.region')} value={words.region(offer.region)} />
       <FactRow label={t('offer.availableFrom')} value={words.date(offer.availableFrom)} />
       {offer.availableFrom !== orderedAvailableFrom && (
@@ -70,7 +70,7 @@ function OfferSummary({ order }: { order: Order }): ReactElement {
 export function OrderDetail({ order, role }: { order: Order; role: Role }): ReactElement {
   const words = useWords();
   const { t } = words;
-  useMarkReadOnOpening(order.id);
+  useMarkReadWhileShown(order.id);
   const other = role === 'farmer' ? order.buyer : order.farmer;
   const reason = words.rejection(order);
   return (

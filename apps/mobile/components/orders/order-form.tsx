@@ -1,6 +1,7 @@
 import {
   type FormText,
   fitsStock,
+  isUnderstood,
   type Offer,
   type OrderRequest,
   orderTotal,
@@ -107,7 +108,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
     </>
   );
   const footer =
-    (live.myPendingOrderId || live.status !== 'active') && !form.locked ? (
+    (live.myPendingOrderId || live.status !== 'active' || !isUnderstood(live)) && !form.locked ? (
       <OrderBar offer={live} />
     ) : (
       <ActionBar writes={!form.unsettled} error={form.unsettled ? null : form.error} summary={summary}>
@@ -121,7 +122,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         <OfferMetrics offer={offer} />
         <Spread>
           <IconLine icon={MapPin} text={words.region(offer.region)} />
-          <IconLine icon={Scale} text={t(`scales.${offer.scaleType}`)} />
+          <IconLine icon={Scale} text={words.scale(offer.scaleType)} />
           <IconLine icon={Calendar} text={words.availability(live.availableFrom)} />
         </Spread>
       </View>

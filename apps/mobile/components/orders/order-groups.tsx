@@ -1,9 +1,10 @@
 import type { OrderStatus } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/layout';
-import { MoreRows, StaleNotice } from '@/components/ui/paged-list';
+import { GuardedRow, MoreRows, StaleNotice } from '@/components/ui/paged-list';
 import { useWords } from '@/context/language';
-import { useOrders } from '@/hooks/orders/use-orders';
+import { useList } from '@/hooks/copy/use-list';
+import { ordersList } from '@/lib/copy/lists';
 import { OrderCard } from './order-card';
 
 /** An offer's orders under a heading per status. A status with none is left out. */
@@ -15,7 +16,7 @@ export function OrderGroups({
   statuses: readonly OrderStatus[];
 }): ReactElement {
   const { t } = useWords();
-  const list = useOrders({ offerId, statuses });
+  const list = useList(ordersList({ offerId, statuses }));
   return (
     <>
       {statuses.map((status) => {
@@ -24,7 +25,7 @@ export function OrderGroups({
           orders.length > 0 && (
             <Section key={status} title={t(`orderGroups.${status}`)}>
               {orders.map((order) => (
-                <OrderCard key={order.id} item={order} />
+                <GuardedRow key={order.id} item={order} row={OrderCard} />
               ))}
             </Section>
           )

@@ -1,4 +1,4 @@
-import { ORDER_STATUSES, type OrderStatus } from '@poultry-market/domain';
+import type { OrderStatus } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { ListScreen } from '@/components/navigation/list-screen';
 import { ClipboardList } from '@/components/ui/icons';
@@ -6,9 +6,10 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Segments } from '@/components/ui/segments';
 import { EmptyState } from '@/components/ui/states';
 import { useWords } from '@/context/language';
-import { useCounts } from '@/hooks/account/use-account';
-import { useOrders } from '@/hooks/orders/use-orders';
+import { useList } from '@/hooks/copy/use-list';
+import { useView } from '@/hooks/copy/use-view';
 import { useTabParam } from '@/hooks/navigation/use-tab-param';
+import { countOrders, ordersList } from '@/lib/copy/lists';
 import { OrderCard } from './order-card';
 
 const TAB_STATUSES = {
@@ -32,17 +33,13 @@ interface OrderListProps {
 export function OrderList({ title, tabs, emptyHint }: OrderListProps): ReactElement {
   const { t } = useWords();
   const [tab, setTab] = useTabParam(tabs);
-  const list = useOrders({ statuses: TAB_STATUSES[tab] });
-  const counts = useCounts()?.orders;
-
-  const segments = tabs.map((value) => {
-    const statuses: readonly OrderStatus[] = TAB_STATUSES[value] ?? ORDER_STATUSES;
-    return {
-      value,
-      label: t(`orderTabs.${value}`),
-      count: counts && statuses.reduce((sum, status) => sum + counts[status], 0),
-    };
-  });
+  const list = useList(ordersList({ statuses: TAB_STATUSES[tab] }));
+  const counts = useView((view) => tabs.map((value) => countOrders(view, TAB_STATUSES[value])));
+  const segments = tabs.map((value, index) => ({
+    value,
+    label: t(`orderTabs.${value}`),
+    count: counts[index],
+  }));
   return (
     <ListScreen title={title} list={list}>
       <PagedList
@@ -58,7 +55,7 @@ export function OrderList({ title, tabs, emptyHint }: OrderListProps): ReactElem
 /** The orders that hold one offer's terms. */
 export function PendingOrders({ offerId }: { offerId: string }): ReactElement {
   const { t } = useWords();
-  const list = useOrders({ offerId, statuses: TAB_STATUSES.pending });
+  const list = useList(ordersList({ offerId, statuses: TAB_STATUSES.pending }));
   return (
     <ListScreen title={t('orders.pendingTitle')} list={list} back>
       <PagedList

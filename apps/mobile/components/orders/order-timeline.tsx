@@ -1,14 +1,14 @@
-import { isDeal, type Order } from '@poultry-market/domain';
+import type { Order, OrderStatus } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { BadgeLook } from '@/components/ui/badge';
+import { type BadgeLook, lookOf } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon';
 import { Send } from '@/components/ui/icons';
 import { Spread } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
-import { ORDER_LOOKS, orderStatusName } from './order-badge';
+import { ORDER_LOOKS } from './order-badge';
 
 interface Step extends BadgeLook {
   title: string;
@@ -18,20 +18,19 @@ interface Step extends BadgeLook {
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const words = useWords();
   const { role } = useTrader();
-  const step = (status: Order['status'], at: string | null): Step => ({
-    ...ORDER_LOOKS[status],
-    title: orderStatusName(status, role, words),
+  const step = (status: OrderStatus, at: string | null): Step => ({
+    ...lookOf(ORDER_LOOKS, status),
+    title: words.orderStatus(status, role),
     at,
   });
-  const steps: Step[] = [
-    { tone: 'muted', icon: Send, title: words.t('order.sent'), at: order.createdAt },
-    step(isDeal(order.status) ? 'accepted' : order.status, order.decidedAt),
-    ...(order.status === 'completed' ? [step('completed', order.completedAt)] : []),
-  ];
+  const steps = order.history.map(({ type, at }): Step =>
+    type === 'placed' ? { tone: 'muted', icon: Send, title: words.t('order.sent'), at } : step(type, at),
+  );
+  if (order.status === 'pending') steps.push(step('pending', null));
   return (
     <View role="list">
       {steps.map(({ title, at, tone, icon }, index) => (
-        <View key={title} role="listitem" className="flex-row gap-3">
+        <View key={index} role="listitem" className="flex-row gap-3">
           <View className="items-center">
             <IconTile glyph={icon} tone={tone} round />
             {index < steps.length - 1 && <View className="min-h-6 w-px flex-1 bg-outline" />}

@@ -26,7 +26,7 @@ export function TermsChangedSheet({
   const terms: Record<TermField | 'total', { title: string; of: (offer: Offer) => string }> = {
     pricePerKgMad: { title: t('offer.price'), of: (offer) => words.money(offer.pricePerKgMad) },
     avgWeightKg: { title: t('offer.avgWeight'), of: (offer) => words.weight(offer.avgWeightKg) },
-    scaleType: { title: t('offer.scale'), of: (offer) => t(`scales.${offer.scaleType}`) },
+    scaleType: { title: t('offer.scale'), of: (offer) => words.scale(offer.scaleType) },
     region: { title: t('offer.region'), of: (offer) => words.region(offer.region) },
     total: {
       title: t('order.total'),

@@ -9,10 +9,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { fetchOffer } from '@/hooks/offers/use-offers';
 import { usePlaceOrder } from '@/hooks/orders/use-orders';
 import { type SchemaForm, useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { ApiError } from '@/lib/api/failures';
+import { fetchDetail } from '@/lib/copy/details';
 
 export interface TermsChange {
   seen: Offer;
@@ -56,7 +56,7 @@ export function useOrderForm(offer: Offer): OrderFormState {
       router.dismissTo('/my-orders?tab=underReview');
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'offer_changed')) throw error;
-      const current = await fetchOffer(offer.id);
+      const current = await fetchDetail('offers', offer.id);
       if (changedTerms(seen, current).length > 0) return setChange({ seen, current, requestedKg });
       // Nothing differs from the screen: they changed and changed back, or the try that was refused was an old one.
       setTerms(current);

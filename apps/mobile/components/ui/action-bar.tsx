@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { Row } from './layout';
-import { FailureNotice } from './notice';
+import { FailureNotice, Notice } from './notice';
 import { Text } from './text';
 
 export function ConnectHint(): ReactElement | null {
@@ -45,4 +45,9 @@ export function ActionBar({ error = null, writes, summary, children }: ActionBar
       <Row>{children}</Row>
     </View>
   );
+}
+
+/** In place of the actions on something that only a newer app understands. */
+export function UpdateBar(): ReactElement {
+  return <ActionBar summary={<Notice tone="muted" title={useWords().t('unknown.actions')} />} />;
 }

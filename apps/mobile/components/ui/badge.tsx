@@ -2,13 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
-import type { LucideIcon } from './icons';
+import { Info, type LucideIcon } from './icons';
 import { Text } from './text';
 import { type Tone, TONES } from './tones';
 
 export interface BadgeLook {
   tone: Tone;
   icon: LucideIcon;
+}
+
+/** A value from a newer server has no look of its own, and gets a neutral one. */
+export function lookOf<Value extends string>(looks: Record<Value, BadgeLook>, value: Value): BadgeLook {
+  return Object.hasOwn(looks, value) ? looks[value] : { tone: 'muted', icon: Info };
 }
 
 export function Badge({ label, tone, icon }: BadgeLook & { label: string }): ReactElement {

@@ -1,15 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
-import { ApiError } from '@/lib/api/failures';
+import type { Detail } from '@/hooks/copy/use-detail';
+import { hasCode } from '@/lib/api/failures';
 import { Button } from './button';
 import { SearchX } from './icons';
 import { StaleNotice } from './paged-list';
 import { RefreshButton } from './refresh-button';
 import { Screen } from './screen';
-import { EmptyState, FailureState, Loading } from './states';
+import { Awaiting, EmptyState } from './states';
 
 export function Missing({ title }: { title: string }): ReactElement {
   const { t } = useWords();
@@ -22,7 +22,7 @@ export function Missing({ title }: { title: string }): ReactElement {
 
 interface DetailScreenProps<Data> {
   title: string;
-  query: UseQueryResult<Data>;
+  detail: Detail<Data>;
   missing: string;
   children: (data: Data) => ReactNode;
 }
@@ -30,22 +30,21 @@ interface DetailScreenProps<Data> {
 /** A screen about one thing, with its loading, missing and failed states. */
 export function DetailScreen<Data>({
   title,
-  query,
+  detail,
   missing,
   children,
 }: DetailScreenProps<Data>): ReactElement {
-  const { data, error } = query;
-  const retry = (): void => void query.refetch();
+  const { row, error, refresh, refreshing, updatedAt } = detail;
 
   function body(): ReactNode {
-    if (error instanceof ApiError && error.code === 'not_found') return <Missing title={missing} />;
-    if (data === undefined) return error ? <FailureState error={error} onRetry={retry} /> : <Loading />;
+    if (hasCode(error, 'not_found')) return <Missing title={missing} />;
+    if (row === undefined) return <Awaiting error={error} onRetry={refresh} />;
     return (
       <>
         <View className="px-4">
-          <StaleNotice error={error} onRetry={retry} />
+          <StaleNotice error={error} onRetry={refresh} />
         </View>
-        {children(data)}
+        {children(row)}
       </>
     );
   }
@@ -54,8 +53,8 @@ export function DetailScreen<Data>({
     <Screen
       title={title}
       back
-      actions={<RefreshButton busy={query.isFetching} onPress={retry} />}
-      updatedAt={query.dataUpdatedAt}
+      actions={<RefreshButton busy={refreshing} onPress={refresh} />}
+      updatedAt={updatedAt}
     >
       {body()}
     </Screen>

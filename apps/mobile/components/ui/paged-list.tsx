@@ -1,12 +1,13 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { FlatList, type ListRenderItemInfo, RefreshControl, View } from 'react-native';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
-import type { Paged } from '@/hooks/copy/use-paged';
+import type { Paged } from '@/hooks/copy/use-list';
 import { Button } from './button';
-import { FailureNotice } from './notice';
-import { FailureState, Loading } from './states';
+import { FailureNotice, Notice } from './notice';
+import { Awaiting } from './states';
 
 interface PagedListProps<Item> {
   list: Paged<Item>;
@@ -44,6 +45,22 @@ export function MoreRows({ list }: { list: Paged<unknown> }): ReactElement | nul
   );
 }
 
+function UnreadableRow(): ReactElement {
+  return <Notice tone="muted" text={useWords().t('unknown.row')} />;
+}
+
+/** A row that cannot be drawn takes nothing else down with it. */
+export function GuardedRow<Item>({
+  item,
+  row: ItemRow,
+}: { item: Item } & Pick<PagedListProps<Item>, 'row'>): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={UnreadableRow} resetKeys={[item]}>
+      <ItemRow item={item} />
+    </ErrorBoundary>
+  );
+}
+
 const CONTENT = { padding: 16 };
 const idOf = (item: { id: string }): string => item.id;
 
@@ -59,20 +76,18 @@ export function PagedList<Item extends { id: string }>({
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<Item>) => (
       <View className="pb-3">
-        <ItemRow item={item} />
+        <GuardedRow item={item} row={ItemRow} />
       </View>
     ),
     [ItemRow],
   );
-  const withoutRows = list.loaded ? (
-    empty
-  ) : list.error ? (
-    <FailureState error={list.error} onRetry={list.refresh} />
-  ) : (
-    <Loading />
-  );
+  const scroller = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (list.refreshing) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.refreshing]);
   return (
     <FlatList
+      ref={scroller}
       testID="paged-list"
       data={list.items}
       keyExtractor={idOf}
@@ -99,7 +114,7 @@ export function PagedList<Item extends { id: string }>({
           <StaleNotice error={list.loaded ? list.error : null} onRetry={list.refresh} />
         </View>
       }
-      ListEmptyComponent={withoutRows}
+      ListEmptyComponent={list.loaded ? empty : <Awaiting error={list.error} onRetry={list.refresh} />}
       ListFooterComponent={<MoreRows list={list} />}
     />
   );

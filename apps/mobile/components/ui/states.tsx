@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
+import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { Button } from './button';
 import { Hen } from './hen';
 import { IconTile } from './icon';
-import { CircleAlert, type LucideIcon, RefreshCw } from './icons';
+import { CircleAlert, type LucideIcon, RefreshCw, WifiOff } from './icons';
 import { Row } from './layout';
 import { Text } from './text';
 import type { Tone } from './tones';
@@ -64,4 +65,12 @@ export function FailureState({ error, onRetry }: { error: Error; onRetry: () => 
       <Button label={words.t('common.retry')} icon={RefreshCw} onPress={onRetry} />
     </EmptyState>
   );
+}
+
+/** Stands in for data that the phone does not hold. */
+export function Awaiting({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactElement {
+  const { t } = useWords();
+  if (!useOnline())
+    return <EmptyState icon={WifiOff} title={t('common.notSaved')} hint={t('common.connectToContinue')} />;
+  return error ? <FailureState error={error} onRetry={onRetry} /> : <Loading />;
 }

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
 import { ApiError, isOutcomeUnknown } from '@/lib/api/failures';
-import { queryKeys } from '@/lib/query-keys';
+import { useView } from '../copy/use-view';
 
 /** For the screens behind sign-in. Both are null for the one render in which a session ends. */
 export function useTrader(): { role: Role | null; homeRegion: RegionCode | null } {
@@ -12,29 +12,22 @@ export function useTrader(): { role: Role | null; homeRegion: RegionCode | null 
   return { role: user?.role ?? null, homeRegion: user?.region ?? null };
 }
 
-/** Live events and the user's own writes refresh them, so a screen that opens need not. */
-const COUNTS_FRESH_MS = 30_000;
-
-export function useCounts(): Counts | undefined {
-  return useQuery({
-    queryKey: queryKeys.counts,
-    queryFn: ({ signal }) => api.get<Counts>('/me/counts', { signal }),
-    staleTime: COUNTS_FRESH_MS,
-  }).data;
+export function useCounts(): Counts | null {
+  return useView((view) => view.counts);
 }
 
 /** Brings the session's copy of the profile up to date, on mount and on return to the app. */
 export function useProfileRefresh(): UseQueryResult<true> {
   const { reloadProfile } = useSession();
   return useQuery({
-    queryKey: queryKeys.profile,
+    queryKey: ['profile'],
     queryFn: ({ signal }) => reloadProfile(signal).then(() => true as const),
     gcTime: 0,
   });
 }
 
 export function useServerInfo(): UseQueryResult<Info> {
-  return useQuery({ queryKey: queryKeys.info, queryFn: ({ signal }) => api.get<Info>('/info', { signal }) });
+  return useQuery({ queryKey: ['info'], queryFn: ({ signal }) => api.get<Info>('/info', { signal }) });
 }
 
 export function useChangePassword(): (change: PasswordChange) => Promise<void> {

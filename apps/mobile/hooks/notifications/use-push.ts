@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { DEFAULT_PAGE_SIZE } from '@poultry-market/domain';
+import { useEffect, useState } from 'react';
 import { useOnline } from '@/context/connectivity';
 import { i18n } from '@/lib/i18n';
 import { notificationText } from '@/lib/i18n/notification-text';
@@ -7,8 +8,9 @@ import { notifier } from '@/lib/push/notifier';
 import { askPermissionOnce, onPermissionAnswered } from '@/lib/push/permission';
 import { currentSession } from '@/lib/session/store';
 import { onForeground } from '@/lib/device/visibility';
-import { useMarkRead, useNewestNotifications } from './use-notifications';
+import { openNotification } from './use-notifications';
 import { useSessionId } from '../account/use-session-id';
+import { useView } from '../copy/use-view';
 
 /** The inbox holds every event, so a notification that fails is no reason to trouble the user. */
 function logFailure(error: unknown): void {
@@ -16,17 +18,10 @@ function logFailure(error: unknown): void {
 }
 
 /** Mount once, while a user who has a role is signed in. */
-export function usePush(onOpenOrder: (orderId: string) => void): void {
+export function usePush(): void {
   const sessionId = useSessionId();
   const online = useOnline();
-  const newest = useNewestNotifications();
-  const { mutate: markRead } = useMarkRead();
-
-  // A new callback must not restart the effect below.
-  const openOrder = useRef(onOpenOrder);
-  useEffect(() => {
-    openOrder.current = onOpenOrder;
-  });
+  const newest = useView(({ counts, notifications }) => counts && notifications.slice(0, DEFAULT_PAGE_SIZE));
 
   useEffect(() => {
     if (!sessionId) return;
@@ -34,17 +29,14 @@ export function usePush(onOpenOrder: (orderId: string) => void): void {
     const prepared = notifier.prepare(i18n.t('notifications.title'));
     prepared.then(askPermissionOnce).catch(logFailure);
 
-    const stopTaps = notifier.onTap(({ notificationId, orderId }) => {
-      markRead(notificationId);
-      openOrder.current(orderId);
-    });
+    const stopTaps = notifier.onTap(openNotification);
     const stopReceiving = pushGateway.onReceive((notification) => {
-      const tap = { notificationId: notification.id, orderId: notification.orderId };
+      const { id, orderId, offerId } = notification;
       prepared
         .then(pushGateway.permissionState)
         .then((state) =>
           state === 'granted' && !sessionEnded()
-            ? notifier.show(notificationText(notification), tap)
+            ? notifier.show(notificationText(notification), { id, orderId, offerId })
             : undefined,
         )
         .catch(logFailure);
@@ -56,10 +48,10 @@ export function usePush(onOpenOrder: (orderId: string) => void): void {
       // They name people and sums, which the phone's next user must not see.
       if (sessionEnded()) notifier.dismissAll().catch(logFailure);
     };
-  }, [sessionId, markRead]);
+  }, [sessionId]);
 
   useEffect(() => {
-    if (newest) feedPushGateway(newest.items);
+    if (newest) feedPushGateway(newest);
   }, [newest]);
 
   useEffect(() => {

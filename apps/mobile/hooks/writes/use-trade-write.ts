@@ -1,28 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { ApiError } from '@/lib/api/failures';
-import { queryKeys } from '@/lib/query-keys';
-import { refreshQueries } from '@/lib/refresh-queries';
-import type { Resource } from '../copy/use-detail';
+import { catchUp, HISTORY } from '@/lib/copy/catch-up';
+import type { Details } from '@/lib/copy/details';
+import { queryClient } from '@/lib/copy/query-client';
+import { absorb } from '@/lib/copy/store';
 
-const TRADE = [queryKeys.offers, queryKeys.orders, queryKeys.counts];
-
-/** Runs a write on an offer or an order, shows its result at once, and refreshes whatever it may have touched. */
-export function useTradeWrite(): <Item extends { id: string }>(
-  resource: Resource,
-  write: () => Promise<Item>,
-) => Promise<Item> {
-  const client = useQueryClient();
-  return async (resource, write) => {
-    try {
-      const item = await write();
-      await client.cancelQueries({ queryKey: resource.detail(item.id) });
-      client.setQueryData(resource.detail(item.id), item);
-      void refreshQueries(client, TRADE);
-      return item;
-    } catch (error) {
-      // A conflict means that the screen is out of date.
-      if (error instanceof ApiError && error.status === 409) void refreshQueries(client, TRADE);
-      throw error;
-    }
-  };
+/** Runs a write on an offer or an order, shows its result at once, and catches up with what else it touched. */
+export async function tradeWrite<Table extends keyof Details>(
+  table: Table,
+  write: () => Promise<Details[Table]>,
+): Promise<Details[Table]> {
+  try {
+    return await absorb(write, (row) => ({ [table]: [row] }));
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 409)
+      void queryClient.invalidateQueries({ queryKey: [HISTORY, 'offers'] });
+    throw error;
+  } finally {
+    void catchUp({ dropEarlier: true });
+  }
 }

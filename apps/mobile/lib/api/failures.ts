@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@poultry-market/domain';
+import type { ErrorBody, ErrorCode } from '@poultry-market/domain';
 
 /** Our server answered, and the answer was no. */
 export class ApiError extends Error {
@@ -30,6 +30,6 @@ export function isOutcomeUnknown(error: unknown): boolean {
   return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
 }
 
-export function isUnauthenticated(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'unauthenticated';
+export function hasCode(error: unknown, code: ErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
 }

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { version } from '../../../../package.json';
 import { ApiError, NetworkError } from './failures';
 import { parseJson } from '../runtime/json';
 import { apiOrigin } from './origin';
@@ -58,6 +59,7 @@ async function fetchWhole(
     const response = await fetch(url, {
       method: call.method,
       headers: {
+        'App-Version': version,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(call.body !== undefined && { 'Content-Type': 'application/json' }),
         ...(call.idempotencyKey && { 'Idempotency-Key': call.idempotencyKey }),

@@ -1,4 +1,4 @@
-import type { Notification } from '@poultry-market/domain';
+import { isOneOf, type Notification, NOTIFICATION_TYPES } from '@poultry-market/domain';
 import { currentLanguage } from './index';
 import { Wording } from './wording';
 
@@ -12,8 +12,10 @@ export function notificationText(
   words: Wording = new Wording(currentLanguage()),
 ): NotificationText {
   const { type, from, requestedKg, totalMad } = notification;
+  const terms =
+    requestedKg !== null && totalMad !== null && `${words.kg(requestedKg)} · ${words.money(totalMad)}`;
   return {
-    title: words.t(`notifications.types.${type}`),
-    body: `${words.kg(requestedKg)} · ${words.money(totalMad)}\n${words.name(from)}`,
+    title: words.t(isOneOf(NOTIFICATION_TYPES, type) ? `notifications.types.${type}` : 'unknown.news'),
+    body: [terms, from && words.name(from)].filter(Boolean).join('\n'),
   };
 }

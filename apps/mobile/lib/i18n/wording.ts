@@ -5,13 +5,23 @@ import {
   formatPhone,
   isErrorCode,
   isFieldProblem,
+  isOneOf,
   type Language,
   type MarketSummary,
+  OFFER_STATUSES,
+  type OfferStatus,
+  ORDER_STATUSES,
+  type OrderStatus,
   type Party,
   type PlainDate,
+  REGION_CODES,
   type RegionCode,
   REGIONS,
+  REJECT_CODES,
   type Rejection,
+  type Role,
+  SCALE_TYPES,
+  type ScaleType,
   type WeightRange,
 } from '@poultry-market/domain';
 import { format } from 'date-fns/format';
@@ -20,7 +30,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 import { ApiError, NetworkError } from '@/lib/api/failures';
-import { fromPlainDate, today, toPlainDate } from '@/lib/device/plain-date';
+import { fromPlainDate, toPlainDate } from '@/lib/device/plain-date';
 import { leftToRight, userText } from './bidi';
 import { i18n } from './index';
 
@@ -30,7 +40,10 @@ const DATE_LOCALES = { ar: arMA, fr, en: enUS };
 export class Wording {
   readonly t: TFunction;
 
-  constructor(readonly language: Language) {
+  constructor(
+    readonly language: Language,
+    private readonly today: PlainDate = toPlainDate(new Date()),
+  ) {
     this.t = i18n.getFixedT(language);
   }
 
@@ -96,7 +109,26 @@ export class Wording {
     return `${this.t('market.offers', { count: offers })} · ${prices}`;
   }
 
+  /** A newer server may send a value that this app has no words for. */
+  private get unknown(): string {
+    return this.t('unknown.value');
+  }
+
+  scale(type: ScaleType): string {
+    return isOneOf(SCALE_TYPES, type) ? this.t(`scales.${type}`) : this.unknown;
+  }
+
+  offerStatus(status: OfferStatus): string {
+    return isOneOf(OFFER_STATUSES, status) ? this.t(`offerStatuses.${status}`) : this.unknown;
+  }
+
+  orderStatus(status: OrderStatus, role: Role | null): string {
+    if (!isOneOf(ORDER_STATUSES, status)) return this.unknown;
+    return this.t(`orderStatuses.${status === 'pending' && role === 'wholesaler' ? 'underReview' : status}`);
+  }
+
   region(code: RegionCode): string {
+    if (!isOneOf(REGION_CODES, code)) return this.unknown;
     return this.isRtl ? REGIONS[code].nameAr : REGIONS[code].nameFr;
   }
 
@@ -132,13 +164,13 @@ export class Wording {
     const moment = new Date(instant);
     const day = toPlainDate(moment);
     return this.t('time.at', {
-      day: day === today() ? this.t('time.today') : this.date(day),
+      day: day === this.today ? this.t('time.today') : this.date(day),
       time: this.formatted(moment, 'HH:mm'),
     });
   }
 
   availability(from: PlainDate): string {
-    return from <= today()
+    return from <= this.today
       ? this.t('offer.availableNow')
       : this.t('offer.availableOn', { date: this.date(from) });
   }
@@ -146,7 +178,10 @@ export class Wording {
   /** The coded reason in the reader's language, then the farmer's own words. */
   rejection({ rejectCode, rejectNote, rejectRemainingKg }: Rejection): string {
     const coded =
-      rejectCode && this.t(`rejectReasons.${rejectCode}`, { kg: this.kg(rejectRemainingKg ?? 0) });
+      rejectCode &&
+      (isOneOf(REJECT_CODES, rejectCode)
+        ? this.t(`rejectReasons.${rejectCode}`, { kg: this.kg(rejectRemainingKg ?? 0) })
+        : this.t('unknown.reason'));
     return [coded, rejectNote && this.written(rejectNote)].filter(Boolean).join('\n');
   }
 

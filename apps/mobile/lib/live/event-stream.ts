@@ -12,12 +12,6 @@ const SLOWEST_RETRY_MS = 120_000;
 /** A stream that lasted this long was healthy, so the next one is opened without delay. */
 const HEALTHY_AFTER_MS = 10_000;
 
-export interface StreamHandlers {
-  onOpen(): void;
-  onOrderChanged(): void;
-  onClose(): void;
-}
-
 async function openStream(token: string, signal: AbortSignal): Promise<ReadableStream<Uint8Array>> {
   const response = await fetch(urlOf('/events'), {
     headers: { Authorization: `Bearer ${token}`, Accept: 'text/event-stream' },
@@ -31,7 +25,7 @@ async function openStream(token: string, signal: AbortSignal): Promise<ReadableS
 }
 
 /** Settles when the stream ends, fails, falls silent or is aborted. */
-function listen(controller: AbortController, handlers: StreamHandlers): Promise<void> {
+function listen(controller: AbortController, onNews: () => void): Promise<void> {
   const { signal } = controller;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   const abortAfter = (delay: number): void => {
@@ -46,14 +40,9 @@ function listen(controller: AbortController, handlers: StreamHandlers): Promise<
     });
     const reader = body.getReader();
     const decoder = new TextDecoder();
-    const parser = createParser({
-      onEvent({ event }) {
-        if (event === 'order') handlers.onOrderChanged();
-        // The server may have missed events itself, so this is as good as a new connection.
-        else if (event === 'resync') handlers.onOpen();
-      },
-    });
-    if (!signal.aborted) handlers.onOpen();
+    const parser = createParser({ onEvent: onNews });
+    // Whatever happened while there was no stream is news too.
+    if (!signal.aborted) onNews();
     while (!signal.aborted) {
       abortAfter(SILENCE_LIMIT_MS);
       const { done, value } = await reader.read();
@@ -73,7 +62,7 @@ function listen(controller: AbortController, handlers: StreamHandlers): Promise<
 }
 
 /** Holds the stream open until told to stop. Why it broke does not matter: the poll covers the gap. */
-export function holdEventStream(handlers: StreamHandlers): Unsubscribe {
+export function holdEventStream(onNews: () => void): Unsubscribe {
   let controller: AbortController;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let held = true;
@@ -81,15 +70,11 @@ export function holdEventStream(handlers: StreamHandlers): Unsubscribe {
   async function connect(failures: number): Promise<void> {
     controller = new AbortController();
     let openedAt = Infinity;
-    await listen(controller, {
-      ...handlers,
-      onOpen() {
-        openedAt = Date.now();
-        handlers.onOpen();
-      },
+    await listen(controller, () => {
+      openedAt = Math.min(openedAt, Date.now());
+      onNews();
     });
     if (!held) return;
-    handlers.onClose();
     const inARow = Date.now() - openedAt >= HEALTHY_AFTER_MS ? 0 : failures;
     // The jitter keeps every phone from returning at once after a server restart.
     const delay = Math.min(FIRST_RETRY_MS * 2 ** inARow, SLOWEST_RETRY_MS) * (0.5 + Math.random() / 2);
@@ -101,6 +86,5 @@ export function holdEventStream(handlers: StreamHandlers): Unsubscribe {
     held = false;
     clearTimeout(retry);
     controller.abort();
-    handlers.onClose();
   };
 }

@@ -1,14 +1,15 @@
 const SHAREABLE = /^\/(offer|order)\/[0-9a-f-]{36}/;
 
-let waiting: string | null = null;
+let waiting: { path: string; userId: string | undefined } | undefined;
 
-/** Keeps a link to an offer or an order while its reader signs in. */
-export function holdReturnPath(path: string): void {
-  waiting = SHAREABLE.exec(path)?.[0] ?? waiting;
+/** Keeps the address of an offer or an order during sign-in: for anyone, or for the user whose session ended there. */
+export function holdReturnPath(address: string, userId?: string): void {
+  const path = SHAREABLE.exec(address)?.[0];
+  if (path) waiting = { path, userId };
 }
 
-export function takeReturnPath(): string | null {
-  const path = waiting;
-  waiting = null;
-  return path;
+export function takeReturnPath(userId: string): string | undefined {
+  const held = waiting;
+  waiting = undefined;
+  return (held?.userId ?? userId) === userId ? held?.path : undefined;
 }

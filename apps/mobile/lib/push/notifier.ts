@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notifier } from './types';
+import type { Notifier, Tap } from './types';
 
 const CHANNEL = 'orders';
 
@@ -38,8 +38,8 @@ export const notifier: Notifier = {
 
   async show(text, tap) {
     await Notifications.scheduleNotificationAsync({
-      identifier: tap.notificationId,
-      content: { ...text, sound: true, data: { orderId: tap.orderId } },
+      identifier: tap.id,
+      content: { ...text, sound: true, data: tap },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     });
   },
@@ -49,9 +49,7 @@ export const notifier: Notifier = {
       if (!response) return;
       // Or the next sign-in would open the same order again.
       Notifications.clearLastNotificationResponse();
-      const { identifier, content } = response.notification.request;
-      const orderId = content.data?.orderId;
-      if (typeof orderId === 'string') listener({ notificationId: identifier, orderId });
+      listener(response.notification.request.content.data as Tap);
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(handle);
     handle(Notifications.getLastNotificationResponse());

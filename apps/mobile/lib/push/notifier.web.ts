@@ -19,7 +19,7 @@ export const notifier: Notifier = {
 
   async show({ title, body }, tap) {
     // The tag makes one notification of the same event shown by two tabs.
-    const shown = new Notification(title, { body, tag: tap.notificationId });
+    const shown = new Notification(title, { body, tag: tap.id });
     onScreen.add(shown);
     shown.onclose = () => onScreen.delete(shown);
     shown.onclick = () => {

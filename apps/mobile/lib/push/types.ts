@@ -11,10 +11,7 @@ export interface PushGateway {
   permissionState(): Promise<PermissionState>;
 }
 
-export interface Tap {
-  readonly notificationId: string;
-  readonly orderId: string;
-}
+export type Tap = Pick<Notification, 'id' | 'orderId' | 'offerId'>;
 
 /** The system's own notifications. */
 export interface Notifier {

@@ -1,7 +1,7 @@
 import type { Credentials, Me, ProfileInput } from '@poultry-market/domain';
 import { api } from '../api';
 import { exchange } from '../api/transport';
-import { isUnauthenticated } from '../api/failures';
+import { hasCode } from '../api/failures';
 import { newId } from '../runtime/ids';
 import { reloadSession, saveSession, type StoredSession } from './store';
 import { requestSession, requireSession } from './tokens';
@@ -16,7 +16,7 @@ async function endOnServer({ accessToken, refreshToken }: StoredSession): Promis
   try {
     await logOut(accessToken);
   } catch (error) {
-    if (!isUnauthenticated(error)) throw error;
+    if (!hasCode(error, 'unauthenticated')) throw error;
     await logOut((await requestSession('/auth/refresh', { refreshToken })).accessToken);
   }
 }

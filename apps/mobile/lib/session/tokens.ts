@@ -1,7 +1,7 @@
 import { ERRORS } from '@poultry-market/domain';
 import { jwtDecode } from 'jwt-decode';
 import { exchange } from '../api/transport';
-import { ApiError, isUnauthenticated, NetworkError } from '../api/failures';
+import { ApiError, hasCode, NetworkError } from '../api/failures';
 import { reloadSession, saveSession, tokensAndUser, type StoredSession } from './store';
 
 const RENEW_AFTER_SHARE_OF_LIFETIME = 0.95;
@@ -39,7 +39,7 @@ async function refresh(stale: StoredSession): Promise<StoredSession> {
       saveSession({ ...fresh, id: stale.id, user: latest.user === stale.user ? fresh.user : latest.user });
     }
   } catch (error) {
-    if (!isUnauthenticated(error)) throw error;
+    if (!hasCode(error, 'unauthenticated')) throw error;
     if (reloadSession()?.refreshToken === stale.refreshToken) saveSession(null);
   }
   return requireSession(stale.id);
@@ -71,7 +71,7 @@ export async function withAccessToken<T>(attempt: (accessToken: string) => Promi
     try {
       return await run(session);
     } catch (error) {
-      if (!isUnauthenticated(error)) throw error;
+      if (!hasCode(error, 'unauthenticated')) throw error;
     }
   }
   return run(await renew(session));

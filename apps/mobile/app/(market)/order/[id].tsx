@@ -4,14 +4,19 @@ import { OrderDetail } from '@/components/orders/order-detail';
 import { DetailScreen } from '@/components/ui/detail-screen';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
-import { useOrder } from '@/hooks/orders/use-orders';
+import { useDetail } from '@/hooks/copy/use-detail';
 
 export default function OrderRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useWords();
   const { role } = useTrader();
   return (
-    <DetailScreen key={id} title={t('order.title')} query={useOrder(id)} missing={t('order.missing')}>
+    <DetailScreen
+      key={id}
+      title={t('order.title')}
+      detail={useDetail('orders', id)}
+      missing={t('order.missing')}
+    >
       {(order) => role && <OrderDetail order={order} role={role} />}
     </DetailScreen>
   );
