@@ -86,7 +86,8 @@ it('sends COMMIT in the same write as the last statements', async () => {
     await tx.run({ text: 'lock marks', rowMode: 'array' });
     await tx.commitWith([write(tx, 1), write(tx, 2)]);
   });
-  const sent = writes.mock.calls.map(([chunks]) => chunks.map(({ chunk }) => String(chunk)).join(''));
+  // By now Node has replaced each entry with its buffer.
+  const sent = writes.mock.calls.map(([buffers]) => buffers.join(''));
   expect(sent.map((text) => text.match(/begin|lock|insert|commit/g))).toEqual([
     ['begin', 'lock'],
     ['insert', 'insert', 'commit'],
