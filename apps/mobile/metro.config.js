@@ -1,8 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { version } = require('../../package.json');
 const { proxyApi } = require('./metro-api-proxy');
 
 const config = getDefaultConfig(__dirname);
+// The web build has the app's version written into a library's module, which Metro would reuse unchanged.
+config.cacheVersion = version;
 
 /** Imported by a library but never used here: zod's 50 languages, and the icon font of expo-router's native tabs. */
 function isUnused(moduleName, importer) {

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 import { z } from 'zod';
-import { version } from '../../../../package.json';
 import { ApiError, NetworkError } from './failures';
 import { parseJson } from '../runtime/json';
 import { apiOrigin } from './origin';
@@ -20,6 +20,8 @@ export interface Call {
 /** Phones set no deadline of their own. A write gets longer, since giving up leaves its outcome unknown. */
 export const READ_DEADLINE_MS = 10_000;
 export const WRITE_DEADLINE_MS = 15_000;
+
+const VERSION = Constants.expoConfig?.version;
 
 const messages = z.record(z.string(), z.string()).optional();
 const errorBody = z.object({ code: z.string(), message: z.string(), fields: messages, fieldCodes: messages });
@@ -59,7 +61,7 @@ async function fetchWhole(
     const response = await fetch(url, {
       method: call.method,
       headers: {
-        'App-Version': version,
+        ...(VERSION && { 'App-Version': VERSION }),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(call.body !== undefined && { 'Content-Type': 'application/json' }),
         ...(call.idempotencyKey && { 'Idempotency-Key': call.idempotencyKey }),
