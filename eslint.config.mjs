@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -24,9 +25,32 @@ function layers(root, names) {
 
 const never = (target, from, message) => ({ target: inRoot(target), from: inRoot(from), message });
 
+const SERVER_MODULES = [
+  'system',
+  'changes',
+  'profiles',
+  'orders',
+  'offers',
+  'notifications',
+  'outcomes',
+  'accounts',
+  'idempotency',
+  'marks',
+  'events',
+];
+
+// A module with no place in the order could import, and be imported by, any other.
+for (const entry of readdirSync(inRoot(`${SERVER}/modules`), { withFileTypes: true })) {
+  if (entry.isDirectory() && !SERVER_MODULES.includes(entry.name)) {
+    throw new Error(`Give the server's module "${entry.name}" its place in SERVER_MODULES.`);
+  }
+}
+
 const ZONES = [
   ...layers(MOBILE, ['app', 'components', 'hooks', 'context', 'lib']),
   ...layers(SERVER, ['modules/*/*routes.ts', 'modules/*/*service.ts', 'modules/*/*queries.ts', 'db/**']),
+  ...layers(`${SERVER}/modules`, SERVER_MODULES),
+  never(`${SERVER}/modules/*.ts`, `${SERVER}/modules/*/*.ts`, 'What all modules share knows none of them.'),
   ...layers(SERVER, ['cli', 'app.ts', 'modules', 'db']),
   never(`${MOBILE}/components/ui/**`, `${MOBILE}/components/!(ui)/**`, 'Primitives know no feature.'),
   never(

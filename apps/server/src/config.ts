@@ -46,6 +46,10 @@ const settings = z.object({
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
   TRUST_PROXY: proxies.default([]),
   SUPPORT_CONTACT: z.string().trim().max(200, 'must have at most 200 characters').optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be three numbers with dots. Example: 1.4.0')
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
@@ -59,6 +63,7 @@ export interface Config {
   readonly rateLimitPerMinute: number;
   readonly trustProxy: string | false;
   readonly supportContact: string | null;
+  readonly minAppVersion?: string;
   readonly logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -81,6 +86,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     trustProxy: data.TRUST_PROXY.length > 0 && data.TRUST_PROXY.join(),
     supportContact: data.SUPPORT_CONTACT ?? null,
+    minAppVersion: data.MIN_APP_VERSION,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -1,3 +1,4 @@
+export * from './account-rules';
 export * from './dates';
 export * from './errors';
 export * from './groups';
@@ -7,6 +8,7 @@ export * from './money';
 export * from './number-format';
 export * from './offer-rules';
 export * from './order-rules';
+export * from './outcomes';
 export * from './problems';
 export * from './regions';
 export * from './rejections';

@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  changedTerms,
-  decideNewOffer,
-  decideOfferChange,
-  isPatchApplied,
-  type OfferState,
-  patchBetween,
-} from './offer-rules';
+import { changedTerms, decideNewOffer, decideOfferChange, isPatchApplied, patchBetween } from './offer-rules';
+import type { OfferState } from './outcomes';
 import type { NewOffer, OfferPatch } from './schemas/offers';
 
 const TODAY = '2027-01-06';
@@ -20,6 +14,7 @@ const posted: NewOffer = {
   note: 'Ross 308',
 };
 const partlySold: OfferState = { ...posted, remainingKg: 2000, status: 'active', termsVersion: 1 };
+const ids = { id: 'offer', farmerId: 'farmer' };
 const TERM_CHANGES: OfferPatch[] = [
   { pricePerKgMad: '14.51' },
   { avgWeightKg: '2.21' },
@@ -29,20 +24,32 @@ const TERM_CHANGES: OfferPatch[] = [
 const BAD_DATE = { ok: false, code: 'invalid_input', fields: { availableFrom: 'date_range' } };
 
 function edit(patch: OfferPatch, pendingOrders = 0, offer = partlySold) {
-  return decideOfferChange(offer, pendingOrders, patch, TODAY);
+  return decideOfferChange({ ...offer, ...ids }, pendingOrders, patch, TODAY);
 }
 
-function becomes(fields: Partial<OfferState>, rejectsPendingAs: string | null = null) {
-  return { ok: true, value: { offer: { ...partlySold, ...fields }, changed: true, rejectsPendingAs } };
+function becomes(fields: Partial<OfferState>, rejectCode?: string) {
+  const scope = { offerId: ids.id };
+  const rejection = {
+    scope,
+    from: 'pending',
+    change: { status: 'rejected', rejectCode },
+    event: 'rejected',
+    notice: { type: 'order_rejected', to: 'wholesaler' },
+  };
+  const offers = [{ scope, change: { ...partlySold, ...fields } }];
+  return { ok: true, value: { offers, orders: rejectCode ? [rejection] : [] } };
 }
 
 describe('a new offer', () => {
   it('starts active with all of its kilos', () => {
-    expect(decideNewOffer(posted, TODAY)).toEqual({ ok: true, value: { ...partlySold, remainingKg: 3000 } });
+    expect(decideNewOffer({ ...posted, ...ids }, TODAY)).toEqual({
+      ok: true,
+      value: { posted: { ...partlySold, ...ids, remainingKg: 3000 } },
+    });
   });
 
   it('needs a date within a year', () => {
-    expect(decideNewOffer({ ...posted, availableFrom: '2028-01-07' }, TODAY)).toEqual(BAD_DATE);
+    expect(decideNewOffer({ ...posted, ...ids, availableFrom: '2028-01-07' }, TODAY)).toEqual(BAD_DATE);
   });
 });
 
@@ -100,7 +107,7 @@ describe('with pending orders', () => {
 });
 
 it.each([{}, posted])('reports no change for %j', (patch) => {
-  expect(edit(patch)).toMatchObject({ value: { offer: partlySold, changed: false } });
+  expect(edit(patch)).toEqual({ ok: true, value: {} });
 });
 
 it.each<OfferPatch>([{}, { status: 'active' }, { status: 'closed' }, { note: 'Again' }])(

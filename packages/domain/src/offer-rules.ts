@@ -1,27 +1,14 @@
 import { isAvailableDateAllowed, type PlainDate } from './dates';
 import { allow, type Decision, refuse } from './errors';
+import { changeOffers } from './order-rules';
+import type { OfferRecord, Outcome } from './outcomes';
 import type { NewOffer, OfferPatch } from './schemas/offers';
 import { soldKg, statusWithStock } from './stock';
-import type { OfferStatus } from './vocabulary';
 
 /** What a buyer agrees to. A change to any of them raises `termsVersion`. */
 export const TERM_FIELDS = ['pricePerKgMad', 'avgWeightKg', 'scaleType', 'region'] as const;
 export type TermField = (typeof TERM_FIELDS)[number];
 export type Terms = Pick<NewOffer, TermField>;
-
-export interface OfferState extends NewOffer {
-  readonly remainingKg: number;
-  readonly status: OfferStatus;
-  readonly termsVersion: number;
-}
-
-export interface OfferChange {
-  readonly offer: OfferState;
-  /** False when every field sent already had that value. */
-  readonly changed: boolean;
-  /** The code with which to reject the pending orders, when the change closes the offer. */
-  readonly rejectsPendingAs: 'offer_closed' | null;
-}
 
 export function changedTerms(before: Terms, after: Terms): TermField[] {
   return TERM_FIELDS.filter((field) => before[field] !== after[field]);
@@ -43,19 +30,22 @@ export function isLockedByOrders(pendingOrders: number): boolean {
   return pendingOrders > 0;
 }
 
-export function decideNewOffer(input: NewOffer, today: PlainDate): Decision<OfferState> {
+export function decideNewOffer(
+  input: NewOffer & Pick<OfferRecord, 'id' | 'farmerId'>,
+  today: PlainDate,
+): Decision<Outcome> {
   if (!isAvailableDateAllowed(input.availableFrom, today)) {
     return refuse('invalid_input', { availableFrom: 'date_range' });
   }
-  return allow({ ...input, remainingKg: input.totalKg, status: 'active', termsVersion: 1 });
+  return allow({ posted: { ...input, remainingKg: input.totalKg, status: 'active', termsVersion: 1 } });
 }
 
 export function decideOfferChange(
-  offer: OfferState,
+  offer: OfferRecord,
   pendingOrders: number,
   patch: OfferPatch,
   today: PlainDate,
-): Decision<OfferChange> {
+): Decision<Outcome> {
   const wanted = {
     pricePerKgMad: patch.pricePerKgMad ?? offer.pricePerKgMad,
     avgWeightKg: patch.avgWeightKg ?? offer.avgWeightKg,
@@ -77,11 +67,9 @@ export function decideOfferChange(
   }
   const remainingKg = wanted.totalKg - soldKg(offer);
   if (remainingKg < 0) return refuse('total_below_sold');
+  if (isPatchApplied(wanted, offer)) return allow({});
 
   const status = statusWithStock(wanted.status, remainingKg);
-  return allow({
-    offer: { ...wanted, remainingKg, status, termsVersion: offer.termsVersion + (termsMove ? 1 : 0) },
-    changed: !isPatchApplied(wanted, offer),
-    rejectsPendingAs: status === 'closed' ? 'offer_closed' : null,
-  });
+  const termsVersion = offer.termsVersion + (termsMove ? 1 : 0);
+  return allow(changeOffers({ offerId: offer.id }, { ...wanted, remainingKg, status, termsVersion }));
 }

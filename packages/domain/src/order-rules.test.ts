@@ -6,19 +6,44 @@ import {
   hasTakenEffect,
   ORDER_ACTIONS,
 } from './order-rules';
-import { ORDER_STATUSES, ROLES } from './vocabulary';
+import { ORDER_STATUSES, type OrderStatus, ROLES } from './vocabulary';
 
-const offer = { remainingKg: 2000, status: 'active', termsVersion: 3, pricePerKgMad: '14.50' } as const;
+const terms = { avgWeightKg: '2.20', scaleType: 'farm_scale', region: 'MA-09' } as const;
+const offer = {
+  ...terms,
+  id: 'offer',
+  farmerId: 'farmer',
+  remainingKg: 2000,
+  status: 'active',
+  termsVersion: 3,
+  pricePerKgMad: '14.50',
+  availableFrom: '2027-01-08',
+} as const;
+const orderOf = (requestedKg: number, status: OrderStatus = 'pending') => ({
+  id: 'order',
+  offerId: 'offer',
+  status,
+  requestedKg,
+});
+
+function moves(from: string, to: string, notice?: { type: string; to: string }, details = {}) {
+  return { scope: { orderId: 'order' }, from, change: { status: to, ...details }, event: to, notice };
+}
+
+const ACCEPTED = moves('pending', 'accepted', { type: 'order_accepted', to: 'wholesaler' });
+const rejected = (details: object) =>
+  moves('pending', 'rejected', { type: 'order_rejected', to: 'wholesaler' }, details);
+const stockBecomes = (change: object) => [{ scope: { offerId: 'offer' }, change }];
 
 describe('the transitions', () => {
   const ALLOWED: Record<string, object> = {
-    'farmer accept pending': { status: 'accepted', notifies: 'order_accepted', offer: { remainingKg: 1500 } },
-    'farmer reject pending': { status: 'rejected', notifies: 'order_rejected', offer: { remainingKg: 2000 } },
-    'farmer complete accepted': { status: 'completed', notifies: null, offer: { remainingKg: 2000 } },
+    'farmer accept pending': { orders: [ACCEPTED], offers: stockBecomes({ remainingKg: 1500 }) },
+    'farmer reject pending': {
+      orders: [rejected({ rejectCode: null, rejectNote: null, rejectRemainingKg: null })],
+    },
+    'farmer complete accepted': { orders: [moves('accepted', 'completed')] },
     'wholesaler cancel pending': {
-      status: 'cancelled',
-      notifies: 'order_cancelled',
-      offer: { remainingKg: 2000 },
+      orders: [moves('pending', 'cancelled', { type: 'order_cancelled', to: 'farmer' })],
     },
   };
   const attempts = ROLES.flatMap((role) =>
@@ -29,8 +54,8 @@ describe('the transitions', () => {
     const value = ALLOWED[`${role} ${action} ${status}`];
     const isOwnAction = (action === 'cancel') === (role === 'wholesaler');
 
-    expect(decideOrderAction(action, role, { status, requestedKg: 500 }, offer)).toMatchObject(
-      value ? { value } : { code: isOwnAction ? 'invalid_transition' : 'forbidden' },
+    expect(decideOrderAction(action, role, orderOf(500, status), offer)).toEqual(
+      value ? { ok: true, value } : { ok: false, code: isOwnAction ? 'invalid_transition' : 'forbidden' },
     );
     expect(availableActions(status, role).includes(action)).toBe(value !== undefined);
   });
@@ -46,51 +71,65 @@ describe('the transitions', () => {
 });
 
 describe('accepting', () => {
-  it.each([
-    [1999, 'active', { value: { offer: { remainingKg: 1, status: 'active' }, rejectsPendingAs: null } }],
-    [1999, 'paused', { value: { offer: { remainingKg: 1, status: 'paused' }, rejectsPendingAs: null } }],
-    [
-      2000,
-      'active',
-      { value: { offer: { remainingKg: 0, status: 'closed' }, rejectsPendingAs: 'sold_out' } },
-    ],
-    [
-      2000,
-      'paused',
-      { value: { offer: { remainingKg: 0, status: 'closed' }, rejectsPendingAs: 'sold_out' } },
-    ],
-    [2001, 'active', { code: 'not_enough_quantity' }],
-  ] as const)('%i of the 2,000 kg left on an offer that is %s', (requestedKg, status, decision) => {
-    expect(
-      decideOrderAction('accept', 'farmer', { status: 'pending', requestedKg }, { ...offer, status }),
-    ).toMatchObject(decision);
+  const accept = (requestedKg: number, status?: OrderStatus) =>
+    decideOrderAction('accept', 'farmer', orderOf(requestedKg, status), offer);
+
+  it("leaves the offer's status alone while a kilo remains", () => {
+    expect(accept(1999)).toEqual({
+      ok: true,
+      value: { orders: [ACCEPTED], offers: stockBecomes({ remainingKg: 1 }) },
+    });
   });
 
-  it('names the status before the quantity', () => {
-    const order = { status: 'accepted', requestedKg: 5000 } as const;
-    expect(decideOrderAction('accept', 'farmer', order, offer)).toMatchObject({ code: 'invalid_transition' });
+  it('the last kilo closes the offer, then rejects what is still pending on it', () => {
+    const rivals = { ...rejected({ rejectCode: 'sold_out' }), scope: { offerId: 'offer' } };
+    expect(accept(2000)).toEqual({
+      ok: true,
+      value: { orders: [ACCEPTED, rivals], offers: stockBecomes({ remainingKg: 0, status: 'closed' }) },
+    });
+  });
+
+  it('more than remains is refused, after a wrong status', () => {
+    expect(accept(2001)).toEqual({ ok: false, code: 'not_enough_quantity' });
+    expect(accept(2001, 'accepted')).toEqual({ ok: false, code: 'invalid_transition' });
   });
 });
 
 it('rejects or cancels an order that no longer fits', () => {
-  const order = { status: 'pending', requestedKg: 5000 } as const;
-  expect(decideOrderAction('reject', 'farmer', order, offer).ok).toBe(true);
-  expect(decideOrderAction('cancel', 'wholesaler', order, offer).ok).toBe(true);
+  const reason = { reasonCode: 'not_enough_left', reason: 'Sorry' } as const;
+  expect(decideOrderAction('reject', 'farmer', orderOf(5000), offer, reason)).toEqual({
+    ok: true,
+    value: {
+      orders: [rejected({ rejectCode: 'not_enough_left', rejectNote: 'Sorry', rejectRemainingKg: 2000 })],
+    },
+  });
+  expect(decideOrderAction('cancel', 'wholesaler', orderOf(5000), offer).ok).toBe(true);
 });
 
 it('completes a deal on a sold-out offer without selling it out again', () => {
-  const soldOut = { remainingKg: 0, status: 'closed' } as const;
-  expect(decideOrderAction('complete', 'farmer', { status: 'accepted', requestedKg: 5 }, soldOut)).toEqual({
+  expect(decideOrderAction('complete', 'farmer', orderOf(5, 'accepted'), { remainingKg: 0 })).toEqual({
     ok: true,
-    value: { status: 'completed', notifies: null, offer: soldOut, rejectsPendingAs: null },
+    value: { orders: [moves('accepted', 'completed')] },
   });
 });
 
 describe('placing an order', () => {
+  const request = { id: 'order', buyerId: 'buyer', message: 'Hello', requestedKg: 2000 };
+
   it.each([3, null, undefined])('prices all that is left, with terms version %s', (termsVersion) => {
-    expect(decidePlacement(offer, { requestedKg: 2000, termsVersion }, false)).toEqual({
+    const order = {
+      ...request,
+      ...terms,
+      offerId: 'offer',
+      farmerId: 'farmer',
+      status: 'pending',
+      unitPriceMad: '14.50',
+      totalMad: '29000.00',
+      orderedAvailableFrom: '2027-01-08',
+    };
+    expect(decidePlacement(offer, { ...request, termsVersion }, false)).toEqual({
       ok: true,
-      value: { unitPriceMad: '14.50', totalMad: '29000.00' },
+      value: { placed: { order, event: 'placed', notice: { type: 'order_created', to: 'farmer' } } },
     });
   });
 
@@ -102,7 +141,11 @@ describe('placing an order', () => {
     ['already_pending', 'active', 3, true],
     ['not_enough_quantity', 'active', 3, false],
   ] as const)('gives %s before the later refusals', (code, status, termsVersion, hasPending) => {
-    const decision = decidePlacement({ ...offer, status }, { requestedKg: 2001, termsVersion }, hasPending);
+    const decision = decidePlacement(
+      { ...offer, status },
+      { ...request, requestedKg: 2001, termsVersion },
+      hasPending,
+    );
     expect(decision).toEqual({ ok: false, code });
   });
 });

@@ -13,6 +13,11 @@ const idOf = (name: string) => `00000000-0000-4000-8000-${String(ROW_NAMES.index
 /** `@name` stands for that row's id. */
 const withIds = (sql: string) => sql.replace(/@(\w+)/g, (_, name) => `'${idOf(name)}'::uuid`);
 
+const notify = (values: string) => `
+  insert into notifications (user_id, order_id, type, offer_id, from_id, requested_kg, total_mad)
+    select user_id, id, type, offer_id, case user_id when buyer_id then farmer_id else buyer_id end, 100, 1450
+    from (values ${values}) as sent (user_id, id, type) join orders using (id)`;
+
 const SOUND_MARKET = `
   insert into users (id, role, region, identifier, password_hash, display_name, phone, deleted_at) values
     (@farmer, 'farmer', 'MA-09', 'f', 'hash', 'F', '+212600000001', null),
@@ -21,12 +26,12 @@ const SOUND_MARKET = `
     (@goneBuyer, 'wholesaler', 'MA-09', null, null, null, null, now());
   insert into offers (id, farmer_id, remaining_kg, status, total_kg, avg_weight_kg, scale_type,
       price_per_kg_mad, region, available_from)
-    select id, farmer, remaining, status::offer_status, 300, 2.2, 'farm_scale', 14.5, 'MA-09', now()
+    select id, farmer, remaining, status, 300, 2.2, 'farm_scale', 14.5, 'MA-09', now()
     from (values (@open, @farmer, 100, 'active'), (@closed, @goneFarmer, 300, 'closed'))
       as offer (id, farmer, remaining, status);
   insert into orders (id, offer_id, farmer_id, buyer_id, status, decided_at, completed_at, requested_kg,
       total_mad, unit_price_mad, avg_weight_kg, scale_type, region, ordered_available_from)
-    select id, offer, farmer, buyer, status::order_status, decided, completed, 100,
+    select id, offer, farmer, buyer, status, decided, completed, 100,
       1450, 14.5, 2.2, 'farm_scale', 'MA-09', now()
     from (values
       (@pending, @open, @farmer, @buyer, 'pending', null, null),
@@ -35,11 +40,15 @@ const SOUND_MARKET = `
       (@cancelled, @open, @farmer, @goneBuyer, 'cancelled', now(), null),
       (@rejected, @closed, @goneFarmer, @buyer, 'rejected', now(), null)
     ) as placed (id, offer, farmer, buyer, status, decided, completed);
-  insert into notifications (user_id, order_id, type) values
+  insert into order_events (order_id, position, type)
+    select id, 0, 'placed' from orders union all values
+      (@accepted, 1, 'accepted'), (@completed, 1, 'accepted'), (@completed, 2, 'completed'),
+      (@cancelled, 1, 'cancelled'), (@rejected, 1, 'rejected');
+  ${notify(`
     (@farmer, @pending, 'order_created'), (@farmer, @accepted, 'order_created'),
     (@farmer, @completed, 'order_created'), (@farmer, @cancelled, 'order_created'),
-    (@farmer, @cancelled, 'order_cancelled'),
-    (@buyer, @accepted, 'order_accepted'), (@buyer, @rejected, 'order_rejected');
+    (@farmer, @cancelled, 'order_cancelled'), (@farmer, @completed, 'party_left'),
+    (@buyer, @accepted, 'order_accepted'), (@buyer, @rejected, 'order_rejected')`)};
   insert into idempotency_keys values (@farmer, 'a', '', @open), (@buyer, 'a', '', @pending)`;
 
 const DROP_SAFEGUARDS = `do $$ declare found record; begin
@@ -51,7 +60,6 @@ end $$`;
 
 const set = (table: string, row: string, change: string) =>
   [row, `update ${table} set ${change} where id = @${row}`] as const;
-const notify = (values: string) => `insert into notifications (user_id, order_id, type) values (${values})`;
 
 const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['stock', ...set('offers', 'open', 'remaining_kg = 101')],
@@ -80,9 +88,23 @@ const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['missing notification', 'pending', 'delete from notifications where order_id = @pending'],
   ['missing notification', 'accepted', "delete from notifications where type = 'order_accepted'"],
   ['missing notification', 'rejected', 'update notifications set user_id = @farmer'],
-  ['stray notification', 'pending', notify("@buyer, @pending, 'order_accepted'")],
-  ['stray notification', 'goneBuyer', notify("@goneBuyer, @completed, 'order_accepted'")],
-  ['repeated notification', 'pending', notify("@farmer, @pending, 'order_created'")],
+  ['stray notification', 'pending', notify("(@buyer, @pending, 'order_accepted')")],
+  ['stray notification', 'goneBuyer', notify("(@goneBuyer, @completed, 'order_accepted')")],
+  ['repeated notification', 'pending', notify("(@farmer, @pending, 'order_created')")],
+  ['stray notification', 'accepted', notify("(@farmer, @accepted, 'party_left')")],
+  ['stray notification', 'cancelled', notify("(@farmer, @cancelled, 'party_left')")],
+  ['repeated notification', 'completed', notify("(@farmer, @completed, 'party_left')")],
+  [
+    'notification contents',
+    'pending',
+    'update notifications set requested_kg = 99 where order_id = @pending',
+  ],
+  ['notification contents', 'pending', 'update notifications set from_id = null where order_id = @pending'],
+  ['notification contents', 'buyer', 'update notifications set order_id = null, offer_id = @buyer'],
+  ['order history', 'pending', 'delete from order_events where order_id = @pending'],
+  ['order history', 'completed', 'delete from order_events where order_id = @completed and position = 1'],
+  ['order history', 'accepted', "insert into order_events values (@accepted, 2, 'completed')"],
+  ['erasure', 'goneBuyer', 'update notifications set user_id = @goneBuyer, order_id = null'],
   ['deleted user trading', ...set('offers', 'closed', "status = 'paused'")],
   ['deleted user trading', ...set('orders', 'cancelled', "status = 'pending'")],
   ['erasure', ...set('offers', 'closed', "note = 'Call me'")],
@@ -110,6 +132,7 @@ afterAll(() => database.close());
 beforeEach(async () => {
   const tables = [
     'orders',
+    'order_events',
     'offers',
     'notifications',
     'idempotency_keys',

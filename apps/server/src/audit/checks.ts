@@ -1,11 +1,5 @@
 // Each check reads the stored rows afresh and trusts no constraint: a restored or hand-mended database may lack one.
-import {
-  DEAL_STATUSES,
-  LIMITS,
-  NOTIFICATION_RECIPIENT,
-  ORDER_TRANSITIONS,
-  type Range,
-} from '@poultry-market/domain';
+import { DEAL_STATUSES, EVENT_NOTICES, LIMITS, type Range } from '@poultry-market/domain';
 
 export interface Check {
   readonly rule: string;
@@ -97,6 +91,16 @@ const ORDERS = [
        or (status = 'completed') <> (completed_at is not null)`,
   ),
   check(
+    'order history',
+    'Order %s is %s, but its history is %s',
+    "id, status, coalesce(story, '{}')",
+    `orders left join (
+       select order_id, array_agg(type order by position) as story from order_events group by order_id
+     ) stories on order_id = id
+     where story is distinct from case status when 'pending' then array['placed']
+       when 'completed' then array['placed', 'accepted', status] else array['placed', status] end`,
+  ),
+  check(
     'rejection reason',
     'Order %s is %s on an offer that is %s with %s kg left, which its rejection reason does not fit',
     'o.id, o.status, f.status, f.remaining_kg',
@@ -135,41 +139,61 @@ const PARTIES = [
   ),
 ];
 
-const { accept, reject, cancel } = ORDER_TRANSITIONS;
-const TO_FARMER = Object.entries(NOTIFICATION_RECIPIENT).flatMap(([type, to]) =>
-  to === 'farmer' ? [type] : [],
+const NOTICES = Object.entries(EVENT_NOTICES).flatMap(([event, notice]) =>
+  notice ? [list([event, notice.type, notice.to])] : [],
 );
 
-/** Each order's history, read from its status, says who must have been told what. A deleted user has no inbox. */
-const DUE_NOTIFICATIONS = `(
-  select order_id, type, user_id from (
-    select o.id as order_id, type,
-      case when type in ${list(TO_FARMER)} then farmer_id else buyer_id end as user_id
-    from orders o, unnest(array['order_created', case
-      when status in ${list(DEAL_STATUSES)} then '${accept.notifies}'
-      when status = '${reject.to}' then '${reject.notifies}'
-      when status = '${cancel.to}' then '${cancel.notifies}' end]::notification_type[]) as type
-  ) events join users u on u.id = user_id where type is not null and u.deleted_at is null)`;
+/** Each order's history says who must have been told what, and how often. A deleted user has no inbox. */
+const OWED = `(
+  select e.order_id, notice.type, u.id as user_id, count(*) as owed
+  from order_events e join orders o on o.id = e.order_id
+    join (values ${NOTICES.join(', ')}) notice (event, type, recipient) on event = e.type
+    join users u on u.id = case recipient when 'farmer' then farmer_id else buyer_id end
+  where u.deleted_at is null group by 1, 2, 3)`;
+
+/** These may be missing, since data from before `party_left` has deletions of which nobody was told. */
+const MAY_BE_TOLD = `(
+  select o.id, 'party_left', stayer.id, 1 from orders o
+    join users leaver on leaver.id in (farmer_id, buyer_id) and leaver.deleted_at is not null
+    join users stayer on stayer.id in (farmer_id, buyer_id) and stayer.deleted_at is null
+  where status in ${list(DEAL_STATUSES)})`;
+
+const TOLD = `(
+  select order_id, type, user_id, count(*) as told from notifications where order_id is not null group by 1, 2, 3
+) sent left join (${OWED} union all ${MAY_BE_TOLD}) due using (order_id, type, user_id)`;
 
 const NOTIFICATIONS = [
   check(
     'missing notification',
     'User %s has no %s notification for order %s',
     'user_id, type, order_id',
-    `${DUE_NOTIFICATIONS} due left join notifications n using (order_id, type, user_id) where n.id is null`,
+    `${OWED} due left join notifications n using (order_id, type, user_id) where n.id is null`,
   ),
   check(
     'stray notification',
-    'User %s has an %s notification that order %s does not call for',
+    'User %s has a notification, %s, that order %s does not call for',
     'user_id, type, order_id',
-    `notifications left join (select *, true as is_due from ${DUE_NOTIFICATIONS} due) due
-       using (order_id, type, user_id) where is_due is null`,
+    `${TOLD} where owed is null`,
   ),
   check(
     'repeated notification',
     'Order %s has %s %s notifications',
-    'order_id, count(*), type',
-    'notifications group by order_id, type having count(*) > 1',
+    'order_id, told, type',
+    `${TOLD} where told > owed`,
+  ),
+  check(
+    'notification contents',
+    'Notification %s does not show the offer, other party, kg and total of order %s',
+    'n.id, o.id',
+    `notifications n join orders o on o.id = n.order_id
+     where (n.offer_id, n.from_id, n.requested_kg, n.total_mad) is distinct from
+       (o.offer_id, case n.user_id when buyer_id then farmer_id else buyer_id end, o.requested_kg, o.total_mad)`,
+  ),
+  check(
+    'notification contents',
+    'Notification %s is about offer %s, which does not exist',
+    'id, offer_id',
+    'notifications n where not exists (select from offers where id = n.offer_id)',
   ),
 ];
 
@@ -188,6 +212,7 @@ const DELETION = [
   leftBehind('erasure', 'a note on offer', 'offers', 'farmer_id', 't.note is not null'),
   leftBehind('erasure', 'a message on order', 'orders', 'buyer_id', 't.message is not null'),
   leftBehind('erasure', 'a written reason on order', 'orders', 'farmer_id', 't.reject_note is not null'),
+  leftBehind('erasure', 'the notification', 'notifications', 'user_id'),
   leftBehind('erasure', 'the session', 'sessions', 'user_id'),
   leftBehind('erasure', 'the device token', 'device_tokens', 'user_id'),
   check(

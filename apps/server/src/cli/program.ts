@@ -16,6 +16,7 @@ Settings, read from the environment:
   DATABASE_URL           use this PostgreSQL database instead
   TRUST_PROXY            the addresses of your reverse proxies
   SUPPORT_CONTACT        whom users ask about a forgotten password
+  MIN_APP_VERSION        older apps are told to update
   TOKEN_SECRET, ACCESS_TOKEN_SECONDS, RATE_LIMIT_PER_MINUTE, LOG_LEVEL`;
 
 export function createProgram(env: NodeJS.ProcessEnv): Command {

@@ -1,11 +1,24 @@
 // Pieces of SQL that several modules share.
-import { DEFAULT_PAGE_SIZE, LIMITS } from '@poultry-market/domain';
-import { and, desc, eq, type SQL, sql, type SQLWrapper, type Subquery } from 'drizzle-orm';
+import { DEFAULT_PAGE_SIZE, LIMITS, type Role } from '@poultry-market/domain';
+import { and, desc, eq, getTableColumns, type SQL, sql, type SQLWrapper, type Subquery } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { NOW, type offers, type orders } from './schema';
 import { db, type Slots } from './statement';
 
 export const COUNT = sql<number>`count(*)::int`;
+
+/** The column of an order that names the user in each role. */
+export const PARTY = { farmer: 'farmerId', wholesaler: 'buyerId' } as const satisfies Record<Role, string>;
+export const OTHER_PARTY = { farmer: PARTY.wholesaler, wholesaler: PARTY.farmer } as const;
+
+/** Hides a condition from the planner, which must then take the index of another. */
+export function unindexed(condition: SQL): SQL {
+  return sql`(${condition}) is true`;
+}
+
+export function isAmong(value: SQLWrapper, list: SQL<readonly string[]>): SQL {
+  return sql`${value} = any(${list})`;
+}
 
 export function ago(interval: string): SQL {
   return sql`${NOW} - ${interval}::interval`;
@@ -14,6 +27,18 @@ export function ago(interval: string): SQL {
 /** A subquery that yields one value. */
 export function scalar<Value>(subquery: SQLWrapper): SQL<Value> {
   return sql<Value>`(${subquery.getSQL()})`;
+}
+
+/** Inserts one row for each of `from`. Drizzle's own insert-select wants every column, in the table's order. */
+export function insertEach<Table extends PgTable>(
+  table: Table,
+  values: { [Field in keyof Table['$inferInsert']]: SQLWrapper | string },
+  from: SQLWrapper,
+): SQL {
+  const given = Object.entries(getTableColumns(table)).filter(([field]) => field in values);
+  const names = given.map(([, column]) => sql.identifier(column.name));
+  const cells = given.map(([field]) => sql`${Reflect.get(values, field)}`);
+  return sql`insert into ${table} ${names} select ${sql.join(cells, sql`, `)} from ${from}`;
 }
 
 /** Deletes a bounded number of rows and passes over locked ones, so it never waits and cannot deadlock. */
@@ -66,7 +91,7 @@ export function newestInStatuses(
     .as('newest');
   return db
     .select({ id: newest.id })
-    .from(sql`unnest(${page.statuses}::${sql.identifier(table.status.getSQLType())}[]) wanted(status)`)
+    .from(sql`unnest(${page.statuses}::text[]) wanted(status)`)
     .crossJoinLateral(newest)
     .orderBy(...newestFirst(newest))
     .limit(size)

@@ -2,6 +2,7 @@ import {
   LIMITS,
   NOTIFICATION_TYPES,
   OFFER_STATUSES,
+  ORDER_EVENTS,
   ORDER_STATUSES,
   PLATFORMS,
   type Range,
@@ -14,6 +15,7 @@ import {
 } from '@poultry-market/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -31,14 +33,10 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+// A vocabulary that can grow is text with a check: PostgreSQL cannot use an enum's new value in the transaction
+// that adds it, and a restore migrates and loads in one.
 export const role = pgEnum('role', ROLES);
 export const region = pgEnum('region', REGION_CODES);
-export const scaleType = pgEnum('scale_type', SCALE_TYPES);
-export const offerStatus = pgEnum('offer_status', OFFER_STATUSES);
-export const orderStatus = pgEnum('order_status', ORDER_STATUSES);
-export const rejectCode = pgEnum('reject_code', REJECT_CODES);
-export const notificationType = pgEnum('notification_type', NOTIFICATION_TYPES);
-export const platform = pgEnum('platform', PLATFORMS);
 
 /** Not `now()`, which is when the transaction began: perhaps before a change that it then waited for. */
 export const NOW = sql<string>`statement_timestamp()`;
@@ -46,6 +44,11 @@ export const NOW = sql<string>`statement_timestamp()`;
 const INSTANT = { withTimezone: true, mode: 'string' } as const;
 const WEIGHT = { precision: 4, scale: 2 };
 const PRICE = { precision: 6, scale: 2 };
+const TOTAL = { precision: 10, scale: 2 };
+
+function oneOf(value: SQLWrapper, vocabulary: readonly string[]): SQL {
+  return sql`${value} in (${sql.raw(vocabulary.map((word) => `'${word}'`).join(', '))})`;
+}
 
 function within(value: SQLWrapper, { min, max }: Range): SQL {
   return sql`${value} between ${sql.raw(`${min} and ${max}`)}`;
@@ -121,10 +124,13 @@ export const deviceTokens = pgTable(
       .notNull()
       .references(() => users.id),
     token: text('token').notNull().unique(),
-    platform: platform('platform').notNull(),
+    platform: text('platform', { enum: PLATFORMS }).notNull(),
     updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
   },
-  (t) => [index('device_tokens_of_user').on(t.userId)],
+  (t) => [
+    index('device_tokens_of_user').on(t.userId),
+    check('device_tokens_platform', oneOf(t.platform, PLATFORMS)),
+  ],
 );
 
 export const offers = pgTable(
@@ -137,12 +143,12 @@ export const offers = pgTable(
     avgWeightKg: numeric('avg_weight_kg', WEIGHT).notNull(),
     totalKg: integer('total_kg').notNull(),
     remainingKg: integer('remaining_kg').notNull(),
-    scaleType: scaleType('scale_type').notNull(),
+    scaleType: text('scale_type', { enum: SCALE_TYPES }).notNull(),
     pricePerKgMad: numeric('price_per_kg_mad', PRICE).notNull(),
     region: region('region').notNull(),
     availableFrom: date('available_from').notNull(),
     note: text('note'),
-    status: offerStatus('status').notNull().default('active'),
+    status: text('status', { enum: OFFER_STATUSES }).notNull().default('active'),
     termsVersion: integer('terms_version').notNull().default(1),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
     updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
@@ -185,6 +191,8 @@ export const offers = pgTable(
       index('offers_by_weight')
         .on(t.region, t.scaleType, t.avgWeightKg, t.pricePerKgMad, t.createdAt, t.id)
         .where(active),
+      check('offers_status', oneOf(t.status, OFFER_STATUSES)),
+      check('offers_scale_type', oneOf(t.scaleType, SCALE_TYPES)),
       check('offers_weight_range', within(t.avgWeightKg, LIMITS.avgWeightKg)),
       check('offers_total_range', within(t.totalKg, LIMITS.totalKg)),
       check('offers_price_range', within(t.pricePerKgMad, LIMITS.pricePerKgMad)),
@@ -205,16 +213,16 @@ export const orders = pgTable(
       .references(() => users.id),
     farmerId: uuid('farmer_id').notNull(),
     requestedKg: integer('requested_kg').notNull(),
-    totalMad: numeric('total_mad', { precision: 10, scale: 2 }).notNull(),
+    totalMad: numeric('total_mad', TOTAL).notNull(),
     // The offer's terms and date when the order was placed.
     unitPriceMad: numeric('unit_price_mad', PRICE).notNull(),
     avgWeightKg: numeric('avg_weight_kg', WEIGHT).notNull(),
-    scaleType: scaleType('scale_type').notNull(),
+    scaleType: text('scale_type', { enum: SCALE_TYPES }).notNull(),
     region: region('region').notNull(),
     orderedAvailableFrom: date('ordered_available_from').notNull(),
     message: text('message'),
-    status: orderStatus('status').notNull().default('pending'),
-    rejectCode: rejectCode('reject_code'),
+    status: text('status', { enum: ORDER_STATUSES }).notNull().default('pending'),
+    rejectCode: text('reject_code', { enum: REJECT_CODES }),
     rejectNote: text('reject_note'),
     rejectRemainingKg: integer('reject_remaining_kg'),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
@@ -233,6 +241,9 @@ export const orders = pgTable(
     index('orders_of_offer').on(t.offerId, t.status, t.createdAt, t.id),
     index('orders_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
     index('orders_of_buyer').on(t.buyerId, t.status, t.createdAt, t.id),
+    check('orders_status', oneOf(t.status, ORDER_STATUSES)),
+    check('orders_scale_type', oneOf(t.scaleType, SCALE_TYPES)),
+    check('orders_reject_code', oneOf(t.rejectCode, REJECT_CODES)),
     check('orders_requested_range', within(t.requestedKg, LIMITS.requestedKg)),
     check('orders_total_exact', sql`${t.totalMad} = ${t.requestedKg} * ${t.unitPriceMad}`),
     check('orders_message_length', lengthWithin(t.message, LIMITS.freeText)),
@@ -246,6 +257,25 @@ export const orders = pgTable(
   ],
 );
 
+/** An order's history. Rows are only ever added. */
+export const orderEvents = pgTable(
+  'order_events',
+  {
+    orderId: uuid('order_id')
+      .notNull()
+      .references(() => orders.id),
+    /** How many events of the order came before. */
+    position: integer('position').notNull(),
+    type: text('type', { enum: ORDER_EVENTS }).notNull(),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [
+    primaryKey({ columns: [t.orderId, t.position] }),
+    check('order_events_type', oneOf(t.type, ORDER_EVENTS)),
+  ],
+);
+
+/** A row holds what the inbox shows, but for the sender's name, which must stay erasable. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -253,19 +283,43 @@ export const notifications = pgTable(
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id),
-    orderId: uuid('order_id')
-      .notNull()
-      .references(() => orders.id),
-    type: notificationType('type').notNull(),
+    orderId: uuid('order_id').references(() => orders.id),
+    type: text('type', { enum: NOTIFICATION_TYPES }).notNull(),
     read: boolean('read').notNull().default(false),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+    // No offer or user is ever removed, so the audit checks these two and no write pays for a foreign key.
+    offerId: uuid('offer_id').notNull(),
+    fromId: uuid('from_id'),
+    requestedKg: integer('requested_kg'),
+    totalMad: numeric('total_mad', TOTAL),
+  },
+  (t) => [
+    index('notifications_of_user').on(t.userId, t.createdAt, t.id),
+    index('notifications_unread')
+      .on(t.userId, t.orderId)
+      .where(sql`not ${t.read}`),
+    check('notifications_type', oneOf(t.type, NOTIFICATION_TYPES)),
+  ],
+);
+
+export const MARK_KINDS = ['order', 'offer', 'party', 'notification'] as const;
+
+/** Each says that something which a user can see has changed. They are added, and dropped after some days. */
+export const changeMarks = pgTable(
+  'change_marks',
+  {
+    userId: uuid('user_id').notNull(),
+    /** The transaction that made the change. */
+    xid: bigint('xid', { mode: 'number' })
+      .notNull()
+      .default(sql`pg_current_xact_id()::text::bigint`),
+    kind: text('kind', { enum: MARK_KINDS }).notNull(),
+    subjectId: uuid('subject_id').notNull(),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
   },
   (t) => [
-    unique('notifications_once').on(t.orderId, t.type),
-    index('notifications_of_user').on(t.userId, t.createdAt, t.id),
-    index('notifications_unread')
-      .on(t.userId)
-      .where(sql`not ${t.read}`),
+    index('change_marks_of_user').on(t.userId, t.xid),
+    check('change_marks_kind', oneOf(t.kind, MARK_KINDS)),
   ],
 );
 

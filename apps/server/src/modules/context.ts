@@ -1,4 +1,5 @@
 import type { Role } from '@poultry-market/domain';
+import type { changeMarks } from '../db/schema';
 import type { Store } from '../db/store';
 
 /** Who is calling, as the database has it at this call. */
@@ -15,15 +16,12 @@ export interface Trader {
   readonly role: Role;
 }
 
-export interface OrderParties {
-  readonly id: string;
-  readonly buyerId: string;
-  readonly farmerId: string;
-}
+/** Something that a user can see has changed. */
+export type Mark = Pick<typeof changeMarks.$inferSelect, 'userId' | 'kind' | 'subjectId'>;
 
 /** What the services work with. */
 export interface Market {
   readonly store: Store;
-  /** Tells both parties of each order, on any server, that it changed. Called after the commit. */
-  announce(orders: readonly OrderParties[]): void;
+  /** Tells the user of each mark, on any server. Called after the commit. */
+  announce(marks: readonly Mark[]): void;
 }

@@ -6,6 +6,7 @@ import { accountRoutes } from '../modules/accounts/routes';
 import { sessionRoutes } from '../modules/accounts/session-routes';
 import { createSessions } from '../modules/accounts/sessions';
 import { createTokens, storedTokenSecret } from '../modules/accounts/tokens';
+import { changeRoutes } from '../modules/changes/routes';
 import { createAnnouncer } from '../modules/events/announcer';
 import { CHANNEL } from '../modules/events/queries';
 import { eventRoutes } from '../modules/events/routes';
@@ -13,11 +14,13 @@ import { createStreams } from '../modules/events/streams';
 import { notificationRoutes } from '../modules/notifications/routes';
 import { offerRoutes } from '../modules/offers/routes';
 import { orderRoutes } from '../modules/orders/routes';
+import { profileRoutes } from '../modules/profiles/routes';
 import { systemRoutes } from '../modules/system/routes';
 import { clearExpired } from '../modules/system/service';
 import { version } from '../paths';
 import { repeat } from '../repeat';
 import { access } from './access';
+import { appVersion } from './app-version';
 import { answerNotFound } from './errors';
 import { apiHeaders } from './headers';
 import { json } from './json';
@@ -30,6 +33,8 @@ export interface ApiSettings {
   readonly accessTokenSeconds: number;
   readonly rateLimitPerMinute: number;
   readonly supportContact: string | null;
+  /** Unset, apps of every version are served. */
+  readonly minAppVersion?: string;
 }
 
 const CLEARING_INTERVAL_MS = 60 * 60 * 1000;
@@ -58,6 +63,7 @@ export async function api(
   });
 
   await app.register(apiHeaders);
+  await app.register(appVersion, { minimum: settings.minAppVersion });
   await app.register(rateLimit, { perMinute: settings.rateLimitPerMinute });
   await app.register(access, { sessions });
   await app.register(json);
@@ -73,9 +79,11 @@ export async function api(
 
   await app.register(sessionRoutes, { sessions });
   await app.register(accountRoutes, { market });
+  await app.register(profileRoutes, { market });
   await app.register(offerRoutes, { market });
   await app.register(orderRoutes, { market });
   await app.register(notificationRoutes, { market });
+  await app.register(changeRoutes, { store });
   await app.register(eventRoutes, { streams });
   await app.register(systemRoutes, { store, info: { version, supportContact: settings.supportContact } });
 }

@@ -17,9 +17,9 @@ const SEED_OFFERS = `
   insert into offers (farmer_id, avg_weight_kg, total_kg, remaining_kg, scale_type, price_per_kg_mad, region,
     available_from, status, created_at)
   select $1, case when n % 400 = 0 then 5.5 else (array[1.79, 1.8, 2.5, 2.51])[1 + n % 4] end, 100 + n, 100 + n,
-    (case when n % 333 = 0 then 'buyer_scale' when n % 3 = 0 then 'farm_scale' else 'public_weighbridge' end)::scale_type,
+    (case when n % 333 = 0 then 'buyer_scale' when n % 3 = 0 then 'farm_scale' else 'public_weighbridge' end),
     9.5 + n % 7, (case when n % 11 = 0 then 'MA-02' else 'MA-01' end)::region, current_date,
-    (case when n % 13 = 0 then 'paused' when n % 17 = 0 then 'closed' else 'active' end)::offer_status,
+    (case when n % 13 = 0 then 'paused' when n % 17 = 0 then 'closed' else 'active' end),
     now() - n * interval '100 microseconds'
   from generate_series(1, 2000) n`;
 

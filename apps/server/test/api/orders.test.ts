@@ -50,6 +50,7 @@ onBothDatabases((server) => {
         createdAt: expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
         decidedAt: null,
         completedAt: null,
+        history: [{ type: 'placed', at: reply.body.createdAt }],
       });
       expect(await farmer.readOffer(offer)).toMatchObject({
         remainingKg: 3000,

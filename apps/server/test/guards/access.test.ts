@@ -71,6 +71,8 @@ it('lists nothing of one trader to another', async () => {
     for (const path of ['/orders', `/orders?offerId=${pending.offerId}`, '/notifications']) {
       expect(await stranger.all(path), path).toEqual([]);
     }
+    const mine = { orders: [], offers: [], parties: [{ id: stranger.id }], notifications: [] };
+    expect((await stranger.changes()).changes).toMatchObject(mine);
   }
 });
 

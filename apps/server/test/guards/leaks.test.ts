@@ -36,13 +36,17 @@ it.each(ORDER_STATUSES)(
       server.wholesaler(),
       server.farmer(),
     ]);
+    const everyone = [farmer, buyer, rival, neighbour];
+    const starts = await Promise.all(everyone.map((trader) => trader.changes()));
     const order = await orderIn(status, farmer, buyer);
     await rival.order({ id: order.offerId }, 10);
-    const everyone = [farmer, buyer, rival, neighbour];
+    // A new phone puts each of them among the changes of those they trade with.
+    for (const trader of everyone) await trader.onboard(trader.me.role!);
     const isDeal = status === 'accepted' || status === 'completed';
 
-    for (const reader of everyone) {
-      const seen = await allSeenBy(reader, order);
+    for (const [index, reader] of everyone.entries()) {
+      const seen =
+        (await allSeenBy(reader, order)) + JSON.stringify(await reader.changes(starts[index]!.cursor));
       const others = everyone.filter((other) => other !== reader);
       const partners = isDeal && [farmer, buyer].includes(reader) ? others.slice(0, 1) : [];
       expect(foundIn(seen, others.map(phoneOf))).toEqual(partners.map(phoneOf));

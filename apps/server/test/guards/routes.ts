@@ -82,6 +82,7 @@ const ROWS: Row[] = [
   ['PUT /me/device-token', 'signed in', () => ({ body: { token: 'a device', platform: 'android' } })],
   ['DELETE /me', 'signed in'],
   ['GET /me/counts', 'either role'],
+  ['GET /me/changes', 'either role', () => ({ query: { since: undefined } })],
   ['GET /me/offers', 'farmer', paged({ status: 'active' })],
   [
     'GET /offers',
@@ -113,7 +114,7 @@ const ROWS: Row[] = [
   ['POST /orders/:id/complete', 'farmer', ({ accepted }) => ({ id: accepted.id })],
   ['GET /notifications', 'either role', paged()],
   ['POST /notifications/:id/read', 'either role', ({ noticeOf }, role) => ({ id: noticeOf[role].id })],
-  ['POST /notifications/read', 'either role'],
+  ['POST /notifications/read', 'either role', ({ accepted }) => ({ body: { orderId: accepted.id } })],
   ['GET /events', 'either role'],
 ];
 

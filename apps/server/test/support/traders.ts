@@ -1,6 +1,7 @@
 // A typed client of the API, the same over injected requests and over real HTTP.
 import { randomInt, randomUUID } from 'node:crypto';
 import type {
+  ChangesReply,
   ErrorBody,
   InboxPage,
   Offer,
@@ -200,6 +201,12 @@ export class Trader extends Client {
 
   readOrder(order: { id: string }) {
     return this.read<Order>(`/orders/${order.id}`);
+  }
+
+  changes(since?: string) {
+    return this.read<ChangesReply>(
+      `/me/changes${since === undefined ? '' : `?${new URLSearchParams({ since })}`}`,
+    );
   }
 
   inbox() {

@@ -27,6 +27,14 @@ export const ordersQuery = pageQuery.extend({
   offerId: z.string().optional(),
 });
 
+export const readNotificationsBody = z.strictObject({
+  orderId: z.string().optional().describe('Only the notifications about this order'),
+});
+
+export const changesQuery = z.strictObject({
+  since: z.string().optional().describe('The cursor of the last answer. Any other text counts as none'),
+});
+
 export type NewOrder = z.output<typeof newOrderBody>;
 export type RejectInput = z.output<typeof rejectBody>;
 export type OrdersQuery = z.output<typeof ordersQuery>;

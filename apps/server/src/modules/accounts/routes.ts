@@ -1,10 +1,9 @@
-import { deviceTokenBody, passwordBody, profileBody } from '@poultry-market/domain';
+import { deviceTokenBody, passwordBody } from '@poultry-market/domain';
 import { meShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Market } from '../context';
 import { noContent } from '../wire';
-import { deleteAccount } from './deletion';
-import { changePassword, confirmPassword, getMe, registerDevice, updateProfile } from './service';
+import { changePassword, confirmPassword, getMe, registerDevice } from './service';
 
 const config = { access: 'signed-in' } as const;
 const currentPasswordOnly = passwordBody.pick({ currentPassword: true }).loose();
@@ -14,12 +13,6 @@ export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (a
 
   app.get('/me', { config, schema: { summary: 'My account', response: { 200: meShape } } }, (request) =>
     getMe(store, request.caller.userId),
-  );
-
-  app.put(
-    '/me',
-    { config, schema: { summary: 'Save my profile', body: profileBody, response: { 200: meShape } } },
-    (request) => updateProfile(store, request.caller.userId, request.body),
   );
 
   app.put(
@@ -52,11 +45,5 @@ export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (a
     },
     async (request, reply) =>
       reply.code(204).send(await registerDevice(store, request.caller.userId, request.body)),
-  );
-
-  app.delete(
-    '/me',
-    { config, schema: { summary: 'Delete my account', response: noContent } },
-    async (request, reply) => reply.code(204).send(await deleteAccount(market, request.caller.userId)),
   );
 };

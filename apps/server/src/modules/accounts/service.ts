@@ -1,11 +1,5 @@
 import { randomInt } from 'node:crypto';
-import {
-  type DeviceTokenInput,
-  identifierField,
-  type Me,
-  type PasswordChange,
-  type ProfileInput,
-} from '@poultry-market/domain';
+import { type DeviceTokenInput, identifierField, type Me, type PasswordChange } from '@poultry-market/domain';
 import type { Database } from '../../db/database';
 import { createStore, type Store } from '../../db/store';
 import { ApiError } from '../api-error';
@@ -19,24 +13,12 @@ import {
   lockAccount,
   saveDeviceToken,
   savePassword,
-  saveProfile,
 } from './queries';
 import { endOtherSessions, endSessionsOf } from './session-queries';
 import { meView } from './views';
 
 export async function getMe(store: Store, userId: string): Promise<Me> {
   return meView(stillThere(await findAccount(store, { userId })));
-}
-
-export function updateProfile(store: Store, userId: string, profile: ProfileInput): Promise<Me> {
-  return store.transaction(async (tx) => {
-    const account = await takeUser(tx, userId);
-    const role = profile.role ?? account.role;
-    if (role === null) throw new ApiError('invalid_input', { fields: { role: 'role_invalid' } });
-    if (role !== (account.role ?? role)) throw new ApiError('role_fixed');
-    await tx.commitWith([saveProfile(tx, { ...profile, role, userId })]);
-    return meView({ ...account, ...profile, role });
-  });
 }
 
 export function registerDevice(store: Store, userId: string, device: DeviceTokenInput): Promise<void> {

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Store } from '../../db/store';
 import { batched } from '../batched';
-import type { Market, OrderParties } from '../context';
-import { orderSignal, sendSignals } from './queries';
+import type { Mark, Market } from '../context';
+import { sendSignals, signalsOf } from './queries';
 
 const GATHER_MS = 10;
 
@@ -16,16 +16,16 @@ export interface Announcer extends Pick<Market, 'announce'> {
  * to fetch, so it is sent just after its commit instead, together with any others.
  */
 export function createAnnouncer(store: Store, onError: (error: unknown) => void): Announcer {
-  const send = batched<readonly OrderParties[], void>(
+  const send = batched<readonly Mark[], void>(
     () => sleep(GATHER_MS),
     async (changes) => {
-      await sendSignals(store, { signals: changes.flat().map(orderSignal) }).catch(onError);
+      await sendSignals(store, { signals: changes.flatMap(signalsOf) }).catch(onError);
     },
   );
   let latest = Promise.resolve();
   return {
-    announce(orders) {
-      if (orders.length > 0) latest = send(orders);
+    announce(marks) {
+      if (marks.length > 0) latest = send(marks);
     },
     drain: () => latest,
   };

@@ -4,7 +4,7 @@ import type { Streams } from './streams';
 
 const eventStream = {
   description:
-    '`order` with data `{ orderId }` after each change to an order of the caller, and `resync` when some may have been lost',
+    '`order` with data `{ orderId }` after each change to an order of the caller, `changed` after any other change that GET /me/changes has for them, and `resync` when some may have been lost',
   content: { 'text/event-stream': { schema: z.string() } },
 };
 
@@ -13,7 +13,7 @@ export const eventRoutes: FastifyPluginAsyncZod<{ streams: Streams }> = async (a
     '/events',
     {
       exposeHeadRoute: false,
-      schema: { summary: 'Hear of changes to my orders', response: { 200: eventStream } },
+      schema: { summary: 'Hear of changes to what is mine', response: { 200: eventStream } },
     },
     (request, reply) => {
       reply.hijack();

@@ -75,8 +75,9 @@ export function createStreams(isSessionLive: (sessionId: string) => Promise<bool
     open,
     hear(signal) {
       const [kind, id, ...userIds] = signal.split(' ');
-      for (const stream of userIds.flatMap((userId) => [...streamsOf(userId)])) {
+      for (const stream of [...new Set(userIds)].flatMap((userId) => [...streamsOf(userId)])) {
         if (kind === 'order') stream.send(`event: order\ndata: ${JSON.stringify({ orderId: id })}\n\n`);
+        else if (kind === 'changed') stream.send('event: changed\ndata: {}\n\n');
         else if (stream.sessionId === id) stream.end();
       }
     },

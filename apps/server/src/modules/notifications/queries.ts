@@ -1,59 +1,38 @@
-import { NOTIFICATION_RECIPIENT, type NotificationType } from '@poultry-market/domain';
-import { and, eq, not, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
-import { COUNT, isOlder, newestFirst, type Position } from '../../db/fragments';
-import { notifications, NOW, orders, users } from '../../db/schema';
+import { and, eq, getTableColumns, not, type SQL } from 'drizzle-orm';
+import { COUNT, isAmong, isOlder, newestFirst, type Position, unindexed } from '../../db/fragments';
+import { notifications, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
-import type { OrderParties } from '../context';
-import { PARTY } from '../orders/tally-queries';
+import { markEach, marking } from '../marks/queries';
 
 interface OfUser {
   userId: string;
 }
 
-/** A step for the statement that changes the orders: one inbox row for each, to the party whom it concerns. */
-export function notifying(
-  changed: WithSubquery & Record<keyof OrderParties, SQLWrapper>,
-  type: NotificationType,
-): WithSubquery {
-  const recipient = changed[PARTY[NOTIFICATION_RECIPIENT[type]]];
-  return db
-    .$with('notified')
-    .as(
-      db
-        .insert(notifications)
-        .select(
-          sql`select gen_random_uuid(), ${recipient}, ${changed.id}, ${type}, false, ${NOW} from ${changed}`,
-        ),
-    );
-}
+const notificationFields = { ...getTableColumns(notifications), fromName: users.displayName };
+const itsSender = eq(users.id, notifications.fromId);
 
 export const listInbox = variants(({ size }: { size: number }) =>
-  rows((v: Slots<OfUser & Position>) => {
-    const page = db
-      .select()
+  rows((v: Slots<OfUser & Position>) =>
+    db
+      .select(notificationFields)
       .from(notifications)
+      .leftJoin(users, itsSender)
       .where(and(eq(notifications.userId, v.userId), isOlder(notifications, v)))
       .orderBy(...newestFirst(notifications))
-      .limit(size)
-      .as('page');
-    const otherParty = sql`case ${page.userId} when ${orders.buyerId} then ${orders.farmerId} else ${orders.buyerId} end`;
-    return db
-      .select({
-        id: page.id,
-        orderId: page.orderId,
-        type: page.type,
-        read: page.read,
-        createdAt: page.createdAt,
-        fromName: users.displayName,
-        requestedKg: orders.requestedKg,
-        totalMad: orders.totalMad,
-      })
-      .from(page)
-      .innerJoin(orders, eq(orders.id, page.orderId))
-      .innerJoin(users, eq(users.id, otherParty))
-      .orderBy(...newestFirst(page));
-  }),
+      .limit(size),
+  ),
 );
+
+export const findNotifications = rows((v: Slots<OfUser & { ids: string[] }>) =>
+  db
+    .select(notificationFields)
+    .from(notifications)
+    .leftJoin(users, itsSender)
+    .where(and(isAmong(notifications.id, v.ids), unindexed(eq(notifications.userId, v.userId))))
+    .orderBy(...newestFirst(notifications)),
+);
+
+export type NotificationRow = Awaited<ReturnType<typeof findNotifications>>[number];
 
 export const countUnread = row((v: Slots<OfUser>) =>
   db
@@ -62,18 +41,25 @@ export const countUnread = row((v: Slots<OfUser>) =>
     .where(and(eq(notifications.userId, v.userId), not(notifications.read))),
 );
 
-export const markRead = command((v: Slots<OfUser & { id: string }>) =>
-  db
-    .update(notifications)
-    .set({ read: true })
-    .where(and(eq(notifications.id, v.id), eq(notifications.userId, v.userId))),
-);
+type Reading = Slots<OfUser & { id: string | undefined }>;
 
-export const markAllRead = command((v: Slots<OfUser>) =>
-  db
-    .update(notifications)
-    .set({ read: true })
-    .where(and(eq(notifications.userId, v.userId), not(notifications.read))),
+const READ = {
+  one: (v) => and(eq(notifications.id, v.id), unindexed(eq(notifications.userId, v.userId))),
+  ofOrder: (v) => and(eq(notifications.userId, v.userId), eq(notifications.orderId, v.id)),
+  all: (v) => eq(notifications.userId, v.userId),
+} satisfies Record<string, (v: Reading) => SQL | undefined>;
+
+export const markRead = variants(({ which }: { which: keyof typeof READ }) =>
+  marking((v: Reading) => {
+    const read = db.$with('read').as(
+      db
+        .update(notifications)
+        .set({ read: true })
+        .where(and(READ[which](v), not(notifications.read)))
+        .returning({ id: notifications.id, userId: notifications.userId }),
+    );
+    return { steps: [read], marks: [markEach('notification', read.id, read.userId, read)] };
+  }),
 );
 
 export const deleteInboxOf = command((v: Slots<OfUser>) =>

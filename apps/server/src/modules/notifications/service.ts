@@ -3,11 +3,12 @@ import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
 import type { Store } from '../../db/store';
 import { takeUser } from '../accounts/locks';
-import { nameView } from '../accounts/views';
-import { ApiError } from '../api-error';
+import { found } from '../api-error';
+import type { Market } from '../context';
 import { pageOf, positionOf } from '../paging';
-import { instant } from '../wire';
-import { countUnread, listInbox, markAllRead, markRead } from './queries';
+import { idOf } from '../wire';
+import { countUnread, findNotifications, listInbox, markRead } from './queries';
+import { notificationView } from './views';
 
 export async function getInbox(
   store: Store,
@@ -18,22 +19,23 @@ export async function getInbox(
     listInbox({ size: fetchSize(limit) })(store, { ...positionOf(cursor), userId }),
     countUnread(store, { userId }),
   ]);
-  const page = pageOf(rows, limit, ({ fromName, createdAt, ...rest }) => ({
-    ...rest,
-    createdAt: instant(createdAt),
-    from: nameView(fromName),
-  }));
-  return { ...page, unread: present(counted).unread };
+  return { ...pageOf(rows, limit, notificationView), unread: present(counted).unread };
 }
 
-export async function readOne(store: Store, userId: string, id: string): Promise<void> {
-  if (!(await markRead(store, { userId, id }))) throw new ApiError('not_found');
+export async function readOne({ store, announce }: Market, userId: string, id: string): Promise<void> {
+  const marks = await markRead({ which: 'one' })(store, { userId, id });
+  // Either it was read already, or it is not theirs.
+  if (marks.length === 0) found((await findNotifications(store, { userId, ids: [id] }))[0]);
+  announce(marks);
 }
 
-export function readAll(store: Store, userId: string): Promise<void> {
-  return store.transaction(async (tx) => {
-    // Two writers of a whole inbox could otherwise lock its rows in different orders.
+/** The whole inbox, or what it has about one order. */
+export async function readAll({ store, announce }: Market, userId: string, orderId?: string): Promise<void> {
+  const reading = markRead({ which: orderId === undefined ? 'all' : 'ofOrder' });
+  const [marks] = await store.transaction(async (tx) => {
+    // Two writers of many rows could otherwise lock them in different orders.
     await takeUser(tx, userId);
-    await tx.commitWith([markAllRead(tx, { userId })]);
+    return tx.commitWith([reading(tx, { userId, id: idOf(orderId ?? '') })]);
   });
+  announce(marks);
 }

@@ -1,27 +1,19 @@
-import type { OfferState, Role } from '@poultry-market/domain';
+import { OPEN_ORDER_STATUSES, type Role, SCALE_TYPES } from '@poultry-market/domain';
 import {
   and,
   eq,
   getTableColumns,
   inArray,
   isNotNull,
-  ne,
   or,
   type SQL,
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { COUNT, newestFirst, newestInStatuses, type StatusPage } from '../../db/fragments';
-import { NOW, offers, orders, users, weightClassIn } from '../../db/schema';
+import { COUNT, isAmong, newestFirst, newestInStatuses, PARTY, type StatusPage } from '../../db/fragments';
+import { offers, orders, users, weightClassIn } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
-import {
-  completedDealsOf,
-  hasOrdered,
-  PARTY,
-  pendingKgOn,
-  pendingOrderOf,
-  pendingOrdersOn,
-} from '../orders/tally-queries';
+import { completedDealsOf, hasOrdered, pendingKgOn, pendingOrderOf, pendingOrdersOn } from './tally-queries';
 
 interface OfUser {
   userId: string;
@@ -73,6 +65,19 @@ export const listOwnOffers = variants(({ size }: { size: number }) =>
   }),
 );
 
+/** The offers named, and those of the orders named. The caller knows that the user may see them. */
+export const findOffers = variants(({ role }: { role: Role }) =>
+  rows((v: Slots<{ offerIds: string[]; orderIds: string[] }>) => {
+    const ofOrders = db.select({ id: orders.offerId }).from(orders).where(isAmong(orders.id, v.orderIds));
+    return db
+      .select({ ...offerFields, ...(role === 'farmer' && pendingFields) })
+      .from(offers)
+      .innerJoin(users, itsFarmer)
+      .where(isAmong(offers.id, sql`${v.offerIds}::uuid[] || array${ofOrders}`))
+      .orderBy(...newestFirst(offers));
+  }),
+);
+
 export const countOffersOf = rows((v: Slots<OfUser>) =>
   db
     .select({ status: offers.status, count: COUNT })
@@ -82,6 +87,7 @@ export const countOffersOf = rows((v: Slots<OfUser>) =>
 );
 
 const weightClass = weightClassIn(offers.avgWeightKg);
+const scaleRank = sql`array_position(${`{${SCALE_TYPES.join()}}`}::text[], ${offers.scaleType})`;
 
 export const groupActiveOffers = rows((_: Slots<object>) =>
   db
@@ -98,7 +104,7 @@ export const groupActiveOffers = rows((_: Slots<object>) =>
     .from(offers)
     .where(isActive)
     .groupBy(offers.region, offers.scaleType, weightClass)
-    .orderBy(offers.region, offers.scaleType, sql`min(${offers.avgWeightKg})`),
+    .orderBy(offers.region, scaleRank, sql`min(${offers.avgWeightKg})`),
 );
 
 // Each change to an offer, or to an order on it, is made under the offer's lock.
@@ -106,6 +112,7 @@ export const groupActiveOffers = rows((_: Slots<object>) =>
 export const lockOffer = row((v: Slots<OfOffer>) =>
   db
     .select({
+      id: offers.id,
       farmerId: offers.farmerId,
       status: offers.status,
       remainingKg: offers.remainingKg,
@@ -128,7 +135,7 @@ export const lockOfferOfOrder = variants(({ role }: { role: Role }) =>
       .from(orders)
       .where(and(eq(orders.id, v.orderId), eq(orders[PARTY[role]], v.userId)));
     return db
-      .select({ id: offers.id, status: offers.status, remainingKg: offers.remainingKg })
+      .select({ remainingKg: offers.remainingKg })
       .from(offers)
       .where(eq(offers.id, itsOffer))
       .for('no key update');
@@ -141,54 +148,16 @@ function lockingAll(which: SQL): SQLWrapper {
 
 export const lockOffersOfFarmer = command((v: Slots<OfUser>) => lockingAll(eq(offers.farmerId, v.userId)));
 
-/** Those under the orders that the buyer's deletion will cancel or erase a message from. */
+/** Those under the orders that the buyer's deletion will cancel, give notice of or erase a message from. */
 export const lockOffersTouchedByBuyer = command((v: Slots<OfUser>) => {
   const touched = db
     .select({ id: orders.offerId })
     .from(orders)
-    .where(and(eq(orders.buyerId, v.userId), or(eq(orders.status, 'pending'), isNotNull(orders.message))));
+    .where(
+      and(
+        eq(orders.buyerId, v.userId),
+        or(inArray(orders.status, [...OPEN_ORDER_STATUSES]), isNotNull(orders.message)),
+      ),
+    );
   return lockingAll(inArray(offers.id, touched));
 });
-
-function stateColumns(v: Slots<OfferState>): Slots<OfferState> {
-  const { avgWeightKg, totalKg, remainingKg, scaleType, pricePerKgMad, region } = v;
-  const { availableFrom, note, status, termsVersion } = v;
-  return {
-    avgWeightKg,
-    totalKg,
-    remainingKg,
-    scaleType,
-    pricePerKgMad,
-    region,
-    availableFrom,
-    note,
-    status,
-    termsVersion,
-  };
-}
-
-export const insertOffer = command((v: Slots<OfOffer & OfUser & OfferState>) =>
-  db.insert(offers).values({ ...stateColumns(v), id: v.offerId, farmerId: v.userId }),
-);
-
-export const saveOffer = command((v: Slots<OfOffer & OfferState>) =>
-  db
-    .update(offers)
-    .set({ ...stateColumns(v), updatedAt: NOW })
-    .where(eq(offers.id, v.offerId)),
-);
-
-export const saveStock = command((v: Slots<OfOffer & Pick<OfferState, 'remainingKg' | 'status'>>) =>
-  db
-    .update(offers)
-    .set({ remainingKg: v.remainingKg, status: v.status, updatedAt: NOW })
-    .where(eq(offers.id, v.offerId)),
-);
-
-/** Closes a farmer's offers and erases their notes. */
-export const withdrawOffersOf = command((v: Slots<OfUser>) =>
-  db
-    .update(offers)
-    .set({ status: 'closed', note: null, updatedAt: NOW })
-    .where(and(eq(offers.farmerId, v.userId), or(ne(offers.status, 'closed'), isNotNull(offers.note)))),
-);

@@ -56,7 +56,7 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       },
     },
     async ({ caller, body, headers }, reply) =>
-      reply.code(201).send(await createOffer(store, caller.userId, body, headers['idempotency-key'])),
+      reply.code(201).send(await createOffer(market, caller.userId, body, headers['idempotency-key'])),
   );
 
   app.get(

@@ -20,11 +20,11 @@ import { standingView } from '../accounts/views';
 import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
 import { createOnce } from '../idempotency/service';
-import { rejectPending } from '../orders/transition-queries';
+import { storeOutcome } from '../outcomes/service';
 import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
 import { browseOffers } from './browse-queries';
-import { findOfferForBuyer, findOwnOffer, insertOffer, listOwnOffers, lockOffer, saveOffer } from './queries';
+import { findOfferForBuyer, findOwnOffer, listOwnOffers, lockOffer } from './queries';
 import { offerView } from './views';
 
 export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
@@ -65,7 +65,7 @@ export async function getOffer(store: Store, { userId, role }: Trader, offerId: 
 }
 
 export async function createOffer(
-  store: Store,
+  { store, announce }: Market,
   userId: string,
   body: NewOffer,
   key?: string,
@@ -78,12 +78,13 @@ export async function createOffer(
     create: (offerId, useKey) =>
       store.transaction(async (tx) => {
         await holdUser(tx, userId);
-        const offer = allowed(decideNewOffer(body, today()));
-        const [, , created] = await tx.commitWith([
+        const outcome = allowed(decideNewOffer({ ...body, id: offerId, farmerId: userId }, today()));
+        const [, marks, created] = await tx.commitWith([
           useKey(tx),
-          insertOffer(tx, { ...offer, offerId, userId }),
+          storeOutcome(tx, outcome),
           findOwnOffer(tx, { offerId, userId }),
         ]);
+        announce(marks);
         return created;
       }),
   });
@@ -97,22 +98,16 @@ export async function changeOffer(
   patch: OfferPatch,
 ): Promise<Offer> {
   const own = { offerId, userId };
-  const [, rejected, row] = await market.store.transaction(async (tx) => {
+  const [marks, row] = await market.store.transaction(async (tx) => {
     const [, , loaded] = await Promise.all([holdUser(tx, userId), lockOffer(tx, own), findOwnOffer(tx, own)]);
     if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
       // Bad input is answered before a missing offer.
       throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
     }
     const current = found(loaded);
-    const { offer, changed, rejectsPendingAs } = allowed(
-      decideOfferChange(current, current.pendingOrders, patch, today()),
-    );
-    return tx.commitWith([
-      changed && saveOffer(tx, { ...offer, offerId }),
-      rejectsPendingAs ? rejectPending(tx, 'offerId', offerId, rejectsPendingAs) : [],
-      findOwnOffer(tx, own),
-    ]);
+    const outcome = allowed(decideOfferChange(current, current.pendingOrders, patch, today()));
+    return tx.commitWith([storeOutcome(tx, outcome), findOwnOffer(tx, own)]);
   });
-  market.announce(rejected);
+  market.announce(marks);
   return offerView(present(row));
 }

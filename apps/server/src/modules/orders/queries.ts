@@ -1,12 +1,19 @@
-import type { Role } from '@poultry-market/domain';
-import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { OrderEventType, Role } from '@poultry-market/domain';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { COUNT, newestFirst, newestInStatuses, type StatusPage } from '../../db/fragments';
-import { offers, orders, users } from '../../db/schema';
-import { command, db, row, rows, type Slots, type Statement, variants } from '../../db/statement';
-import type { OrderParties } from '../context';
-import { notifying } from '../notifications/queries';
-import { completedDealsOf, PARTY, pendingOrdersOn } from './tally-queries';
+import {
+  COUNT,
+  isAmong,
+  newestFirst,
+  newestInStatuses,
+  PARTY,
+  scalar,
+  type StatusPage,
+  unindexed,
+} from '../../db/fragments';
+import { offers, orderEvents, orders, users } from '../../db/schema';
+import { db, row, rows, type Slots, variants } from '../../db/statement';
+import { completedDealsOf, pendingOrdersOn } from '../offers/tally-queries';
 
 interface OfUser {
   userId: string;
@@ -19,7 +26,10 @@ interface OfOrder {
 const buyer = alias(users, 'buyer');
 const farmer = alias(users, 'farmer');
 
-export const partyFields = { id: orders.id, buyerId: orders.buyerId, farmerId: orders.farmerId };
+const history = scalar<[type: OrderEventType, at: string][]>(
+  sql`select coalesce(json_agg(array[${orderEvents.type}, ${orderEvents.createdAt}::text] order by ${orderEvents.position}), '[]')
+    from ${orderEvents} where ${eq(orderEvents.orderId, orders.id)}`,
+);
 
 const orderFields = {
   ...getTableColumns(orders),
@@ -32,6 +42,7 @@ const orderFields = {
   availableFrom: offers.availableFrom,
   remainingKg: offers.remainingKg,
   offerStatus: offers.status,
+  history,
 };
 
 const standingFields = {
@@ -68,6 +79,19 @@ export const findOrder = variants(({ role }: { role: Role }) =>
 
 export type OrderRow = NonNullable<Awaited<ReturnType<ReturnType<typeof findOrder>>>>;
 
+export const findOrders = variants(({ role }: { role: Role }) =>
+  rows((v: Slots<OfUser & { ids: string[] }>) =>
+    db
+      .select({ ...orderFields, pendingOrders: pendingOrdersFor(role) })
+      .from(orders)
+      .innerJoin(offers, itsOffer)
+      .innerJoin(buyer, itsBuyer)
+      .innerJoin(farmer, itsFarmer)
+      .where(and(isAmong(orders.id, v.ids), unindexed(eq(orders[PARTY[role]], v.userId))))
+      .orderBy(...newestFirst(orders)),
+  ),
+);
+
 export const findStandings = row((v: Slots<OfOrder>) =>
   db
     .select(standingFields)
@@ -81,9 +105,9 @@ export const listOrders = variants(
   ({ role, byOffer, size }: { role: Role; byOffer: boolean; size: number }) =>
     rows((v: Slots<OfUser & StatusPage & { offerId: string | undefined }>) => {
       const party = orders[PARTY[role]];
-      // "Is true" hides the party from the planner, which must then take the offer's much shorter index.
+      // The offer's index is much the shorter.
       const belongs = byOffer
-        ? and(eq(orders.offerId, v.offerId), sql`(${party} = ${v.userId}) is true`)
+        ? and(eq(orders.offerId, v.offerId), unindexed(eq(party, v.userId)))
         : eq(party, v.userId);
       const page = newestInStatuses(orders, belongs, v, size);
       return db
@@ -116,41 +140,12 @@ export const findPendingOrder = row((v: Slots<OfUser & { offerId: string }>) =>
 
 export const findOrderState = row((v: Slots<OfOrder>) =>
   db
-    .select({ status: orders.status, requestedKg: orders.requestedKg })
+    .select({
+      id: orders.id,
+      offerId: orders.offerId,
+      status: orders.status,
+      requestedKg: orders.requestedKg,
+    })
     .from(orders)
     .where(eq(orders.id, v.orderId)),
 );
-
-type NewOrderRow = Omit<
-  typeof orders.$inferSelect,
-  'status' | 'rejectCode' | 'rejectNote' | 'rejectRemainingKg' | 'createdAt' | 'decidedAt' | 'completedAt'
->;
-
-export const insertOrder = command((v: Slots<NewOrderRow>) => {
-  const { id, offerId, buyerId, farmerId, requestedKg, totalMad, message } = v;
-  const { unitPriceMad, avgWeightKg, scaleType, region, orderedAvailableFrom } = v;
-  const terms = { unitPriceMad, avgWeightKg, scaleType, region, orderedAvailableFrom };
-  const placed = db.$with('placed').as(
-    db
-      .insert(orders)
-      .values({ id, offerId, buyerId, farmerId, requestedKg, totalMad, message, ...terms })
-      .returning(partyFields),
-  );
-  return db.with(placed, notifying(placed, 'order_created')).select().from(placed);
-});
-
-function erasing(role: Role, text: 'message' | 'rejectNote'): Statement<OfUser, OrderParties[]> {
-  return rows((v: Slots<OfUser>) => {
-    const erased = db.$with('erased').as(
-      db
-        .update(orders)
-        .set({ [text]: null })
-        .where(and(eq(orders[PARTY[role]], v.userId), isNotNull(orders[text])))
-        .returning(partyFields),
-    );
-    return db.with(erased).select().from(erased);
-  });
-}
-
-export const eraseMessagesOf = erasing('wholesaler', 'message');
-export const eraseRejectNotesOf = erasing('farmer', 'rejectNote');

@@ -10,17 +10,17 @@ import {
   type OrdersQuery,
   type Page,
   type RejectInput,
-  rejectionFor,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
-import type { Store } from '../../db/store';
+import type { Runner, Store } from '../../db/store';
 import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, found } from '../api-error';
 import type { Market, Trader } from '../context';
 import { createOnce } from '../idempotency/service';
-import { countOffersOf, lockOffer, lockOfferOfOrder, saveStock } from '../offers/queries';
+import { countOffersOf, lockOffer, lockOfferOfOrder } from '../offers/queries';
+import { storeOutcome } from '../outcomes/service';
 import { pageOf, positionOf } from '../paging';
 import { idOf } from '../wire';
 import {
@@ -29,10 +29,8 @@ import {
   findOrderState,
   findPendingOrder,
   findStandings,
-  insertOrder,
   listOrders,
 } from './queries';
-import { moveOrder, rejectPending } from './transition-queries';
 import { orderView } from './views';
 
 export async function placeOrder(
@@ -55,25 +53,14 @@ export async function placeOrder(
           lockOffer(tx, { offerId }),
           findPendingOrder(tx, { offerId, userId }),
         ]);
-        const offer = found(locked);
-        const placement = allowed(decidePlacement(offer, body, pending !== undefined));
-        const parties = { id: orderId, buyerId: userId, farmerId: offer.farmerId };
-        const [, , placed] = await tx.commitWith([
+        const request = { ...body, id: orderId, buyerId: userId };
+        const outcome = allowed(decidePlacement(found(locked), request, pending !== undefined));
+        const [, marks, placed] = await tx.commitWith([
           useKey(tx),
-          insertOrder(tx, {
-            offerId,
-            requestedKg: body.requestedKg,
-            message: body.message,
-            avgWeightKg: offer.avgWeightKg,
-            scaleType: offer.scaleType,
-            region: offer.region,
-            orderedAvailableFrom: offer.availableFrom,
-            ...parties,
-            ...placement,
-          }),
+          storeOutcome(tx, outcome),
           findOrder({ role })(tx, { orderId, userId }),
         ]);
-        announce([parties]);
+        announce(marks);
         return placed;
       }),
   });
@@ -85,27 +72,20 @@ export async function actOnOrder(
   { userId, role }: Trader,
   orderId: string,
   action: OrderAction,
-  reason: RejectInput = {},
+  reason?: RejectInput,
 ): Promise<Order> {
   const own = { orderId, userId };
-  const [moved, , soldOut, row] = await market.store.transaction(async (tx) => {
+  const [marks, row] = await market.store.transaction(async (tx) => {
     const [, locked, order] = await Promise.all([
       holdUser(tx, userId),
       lockOfferOfOrder({ role })(tx, own),
       findOrderState(tx, own),
     ]);
     const offer = found(locked);
-    const { offer: after, rejectsPendingAs } = allowed(
-      decideOrderAction(action, role, present(order), offer),
-    );
-    return tx.commitWith([
-      moveOrder(tx, action, orderId, rejectionFor(reason, offer)),
-      after.remainingKg !== offer.remainingKg && saveStock(tx, { offerId: offer.id, ...after }),
-      rejectsPendingAs ? rejectPending(tx, 'offerId', offer.id, rejectsPendingAs) : [],
-      findOrder({ role })(tx, own),
-    ]);
+    const outcome = allowed(decideOrderAction(action, role, present(order), offer, reason));
+    return tx.commitWith([storeOutcome(tx, outcome), findOrder({ role })(tx, own)]);
   });
-  market.announce([...moved, ...soldOut]);
+  market.announce(marks);
   return orderView(present(row));
 }
 
@@ -145,10 +125,10 @@ function perStatus<Status extends string>(
   return Object.fromEntries(entries) as Record<Status, number>;
 }
 
-export async function countMine(store: Store, { userId, role }: Trader): Promise<Counts> {
+export async function countMine(on: Runner, { userId, role }: Trader): Promise<Counts> {
   const [offers, orders] = await Promise.all([
-    role === 'farmer' ? countOffersOf(store, { userId }) : [],
-    countOrdersOf({ role })(store, { userId }),
+    role === 'farmer' ? countOffersOf(on, { userId }) : [],
+    countOrdersOf({ role })(on, { userId }),
   ]);
   return { offers: perStatus(OFFER_STATUSES, offers), orders: perStatus(ORDER_STATUSES, orders) };
 }

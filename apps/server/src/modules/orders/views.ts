@@ -38,5 +38,6 @@ export function orderView(row: OrderRow): Order {
     createdAt: instant(row.createdAt),
     decidedAt: row.decidedAt && instant(row.decidedAt),
     completedAt: row.completedAt && instant(row.completedAt),
+    history: row.history.map(([type, at]) => ({ type, at: instant(at) })),
   };
 }

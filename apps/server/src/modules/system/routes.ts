@@ -14,7 +14,7 @@ export const systemRoutes: FastifyPluginAsyncZod<{ store: Store; info: Info }> =
   app.get(
     '/health',
     {
-      config: { access: 'public', uncounted: true },
+      config: { access: 'public', uncounted: true, anyVersion: true },
       schema: {
         summary: 'Whether the database answers',
         response: { 200: z.object({ status: z.literal('ok') }) },
@@ -28,7 +28,10 @@ export const systemRoutes: FastifyPluginAsyncZod<{ store: Store; info: Info }> =
 
   app.get(
     '/info',
-    { config: { access: 'public' }, schema: { summary: 'About this server', response: { 200: infoShape } } },
+    {
+      config: { access: 'public', anyVersion: true },
+      schema: { summary: 'About this server', response: { 200: infoShape } },
+    },
     async () => info,
   );
 

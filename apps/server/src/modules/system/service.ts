@@ -6,6 +6,7 @@ import { deleteOldAttempts } from '../accounts/attempt-queries';
 import { deleteDeadSessions } from '../accounts/session-queries';
 import { batched } from '../batched';
 import { deleteOldKeys } from '../idempotency/queries';
+import { deleteOldMarks } from '../marks/queries';
 
 const ping = command(() => sql`select 1`);
 
@@ -16,9 +17,9 @@ export function createHealthCheck(store: Runner): () => Promise<unknown> {
 
 const ROWS_AT_A_TIME = 5000;
 
-/** Deletes lapsed sessions, old idempotency keys and old counts of wrong passwords. */
+/** Deletes lapsed sessions, and old idempotency keys, counts of wrong passwords and marks of change. */
 export async function clearExpired(store: Runner): Promise<void> {
-  for (const deleteSome of [deleteDeadSessions, deleteOldKeys, deleteOldAttempts]) {
+  for (const deleteSome of [deleteDeadSessions, deleteOldKeys, deleteOldAttempts, deleteOldMarks]) {
     let deleted = ROWS_AT_A_TIME;
     while (deleted === ROWS_AT_A_TIME) deleted = await deleteSome(store, { most: ROWS_AT_A_TIME });
   }

@@ -2,12 +2,9 @@
 import type { Role } from '@poultry-market/domain';
 import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { COUNT, scalar } from '../../db/fragments';
+import { COUNT, PARTY, scalar } from '../../db/fragments';
 import { orders } from '../../db/schema';
 import { db } from '../../db/statement';
-
-/** The column of an order that names the user in each role. */
-export const PARTY = { farmer: 'farmerId', wholesaler: 'buyerId' } as const satisfies Record<Role, string>;
 
 const other = alias(orders, 'other');
 

@@ -1,0 +1,149 @@
+// Each step of an outcome is one statement, be its rows one or a thousand. Its text depends on the step's shape.
+import type { Happening, OrderEventType, OrderStatus } from '@poultry-market/domain';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNull,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+  type WithSubquery,
+} from 'drizzle-orm';
+import { COUNT, insertEach, OTHER_PARTY, PARTY } from '../../db/fragments';
+import { notifications, NOW, offers, orderEvents, orders, users } from '../../db/schema';
+import { db, type Slots, variants } from '../../db/statement';
+import { markEach, type MarkedWrite, marking } from '../marks/queries';
+
+/** A step's scope and change, side by side. */
+type Values = Record<string, unknown>;
+
+/** The names of the fields that a step gives. */
+interface Shape {
+  readonly scope: readonly string[];
+  readonly change: readonly string[];
+}
+
+function slotsFor<Row>(fields: readonly string[], v: Slots<Values>): Slots<Row> {
+  return Object.fromEntries(fields.map((field) => [field, v[field]])) as Slots<Row>;
+}
+
+/** The rows in scope that do not have the change yet. */
+function isDue(columns: object, { scope, change }: Shape, v: Slots<Values>): SQL | undefined {
+  return and(
+    ...scope.map((field) => eq(Reflect.get(columns, field), v[field])),
+    or(...change.map((field) => sql`${Reflect.get(columns, field)} is distinct from ${v[field]}`)),
+  );
+}
+
+const offerFields = { id: offers.id, farmerId: offers.farmerId };
+
+/** An offer is seen by its farmer and by whoever has ordered on it. */
+function offersWritten(written: WithSubquery & Record<keyof typeof offerFields, SQLWrapper>): MarkedWrite {
+  const itsOrders = sql`${written} join ${orders} on ${eq(orders.offerId, written.id)}`;
+  return {
+    steps: [written],
+    marks: [
+      markEach('offer', written.id, written.farmerId, written),
+      markEach('offer', written.id, orders.buyerId, itsOrders),
+    ],
+  };
+}
+
+export const insertOffer = variants(({ fields }: { fields: readonly string[] }) =>
+  marking((v: Slots<Values>) => {
+    const inserting = db.insert(offers).values(slotsFor<typeof offers.$inferInsert>(fields, v));
+    return offersWritten(db.$with('written').as(inserting.returning(offerFields)));
+  }),
+);
+
+export const updateOffers = variants((shape: Shape) =>
+  marking((v: Slots<Values>) => {
+    const updating = db
+      .update(offers)
+      .set({ ...slotsFor<object>(shape.change, v), updatedAt: NOW })
+      .where(isDue({ ...getTableColumns(offers), offerId: offers.id }, shape, v));
+    return offersWritten(db.$with('written').as(updating.returning(offerFields)));
+  }),
+);
+
+const orderFields = {
+  id: orders.id,
+  offerId: orders.offerId,
+  buyerId: orders.buyerId,
+  farmerId: orders.farmerId,
+  requestedKg: orders.requestedKg,
+  totalMad: orders.totalMad,
+};
+
+type Orders = WithSubquery & Record<keyof typeof orderFields, SQLWrapper>;
+
+function recording(concerned: Orders, type: OrderEventType): WithSubquery {
+  const position = db.select({ count: COUNT }).from(orderEvents).where(eq(orderEvents.orderId, concerned.id));
+  return db
+    .$with('recorded', {})
+    .as(insertEach(orderEvents, { orderId: concerned.id, position, type }, concerned));
+}
+
+function notifying(concerned: Orders, { type, to }: NonNullable<Happening['notice']>): MarkedWrite {
+  const { id: orderId, offerId, requestedKg, totalMad } = concerned;
+  const [userId, fromId] = [concerned[PARTY[to]], concerned[OTHER_PARTY[to]]];
+  const inserting = insertEach(
+    notifications,
+    { userId, type, orderId, offerId, fromId, requestedKg, totalMad },
+    // A deleted user has no inbox.
+    sql`${concerned} join ${users} on ${and(eq(users.id, userId), isNull(users.deletedAt))}`,
+  );
+  const notified = db
+    .$with('notified', { id: notifications.id, userId: notifications.userId })
+    .as(sql`${inserting} returning id, user_id`);
+  return { steps: [notified], marks: [markEach('notification', notified.id, notified.userId, notified)] };
+}
+
+function happeningTo(
+  concerned: Orders,
+  { event, notice }: Happening,
+  { areWritten = true } = {},
+): MarkedWrite {
+  const notified = notice ? notifying(concerned, notice) : { steps: [], marks: [] };
+  const parties = areWritten || event ? [concerned.buyerId, concerned.farmerId] : [];
+  return {
+    steps: [concerned, ...(event ? [recording(concerned, event)] : []), ...notified.steps],
+    marks: [...parties.map((party) => markEach('order', concerned.id, party, concerned)), ...notified.marks],
+  };
+}
+
+export const insertOrder = variants(({ fields, ...happening }: Happening & { fields: readonly string[] }) =>
+  marking((v: Slots<Values>) => {
+    const inserting = db.insert(orders).values(slotsFor<typeof orders.$inferInsert>(fields, v));
+    return happeningTo(db.$with('concerned').as(inserting.returning(orderFields)), happening);
+  }),
+);
+
+/** An order's row repeats the time of these events. */
+const TIME_OF: Partial<Record<OrderEventType, { decidedAt: SQL } | { completedAt: SQL }>> = {
+  accepted: { decidedAt: NOW },
+  rejected: { decidedAt: NOW },
+  cancelled: { decidedAt: NOW },
+  completed: { completedAt: NOW },
+};
+
+export const updateOrders = variants((step: Shape & Happening & { from?: OrderStatus }) =>
+  marking((v: Slots<Values>) => {
+    const { change, from, event } = step;
+    const due = and(
+      isDue({ ...getTableColumns(orders), orderId: orders.id }, step, v),
+      from && eq(orders.status, from),
+    );
+    if (change.length === 0) {
+      const unchanged = db.$with('concerned').as(db.select(orderFields).from(orders).where(due));
+      return happeningTo(unchanged, step, { areWritten: false });
+    }
+    const updating = db
+      .update(orders)
+      .set({ ...slotsFor<object>(change, v), ...(event && TIME_OF[event]) })
+      .where(due);
+    return happeningTo(db.$with('concerned').as(updating.returning(orderFields)), step);
+  }),
+);

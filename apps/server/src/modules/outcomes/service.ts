@@ -1,0 +1,29 @@
+import type { Outcome } from '@poultry-market/domain';
+import type { Transaction } from '../../db/store';
+import type { Mark } from '../context';
+import { insertOffer, insertOrder, updateOffers, updateOrders } from './queries';
+
+const { keys } = Object;
+
+/**
+ * The only writer of offers, orders, their history and new notifications. The caller holds the offers' locks.
+ * Every statement is started before this returns, so it can be given to `commitWith`.
+ */
+export async function storeOutcome(tx: Transaction, outcome: Outcome): Promise<Mark[]> {
+  const { posted, placed, offers = [], orders = [] } = outcome;
+  const marks = await Promise.all([
+    posted ? insertOffer({ fields: keys(posted) })(tx, { ...posted }) : [],
+    placed
+      ? insertOrder({ fields: keys(placed.order), event: placed.event, notice: placed.notice })(tx, {
+          ...placed.order,
+        })
+      : [],
+    ...offers.map(({ scope, change }) =>
+      updateOffers({ scope: keys(scope), change: keys(change) })(tx, { ...scope, ...change }),
+    ),
+    ...orders.map(({ scope, change = {}, ...rest }) =>
+      updateOrders({ scope: keys(scope), change: keys(change), ...rest })(tx, { ...scope, ...change }),
+    ),
+  ]);
+  return marks.flat();
+}

@@ -1,0 +1,50 @@
+import { DEAL_STATUSES, type Role } from '@poultry-market/domain';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { isAmong, OTHER_PARTY, PARTY } from '../../db/fragments';
+import { orders, users } from '../../db/schema';
+import { db, rows, type Slots, variants } from '../../db/statement';
+import { markEach, marking } from '../marks/queries';
+
+interface OfUser {
+  userId: string;
+}
+
+/** A profile is seen by its owner and by whoever has shared an order with them. */
+export const markProfile = variants(({ role }: { role: Role }) =>
+  marking((v: Slots<OfUser>) => {
+    const party = orders[PARTY[role]];
+    return {
+      steps: [],
+      marks: [
+        markEach('party', users.id, users.id, sql`${users} where ${eq(users.id, v.userId)}`),
+        markEach('party', party, orders[OTHER_PARTY[role]], sql`${orders} where ${eq(party, v.userId)}`),
+      ],
+    };
+  }),
+);
+
+/** The caller knows that the user may see their names. A phone is given to its owner and across a deal. */
+export const findParties = variants(({ role }: { role: Role }) =>
+  rows((v: Slots<OfUser & { ids: string[] }>) => {
+    const deals = db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(
+        and(
+          eq(orders[PARTY[role]], v.userId),
+          eq(orders[OTHER_PARTY[role]], users.id),
+          inArray(orders.status, [...DEAL_STATUSES]),
+        ),
+      );
+    const showsPhone = sql`${users.id} = ${v.userId} or exists ${deals}`;
+    return db
+      .select({
+        id: users.id,
+        displayName: users.displayName,
+        region: users.region,
+        phone: sql<string | null>`case when ${showsPhone} then ${users.phone} end`,
+      })
+      .from(users)
+      .where(isAmong(users.id, v.ids));
+  }),
+);
