@@ -16,7 +16,7 @@ async function insert(client: ClientBase, { table, columns, rows }: Batch): Prom
 }
 
 /** Foreign keys are lifted so that tables load in any order. Putting them back checks every row. */
-async function load(client: ClientBase, backup: Backup): Promise<void> {
+export async function load(client: ClientBase, backup: Backup): Promise<void> {
   const { rows: keys } = await client.query<{ lift: string; putBack: string }>(`
     SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS lift,
       format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS "putBack"

@@ -44,6 +44,9 @@ it('carries every value from the embedded database to PostgreSQL and back', asyn
   const awkward = 'a\u2028b\r\n\\N \'); "🐔" \\u0000 NULL';
   await market.pool.query('UPDATE offers SET note = $1 WHERE note IS NULL', [awkward]);
   await market.pool.query("INSERT INTO secrets SELECT n, '' FROM generate_series(1, 1200) n");
+  await market.pool.query(
+    "INSERT INTO change_marks (user_id, kind, subject_id) SELECT id, 'party', id FROM users",
+  );
   const before = await contentsOf(market);
   expect(Object.keys(before).filter((table) => before[table]!.length === 0)).toEqual([]);
 

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Order } from '@poultry-market/domain';
@@ -12,13 +11,11 @@ import { migrate } from '../../src/db/migrate';
 import { DATABASES } from '../support/both-databases';
 import { TEST_SETTINGS } from '../support/stand-in';
 import { Client, ok, overInject, Trader } from '../support/traders';
-import { SAMPLE, SAMPLES_DIR } from './contents';
+import { SAMPLE, SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { addMigration } from './migrations-folder';
 
-const samples = readdirSync(SAMPLES_DIR).filter((name) => name.endsWith('.gz'));
-
 it('has a sample of this release', () => {
-  expect(samples).toContain(path.basename(SAMPLE));
+  expect(SAMPLE_NAMES).toContain(path.basename(SAMPLE));
 });
 
 describe.each(DATABASES)('on $name', ({ open }) => {
@@ -29,7 +26,7 @@ describe.each(DATABASES)('on $name', ({ open }) => {
     return database;
   }
 
-  it.each(samples)('opens the sample %s, and trading goes on', async (name) => {
+  it.each(SAMPLE_NAMES)('opens the sample %s, and trading goes on', async (name) => {
     const database = await restored(path.join(SAMPLES_DIR, name));
     await migrate(database);
     const app = await buildApp(database, TEST_SETTINGS);

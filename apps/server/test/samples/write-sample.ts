@@ -1,4 +1,5 @@
-// `npm run sample` stores this release's sample: the demo market, plus a row in each table that it leaves empty.
+// `npm run sample` stores this release's sample: the demo market, plus a row in each table that it leaves empty,
+// and what the release answers to its users.
 import path from 'node:path';
 
 import { buildApp } from '../../src/app';
@@ -10,6 +11,7 @@ import { migrate } from '../../src/db/migrate';
 import { seedDemo } from '../../src/demo/seed';
 import { version } from '../../src/paths';
 import { Client, ok, overInject, signUp, withKey } from '../support/traders';
+import { writeRecording } from './recording';
 
 const config = readConfig({ LOG_LEVEL: 'error' });
 const database = await openMemoryDatabase();
@@ -25,8 +27,9 @@ await ok(farmer.act(await leaver.order(offer, 100), 'accept'));
 await ok(leaver.send('DELETE', '/me'));
 await ok(farmer.send('PUT', '/me/device-token', { token: 'sample', platform: 'android' }));
 await new Client(transport).login('nobody@example.com');
-await app.close();
 
 const file = path.join(import.meta.dirname, version + BACKUP_EXTENSION);
 console.log(`Saved ${await backUp(database, file)} rows to ${file}`);
+await writeRecording(file, database, transport);
+await app.close();
 await database.close();

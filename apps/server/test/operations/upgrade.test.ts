@@ -1,0 +1,90 @@
+import path from 'node:path';
+
+import type { Order } from '@poultry-market/domain';
+import { describe, expect, it } from 'vitest';
+
+import { auditDatabase } from '../../src/audit/audit-database';
+import { verifyBackup } from '../../src/backup/file';
+import { load } from '../../src/backup/restore';
+import { type Place, withDatabase } from '../../src/cli/databases';
+import { applyMigrations } from '../../src/db/migrate';
+import { inTransaction, READ_COMMITTED } from '../../src/db/transaction';
+import { DEMO_PASSWORD } from '../../src/demo/traders';
+import { readRecording, type RecordedUser } from '../samples/recording';
+import { Client, ok, PASSWORD, Trader } from '../support/traders';
+import { serving, succeeds } from './commands';
+import { SAMPLE_NAMES, SAMPLES_DIR } from './contents';
+import { envOf, newDataFolder, newPostgres, signIn, whileServing } from './places';
+
+/** The database as the sample's release left it: its own migrations, and no later one. */
+async function leaveAsReleased(sample: string, place: Place) {
+  const backup = await verifyBackup(sample);
+  await withDatabase(place, ({ pool }) =>
+    inTransaction(pool, READ_COMMITTED, async (client) => {
+      await applyMigrations(client, backup.migrations);
+      await load(client, backup);
+      // Or they would lapse as the sample ages.
+      await client.query('update sessions set refreshed_at = now()');
+    }),
+  );
+}
+
+function historyOf({ status, createdAt, decidedAt, completedAt }: Order) {
+  return [
+    { type: 'placed', at: createdAt },
+    { type: status === 'completed' ? 'accepted' : status, at: decidedAt },
+    { type: 'completed', at: completedAt },
+  ].filter(({ at }) => at !== null);
+}
+
+/** The API is only added to, so each reply holds all that it held. */
+async function expectWhole(trader: Trader, replies: RecordedUser['replies']) {
+  for (const [route, reply] of Object.entries(replies))
+    expect(await trader.read(route), route).toMatchObject(reply);
+  if (trader.me.role === null) return;
+  for (const order of await trader.all<Order>('/orders')) expect(order.history).toEqual(historyOf(order));
+}
+
+describe.each(SAMPLE_NAMES)('the data of %s', (name) => {
+  const sample = path.join(SAMPLES_DIR, name);
+  const users = readRecording(sample);
+
+  async function expectSignedInAndWhole(place: Place) {
+    const { transport, stop } = await serving(envOf(place));
+    for (const { session, replies } of users) {
+      await expectWhole(new Trader(transport, session), replies);
+      expect((await ok(new Client(transport).refresh(session.refreshToken))).user).toMatchObject(
+        session.user,
+      );
+    }
+    await stop();
+    expect(await withDatabase(place, auditDatabase)).toEqual([]);
+  }
+
+  it('opens whole as a data folder, moved to PostgreSQL or in place, and its users stay signed in', async () => {
+    const folder = await newDataFolder();
+    await leaveAsReleased(sample, folder);
+    const moved = await newPostgres(folder.dataDir);
+    await succeeds(['move-to-postgres'], envOf(moved));
+    await expectSignedInAndWhole(moved);
+    await expectSignedInAndWhole(folder);
+  });
+
+  it('opens whole as a PostgreSQL database, and its users stay signed in', async () => {
+    const place = await newPostgres();
+    await leaveAsReleased(sample, place);
+    await expectSignedInAndWhole(place);
+  });
+
+  it('opens whole as a backup, and its passwords work', async () => {
+    const place = await newPostgres();
+    await succeeds(['restore', sample], envOf(place));
+    await whileServing(place, async (transport) => {
+      for (const { session, replies } of users) {
+        const { identifier } = session.user;
+        const password = identifier.includes('@') ? PASSWORD : DEMO_PASSWORD;
+        await expectWhole(await signIn(transport, identifier, password), replies);
+      }
+    });
+  });
+});
