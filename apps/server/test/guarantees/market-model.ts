@@ -1,11 +1,23 @@
 // A second, deliberately naive statement of the marketplace. It imports nothing from the product,
 // and stores no stock or count: each is worked out from the orders whenever it is asked for.
 
-export interface ModelUser {
-  role: 'farmer' | 'wholesaler';
+export interface Profile {
+  displayName: string;
+  region: string;
   phone: string;
+}
+
+export interface Notice {
+  type: string;
+  order: ModelOrder;
+  read: boolean;
+}
+
+export interface ModelUser extends Profile {
+  id: string;
+  role: 'farmer' | 'wholesaler';
   deleted: boolean;
-  inbox: { type: string; order: ModelOrder }[];
+  inbox: Notice[];
   keys: Map<string, { sent: string; created: ModelOffer | ModelOrder }>;
 }
 
@@ -40,6 +52,7 @@ export interface ModelOrder {
   requestedKg: number;
   message: string | null;
   status: string;
+  history: string[];
   rejectCode: string | null;
   rejectNote: string | null;
 }
@@ -62,10 +75,21 @@ export const pendingOn = (offer: ModelOffer) => offer.orders.filter((order) => o
 export const soldKg = (offer: ModelOffer) => sumKg(offer.orders.filter(isDeal));
 export const remainingKg = (offer: ModelOffer) => offer.totalKg - soldKg(offer);
 
-function decide(order: ModelOrder, status: 'accepted' | 'rejected' | 'cancelled') {
+export const otherParty = (user: ModelUser, { buyer, offer }: ModelOrder) =>
+  user === buyer ? offer.farmer : buyer;
+
+function tell(user: ModelUser, type: string, order: ModelOrder) {
+  if (!user.deleted) user.inbox.push({ type, order, read: false });
+}
+
+function move(order: ModelOrder, status: string) {
   order.status = status;
-  const told = status === 'cancelled' ? order.offer.farmer : order.buyer;
-  if (!told.deleted) told.inbox.push({ type: `order_${status}`, order });
+  order.history.push(status);
+}
+
+function decide(order: ModelOrder, status: 'accepted' | 'rejected' | 'cancelled') {
+  move(order, status);
+  tell(status === 'cancelled' ? order.offer.farmer : order.buyer, `order_${status}`, order);
 }
 
 function close(offer: ModelOffer, rejectCode: string) {
@@ -89,6 +113,14 @@ function once(user: ModelUser, key: string, sent: string, create: () => string |
 export class MarketModel {
   offers: ModelOffer[] = [];
   orders: ModelOrder[] = [];
+
+  offersOf(user: ModelUser) {
+    return this.offers.filter(({ farmer }) => farmer === user);
+  }
+
+  ordersOf(user: ModelUser) {
+    return this.orders.filter(({ buyer, offer }) => buyer === user || offer.farmer === user);
+  }
 
   post(farmer: ModelUser, fields: OfferFields, key: string): Outcome {
     const create = () => {
@@ -125,11 +157,11 @@ export class MarketModel {
       if (pendingOn(offer).some((order) => order.buyer === buyer)) return 'already_pending';
       if (asked.requestedKg > remainingKg(offer)) return 'not_enough_quantity';
 
-      const undecided = { status: 'pending', rejectCode: null, rejectNote: null };
+      const undecided = { status: 'pending', history: ['placed'], rejectCode: null, rejectNote: null };
       const order = { ...asked, ...undecided, offer, buyer, agreed: { ...offer } };
       offer.orders.push(order);
       this.orders.push(order);
-      offer.farmer.inbox.push({ type: 'order_created', order });
+      tell(offer.farmer, 'order_created', order);
       return order;
     };
     return doorFor(buyer, 'wholesaler') ?? once(buyer, key, JSON.stringify([offer.id, request]), create);
@@ -141,7 +173,7 @@ export class MarketModel {
     if (user !== order.buyer && user !== order.offer.farmer) return 'not_found';
     if (order.status !== (action === 'complete' ? 'accepted' : 'pending')) return 'invalid_transition';
 
-    if (action === 'complete') order.status = 'completed';
+    if (action === 'complete') move(order, 'completed');
     if (action === 'cancel') decide(order, 'cancelled');
     if (action === 'reject') decide(Object.assign(order, { rejectNote: reason }), 'rejected');
     if (action === 'accept') {
@@ -152,10 +184,25 @@ export class MarketModel {
     return order;
   }
 
+  editProfile(user: ModelUser, profile: Profile): Outcome {
+    if (user.deleted) return 'unauthenticated';
+    Object.assign(user, profile);
+    return null;
+  }
+
+  markRead(user: ModelUser, isMeant: (notice: Notice) => boolean): Outcome {
+    if (user.deleted) return 'unauthenticated';
+    for (const notice of user.inbox.filter(isMeant)) notice.read = true;
+    return null;
+  }
+
   deleteAccount(user: ModelUser): Outcome {
     if (user.deleted) return 'unauthenticated';
     user.deleted = true;
-    for (const offer of this.offers.filter(({ farmer }) => farmer === user)) {
+    for (const order of this.ordersOf(user)) {
+      if (order.status === 'accepted') tell(otherParty(user, order), 'party_left', order);
+    }
+    for (const offer of this.offersOf(user)) {
       close(offer, 'offer_closed');
       offer.note = null;
       for (const order of offer.orders) order.rejectNote = null;

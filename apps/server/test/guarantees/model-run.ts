@@ -1,21 +1,14 @@
 // Takes each step on the server and in the model, and compares the two.
 import { randomUUID } from 'node:crypto';
-import type { Counts, Notification } from '@poultry-market/domain';
+import type { Notification } from '@poultry-market/domain';
 import { expect } from 'vitest';
 import type { StandIn } from '../support/stand-in';
-import { type Reply, type Trader, withKey } from '../support/traders';
-import {
-  MarketModel,
-  type ModelOffer,
-  type ModelUser,
-  type Outcome,
-  remainingKg,
-  soldKg,
-} from './market-model';
+import { type Reply, withKey } from '../support/traders';
+import { MarketModel, type ModelOffer, type Notice, type Outcome, remainingKg, soldKg } from './market-model';
+import { catchUpAndCompare, compareNewPhone, type User } from './model-copy';
 import type { Step } from './model-steps';
-import { offerSeenBy, orderSeenBy } from './model-views';
-
-type User = ModelUser & { trader: Trader };
+import { inboxOrder, noticeSeenBy, offerSeenBy, orderSeenBy, talliesOf } from './model-views';
+import { PhoneCopy } from './phone-copy';
 
 interface Request {
   user: User;
@@ -39,10 +32,34 @@ export class ModelRun {
 
   async join(role: User['role']) {
     const trader = await this.server[role]();
-    this.users.push({ trader, role, phone: trader.me.phone!, deleted: false, inbox: [], keys: new Map() });
+    const { id, displayName, region, phone } = trader.me;
+    const profile = { displayName: displayName!, region: region!, phone: phone! };
+    const copy = new PhoneCopy();
+    await copy.catchUp(trader);
+    this.users.push({ ...profile, id, trader, copy, role, deleted: false, inbox: [], keys: new Map() });
   }
 
-  private requestFor(step: Step): Request | undefined {
+  private get living() {
+    return this.users.filter(({ deleted }) => !deleted);
+  }
+
+  private async readingFor({ who, what, reads }: Step): Promise<Request | undefined> {
+    const user = pick(this.living, who)!;
+    const notice = pick(user.inbox.slice(-5), what);
+    if (!notice) return undefined;
+    const orderId = notice.order.id;
+    const rows = await user.trader.all<Notification>('/notifications');
+    const { id } = rows.find((row) => row.orderId === orderId && row.type === notice.type)!;
+    const { path, body, isMeant } = {
+      one: { path: `/${id}/read`, body: undefined, isMeant: (each: Notice) => each === notice },
+      order: { path: '/read', body: { orderId }, isMeant: ({ order }: Notice) => order === notice.order },
+      all: { path: '/read', body: undefined, isMeant: () => true },
+    }[reads];
+    const send = () => user.trader.send('POST', `/notifications${path}`, body);
+    return { user, send, predict: () => this.model.markRead(user, isMeant) };
+  }
+
+  private async requestFor(step: Step): Promise<Request | undefined> {
     const { model } = this;
     const { kind, isWild, text } = step;
     const among = <Item>(items: Item[], index: number, fits: (item: Item) => boolean) =>
@@ -59,6 +76,12 @@ export class ModelRun {
         send: () => user.trader.send('DELETE', '/me'),
         predict: () => model.deleteAccount(user),
       };
+    }
+    if (kind === 'read') return this.readingFor(step);
+    if (kind === 'profile') {
+      const user = actor(({ deleted }) => !deleted);
+      const send = () => user.trader.send('PUT', '/me', step.profile);
+      return { user, send, predict: () => model.editProfile(user, step.profile) };
     }
     if (kind === 'post') {
       const user = living('farmer');
@@ -104,7 +127,7 @@ export class ModelRun {
 
   /** False when the market has nothing that the step could act on. */
   async take(step: Step) {
-    const request = this.requestFor(step);
+    const request = await this.requestFor(step);
     if (!request) return false;
     this.sent.push(request);
     const { user } = request;
@@ -130,6 +153,7 @@ export class ModelRun {
       );
     }
     if (user.deleted && !wasDeleted) await this.join(user.role);
+    for (const asker of step.askers) await catchUpAndCompare(pick(this.living, asker)!, this.model);
     return true;
   }
 
@@ -138,9 +162,9 @@ export class ModelRun {
     const { offers, orders } = this.model;
     for (const { rejectCode } of orders) if (rejectCode) this.met.add(`rejected as ${rejectCode}`);
 
-    for (const user of this.users.filter(({ deleted }) => !deleted)) {
+    for (const user of this.living) {
       const { trader, role } = user;
-      const own = orders.filter((order) => order.buyer === user || order.offer.farmer === user);
+      const own = this.model.ordersOf(user);
       expect(await trader.all('/orders')).toMatchObject(
         own.map((order) => orderSeenBy(role, order)).reverse(),
       );
@@ -152,15 +176,14 @@ export class ModelRun {
         listed.map((offer) => offerSeenBy(role, offer)).reverse(),
       );
 
-      const inbox = await trader.all<Notification>('/notifications');
-      expect(inbox.map(({ type, orderId }) => `${type} ${orderId}`).sort()).toEqual(
-        user.inbox.map(({ type, order }) => `${type} ${order.id}`).sort(),
+      expect(inboxOrder(await trader.all<Notification>('/notifications'))).toMatchObject(
+        inboxOrder(user.inbox.map((notice) => noticeSeenBy(user, notice))),
       );
+      for (const { type } of user.inbox) this.met.add(`told ${type}`);
+      expect(await trader.read('/me/counts')).toEqual(talliesOf(user, this.model).counts);
 
-      const counts = await trader.read<Counts>('/me/counts');
-      for (const [status, count] of Object.entries(counts.orders)) {
-        expect(count).toBe(own.filter((order) => order.status === status).length);
-      }
+      await catchUpAndCompare(user, this.model);
+      await compareNewPhone(user, this.model);
     }
   }
 }

@@ -34,6 +34,8 @@ const step = fc.record({
     cancel: 3,
     complete: 4,
     resend: 6,
+    profile: 5,
+    read: 7,
     leave: 1,
   }),
   /** A dropped reply is never read, and the request is sent again. A double tap sends it twice at once. */
@@ -48,6 +50,15 @@ const step = fc.record({
   /** Of the kilos left. More than all of them must be refused. */
   share: fc.constantFrom(0.01, 0.2, 0.5, 0.6, 1, 1, 1.01),
   termsSeen: weighted({ none: 2, current: 3, first: 1 }),
+  /** Often the same as before in all but one field, or in all. */
+  profile: fc.record({
+    displayName: fc.constantFrom('Ferme Atlas', 'دواجن سوس'),
+    region: offerFields.region,
+    phone: fc.constantFrom('+212611111111', '+212622222222', '+212633333333'),
+  }),
+  reads: weighted({ one: 3, order: 3, all: 1 }),
+  /** Whose phones ask what has changed after the step. The others fall further behind. */
+  askers: fc.array(fc.nat(99), { maxLength: 2 }),
   reusesKey: oneIn(10),
   text,
 });

@@ -15,9 +15,12 @@ const OUTCOMES = `done unauthenticated forbidden not_found idempotency_key_reuse
   offer_not_active offer_changed already_pending not_enough_quantity invalid_transition
   offer_closed offer_has_pending_orders total_below_sold`.split(/\s+/);
 
+const TOLD = ['order_created', 'order_accepted', 'order_rejected', 'order_cancelled', 'party_left'];
+
 const met = new Set<string>();
 afterAll(() => {
-  expect(met).toEqual(new Set([...OUTCOMES, 'rejected as sold_out', 'rejected as offer_closed']));
+  const told = TOLD.map((type) => `told ${type}`);
+  expect(met).toEqual(new Set([...OUTCOMES, ...told, 'rejected as sold_out', 'rejected as offer_closed']));
 });
 
 it.for(DATABASES)(
