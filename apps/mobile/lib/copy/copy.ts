@@ -14,12 +14,17 @@ export interface HeldOffer extends Offer {
   readonly unlisted?: boolean;
 }
 
+interface HeldParty extends Partial<Order['buyer']> {
+  /** Counts the changes heard of, so that a name changed and changed back is still newer than a late reply. */
+  readonly edits?: number;
+}
+
 export interface Copy {
   /** Null until the open business has arrived. */
   readonly cursor: string | null;
   readonly orders: Readonly<Record<string, Order>>;
   readonly offers: Readonly<Record<string, HeldOffer>>;
-  readonly parties: Readonly<Record<string, Partial<Order['buyer']>>>;
+  readonly parties: Readonly<Record<string, HeldParty>>;
   readonly notifications: Readonly<Record<string, Notification>>;
   readonly counts: Counts | null;
   readonly unread: number;
@@ -42,8 +47,10 @@ export function withRows(copy: Copy, rows: Rows, asked: Copy = copy): Copy {
   const notifications = { ...copy.notifications };
   const isUntouched = (table: keyof Rows, id: string): boolean => copy[table][id] === asked[table][id];
 
-  function meet(party: Copy['parties'][string] & { id: string }): void {
-    if (isUntouched('parties', party.id)) parties[party.id] = { ...parties[party.id], ...party };
+  function meet(party: HeldParty & { id: string }): void {
+    const held = parties[party.id];
+    // Even a late reply adds what is not held, such as the party's standing.
+    parties[party.id] = isUntouched('parties', party.id) ? { ...held, ...party } : { ...party, ...held };
   }
 
   for (const order of rows.orders ?? []) {
@@ -62,7 +69,7 @@ export function withRows(copy: Copy, rows: Rows, asked: Copy = copy): Copy {
     if (isUntouched('notifications', notification.id)) notifications[notification.id] = notification;
     if (notification.from) meet(notification.from);
   }
-  rows.parties?.forEach(meet);
+  for (const party of rows.parties ?? []) meet({ ...party, edits: (parties[party.id]?.edits ?? 0) + 1 });
   return { ...copy, orders, offers, parties, notifications };
 }
 
