@@ -10,7 +10,15 @@ const NEEDS_COMPILING = [
 ];
 
 /** These reach no code that differs between the two phones, so one platform runs them. */
-const SAME_ON_BOTH = ['browser-tabs', 'deep-lists', 'live-updates', 'transport', 'wording'];
+const SAME_ON_BOTH = [
+  'browser-tabs',
+  'lists',
+  'live-updates',
+  'random-trading',
+  'sizes',
+  'transport',
+  'wording',
+];
 
 const FLOW = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
 

@@ -1,7 +1,8 @@
 // The web twins of the storage modules: two copies of the app share one local storage and one real server.
 import { launch } from '../support/launch';
 import { holdNextReply, sentTo } from '../support/link';
-import { newTrader } from '../support/market';
+import { newTrader, offerTerms } from '../support/market';
+import { until } from '../support/time';
 
 jest.mock('@/lib/storage/open-store', () => jest.requireActual('@/lib/storage/open-store.web'));
 jest.mock('@/lib/storage/vault', () => jest.requireActual('@/lib/storage/vault.web'));
@@ -63,13 +64,15 @@ it('signs out of the other tab too, and leaves nothing of what that tab wrote me
 
 it("follows the other tab into another account, without the first account's data", async () => {
   const [first, second] = await twoTabs();
-  second.client.setQueryData(['counts'], { orders: { pending: 3 } });
+  await second.api.send('POST', '/offers', { body: offerTerms() });
+  second.goLive();
+  await until(() => expect(second.view().offers).toHaveLength(1));
   await first.signOut();
   await first.signIn((await newTrader('wholesaler')).credentials);
   first.writeAccountValue('filters', 'MA-01');
 
   deliverStorageEvents();
   expect(second.currentSession()?.user.role).toBe('wholesaler');
-  expect(second.client.getQueryData(['counts'])).toBeUndefined();
+  expect(second.view().offers).toEqual([]);
   expect(second.readAccountValue('filters')).toBe('MA-01');
 });

@@ -1,106 +1,88 @@
-import type { Notification, Order } from '@poultry-market/domain';
-import { POLL_INTERVAL_MS } from '@/lib/live';
 import { SILENCE_LIMIT_MS } from '@/lib/live/event-stream';
-import { queryKeys } from '@/lib/query-keys';
-import { launchSignedIn } from '../support/launch';
-import { intercept, link, sentTo, type SentRequest } from '../support/link';
-import { newMarket, type Trader } from '../support/market';
+import { launchLive } from '../support/launch';
+import { holdNextReply, intercept, link, scriptedStreams, sentTo } from '../support/link';
+import { idsOf, newMarket, newTrader } from '../support/market';
 import { reportNetwork, setAppState } from '../support/phone';
-import { stopClock, until } from '../support/time';
+import { pass, settle, until } from '../support/time';
 
+const POLL_MS = 30_000;
 const streams = () => sentTo('GET /events');
+const routesSent = () => link.sent.map(({ route }) => route);
 
-/** Event streams that the test writes to, in place of the server's. */
-function scriptedStreams() {
-  let current: ReadableStreamDefaultController<Uint8Array>;
-  intercept('GET /events', async () => {
-    const body = new ReadableStream({ start: (controller) => void (current = controller) });
-    return { ok: true, headers: new Headers({ 'Content-Type': 'text/event-stream' }), body } as Response;
-  });
-  return {
-    send: (text: string) => current.enqueue(new Uint8Array(Buffer.from(text))),
-    cut: () => current.error(new Error('Connection reset')),
-  };
-}
-
-/** With the clock stopped, so that no poll can stand in for the stream. */
-async function watchingOrders(trader: Trader) {
-  const app = await launchSignedIn(trader);
-  stopClock();
-  const orders = app.showList<Order>(queryKeys.orderList({}), '/orders');
-  const inbox = app.showList<Notification>(queryKeys.inbox, '/notifications');
-  await until(() => expect([orders.rows(), inbox.rows()]).not.toContain(undefined));
-
-  let underWay = 0;
-  const counted = (_request: SentRequest, pass: () => Promise<Response>) => {
-    underWay += 1;
-    return pass()
-      .then(async (reply) => ({ status: reply.status, text: await reply.text() }))
-      .then(({ status, text }) => ({ status, text: async () => text }) as Response)
-      .finally(() => (underWay -= 1));
-  };
-  for (const route of ['GET /orders', 'GET /notifications', 'GET /me/counts']) intercept(route, counted);
-
-  /** Moves the clock, letting each request be answered before its deadline comes. */
-  async function pass(ms: number) {
-    for (let left = ms; left >= 0; left -= 1000) {
-      await jest.advanceTimersByTimeAsync(Math.min(left, 1000));
-      await until(() => expect(underWay + app.client.isFetching()).toBe(0));
-    }
-  }
-  app.goLive();
-  return { app, orders, inbox, pass };
-}
-
-it("shows a new order from the server's own stream, with the token in a header only", async () => {
+it("shows a new order from the server's own stream, for at most two requests", async () => {
   const { farmer, buyer, offer } = await newMarket();
-  const { orders, inbox, pass } = await watchingOrders(farmer);
-  await until(() => expect(sentTo('GET /orders')).toHaveLength(2));
-  await pass(3000);
+  const app = await launchLive(farmer);
+  const lists = [app.ordersList({ statuses: ['pending'] }), app.ordersList({}), app.inboxList].map(
+    app.showList,
+  );
+  const offers = app.showList(app.ownOffersList('active'));
+  await until(() => expect(sentTo('GET /me/changes')).toHaveLength(2));
+  await settle();
+  expect(streams()).toMatchObject([{ query: '', headers: { Authorization: expect.any(String) } }]);
+  link.sent = [];
 
   const order = await buyer.order(offer);
-  await until(() =>
-    expect([orders.rows()?.[0]?.id, inbox.rows()?.[0]?.orderId]).toEqual([order.id, order.id]),
-  );
-  expect(streams()).toEqual([
-    expect.objectContaining({
-      query: '',
-      headers: expect.objectContaining({ Authorization: expect.any(String) }),
-    }),
+  await until(() => expect(app.view().orders).toHaveLength(1));
+  await pass(5000);
+  expect(lists.map((list) => list().items)).toMatchObject([
+    [{ id: order.id }],
+    [{ id: order.id }],
+    [{ orderId: order.id }],
   ]);
+  expect(offers().items).toMatchObject([{ pendingOrders: 1, pendingKg: 1000 }]);
+  expect(app.view()).toMatchObject({ unread: 1, counts: { orders: { pending: 1 } } });
+  expect(link.sent.length).toBeLessThanOrEqual(2);
 });
 
-it('refetches twice for a burst of 1,000 events, even one split in mid-line', async () => {
+it('asks twice for a burst of 1,000 events, and once for one split in mid-line', async () => {
   const stream = scriptedStreams();
-  const { pass } = await watchingOrders((await newMarket()).farmer);
-  await pass(2000);
+  await launchLive(await newTrader('farmer'));
   link.sent = [];
 
   stream.send('event: ord');
   stream.send('er\ndata: {}\n\n');
-  await pass(0);
-  expect(sentTo('GET /orders')).toHaveLength(1);
-  stream.send('event: order\ndata: {}\n\n'.repeat(999));
+  await settle();
+  expect(link.sent).toHaveLength(1);
+  stream.send('event: order\ndata: {}\n\n'.repeat(1000));
   await pass(5000);
-  expect(sentTo('GET /orders')).toHaveLength(2);
+  expect(link.sent).toHaveLength(3);
 });
 
-it.each(['is cut', 'asks for a resync'])('catches up on what it missed when the stream %s', async (what) => {
+it('asks again for an event that comes while an older answer is on its way', async () => {
   const { farmer, buyer, offer } = await newMarket();
   const stream = scriptedStreams();
-  const { orders, pass } = await watchingOrders(farmer);
-  await pass(2000);
+  const app = await launchLive(farmer);
+  const older = holdNextReply('GET /me/changes');
+  stream.send();
+  await older.answered;
+
+  const order = await buyer.order(offer);
+  stream.send();
+  await settle();
+  older.release();
+  await settle();
+  expect(idsOf(app.view().orders)).toEqual([order.id]);
+});
+
+it.each<[string, (stream: ReturnType<typeof scriptedStreams>) => void]>([
+  ['the stream is cut', (stream) => stream.cut()],
+  ['the stream asks for a resync', (stream) => stream.send('event: resync\ndata: {}\n\n')],
+  ['the user returns to the app', () => (['background', 'active'] as const).forEach(setAppState)],
+  ['the signal returns', () => [false, true].forEach(reportNetwork)],
+])('catches up on what it missed when %s', async (_when, happen) => {
+  const { farmer, buyer, offer } = await newMarket();
+  const stream = scriptedStreams();
+  const app = await launchLive(farmer);
 
   await buyer.order(offer);
-  if (what === 'is cut') stream.cut();
-  else stream.send('event: resync\ndata: {}\n\n');
+  happen(stream);
   await pass(3000);
-  expect(orders.rows()).toHaveLength(1);
+  expect(app.view().orders).toHaveLength(1);
 });
 
 it('replaces a stream that has fallen silent, but not one that beats', async () => {
   const stream = scriptedStreams();
-  const { pass } = await watchingOrders((await newMarket()).farmer);
+  await launchLive(await newTrader('farmer'));
   for (let beat = 0; beat < 4; beat++) {
     await pass(25_000);
     stream.send(': beat\n\n');
@@ -113,9 +95,8 @@ it('replaces a stream that has fallen silent, but not one that beats', async () 
 
 it('holds the stream only while visible and online', async () => {
   scriptedStreams();
-  const { app, pass } = await watchingOrders((await newMarket()).farmer);
+  const app = await launchLive(await newTrader('farmer'));
   const open = () => streams().filter((request) => !request.signal?.aborted).length;
-  await pass(1000);
 
   setAppState('inactive');
   expect(open()).toBe(1);
@@ -132,35 +113,45 @@ it('holds the stream only while visible and online', async () => {
   expect(open()).toBe(1);
 });
 
-it('sees by the poll, with no stream at all, even a change that sends no notification', async () => {
+it('finds by the poll a completion whose event is lost while the stream stays up', async () => {
   const { farmer, buyer, offer } = await newMarket();
-  const order = await buyer.order(offer);
-  await farmer.call('POST', `/orders/${order.id}/accept`);
-  intercept('GET /events', async () => new Response('Blocked by the proxy', { status: 403 }));
-  const { app, orders, pass } = await watchingOrders(buyer);
-  await pass(POLL_INTERVAL_MS + 2000);
+  const order = await farmer.act(await buyer.order(offer), 'accept');
+  scriptedStreams();
+  const app = await launchLive(buyer);
 
-  await farmer.call('POST', `/orders/${order.id}/complete`);
-  await pass(POLL_INTERVAL_MS);
-  expect(orders.rows()?.[0].status).toBe('completed');
+  await farmer.act(order, 'complete');
+  await pass(POLL_MS - 2000);
+  expect(app.view().orders).toMatchObject([{ status: 'accepted' }]);
+  await pass(2000);
+  expect(app.view().orders).toMatchObject([{ status: 'completed' }]);
+  expect(streams().map((request) => request.signal?.aborted)).toEqual([false]);
+});
+
+it('polls, and stays online, where no stream gets through', async () => {
+  const { farmer, buyer, offer } = await newMarket();
+  intercept('GET /events', async () => new Response('Blocked by the proxy', { status: 403 }));
+  const app = await launchLive(farmer);
+  await pass(POLL_MS + 2000);
+
+  await buyer.order(offer);
+  await pass(POLL_MS);
+  expect(app.view().orders).toHaveLength(1);
   expect(app.isOnline()).toBe(true);
   // Doubling from half a second at the least, eight tries take more than a minute.
   expect(streams().length).toBeLessThan(8);
 });
 
-it('asks only for one inbox row while idle, and for the counts after a reconnection', async () => {
+it('asks one small question every 30 seconds while idle, and writes no copy for it', async () => {
   const stream = scriptedStreams();
-  const { pass } = await watchingOrders((await newMarket()).farmer);
-  await pass(2000);
+  const app = await launchLive((await newMarket()).farmer);
+  app.showList(app.ownOffersList('active'));
+  const saves = jest.spyOn(require('@/lib/storage/stores').accountStore, 'write');
   link.sent = [];
 
-  await pass(POLL_INTERVAL_MS);
-  stream.cut();
-  await pass(POLL_INTERVAL_MS);
-  expect(link.sent.map(({ route, query }) => `${route} ${query}`.trim())).toEqual([
-    'GET /notifications limit=1',
-    'GET /events',
-    'GET /me/counts',
-    'GET /notifications limit=1',
-  ]);
+  await pass(POLL_MS);
+  stream.send(': beat\n\n');
+  await pass(POLL_MS);
+  expect(routesSent()).toEqual(['GET /me/changes', 'GET /me/changes']);
+  expect(link.sent.map(({ answer }) => JSON.parse(answer!).changes)).toEqual([null, null]);
+  expect(saves).not.toHaveBeenCalledWith(expect.stringContaining('copy'), expect.anything());
 });

@@ -7,6 +7,9 @@ import { newMarket, newTrader } from '../support/market';
 import { reportNetwork, setAppState } from '../support/phone';
 import { stopClock, until } from '../support/time';
 
+// The build writes the app's config into it.
+jest.mock('expo-constants', () => ({ expoConfig: { version: '7.8.9' } }));
+
 const UNREACHABLE = { name: 'NetworkError' };
 
 describe('a request', () => {
@@ -15,6 +18,12 @@ describe('a request', () => {
     await expect(api.get('/info')).resolves.toHaveProperty('version');
     await expect(api.get('/orders')).rejects.toMatchObject({ code: 'unauthenticated' });
     expect(link.sent.map((request) => request.route)).toEqual(['GET /info']);
+  });
+
+  it("names the app's version, with a session or without", async () => {
+    const app = await launchSignedIn(await newTrader('farmer'));
+    await app.api.get('/me');
+    expect(link.sent.map(({ headers }) => headers['App-Version'])).toEqual(['7.8.9', '7.8.9']);
   });
 
   it('escapes its query and leaves out what is undefined', async () => {
@@ -172,7 +181,7 @@ describe('being offline', () => {
     const app = await launchSignedIn(buyer);
     link.up = false;
     reportNetwork(false);
-    const placing = new MutationObserver(app.client, {
+    const placing = new MutationObserver(app.queryClient, {
       mutationFn: () => app.api.send('POST', '/orders', { body: { offerId: offer.id, requestedKg: 500 } }),
     });
     await expect(placing.mutate()).rejects.toMatchObject(UNREACHABLE);

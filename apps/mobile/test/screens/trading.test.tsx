@@ -2,10 +2,10 @@ import type { InboxPage, Offer, Order, Page } from '@poultry-market/domain';
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
-import { intercept, link, loseNextReply, sentTo } from '../support/link';
+import { intercept, link, loseNextReply, sentTo, stall } from '../support/link';
 import { newCredentials, newMarket, newTrader } from '../support/market';
 import { accountRows, phone, reportNetwork, tapNotification } from '../support/phone';
-import { gone, isInSheet, openApp, openAppAs, press, see, type, words } from '../support/screens';
+import { gone, isInSheet, openApp, openAppAs, press, restartApp, see, type, words } from '../support/screens';
 
 describe('a farmer', () => {
   it('signs up, is asked about notifications only after Onboarding, and signs out to an empty phone', async () => {
@@ -138,18 +138,16 @@ describe('a wholesaler', () => {
   it('pulls to refresh', async () => {
     const { farmer, buyer, offer } = await newMarket();
     await buyer.order(offer);
+    intercept('GET /events', stall);
     await openAppAs(buyer, '/my-orders');
     await see('Aicha');
-    // This list and the accepted orders, each at the start and again once the stream is open.
-    await waitFor(() => expect(sentTo('GET /orders')).toHaveLength(4));
     const refreshControl = () => screen.getByTestId('paged-list').props.refreshControl.props;
 
-    // A new name sends no event.
     await farmer.call('PUT', '/me', { displayName: 'Ferme du Souss', region: 'MA-09', phone: farmer.phone });
     act(() => refreshControl().onRefresh());
     expect(refreshControl().refreshing).toBe(true);
-    await see('Ferme du Souss');
     await waitFor(() => expect(refreshControl().refreshing).toBe(false));
+    expect(screen.getByText(words('Ferme du Souss'))).toBeTruthy();
   });
 
   it('browses cached offers after a restart in airplane mode, and can order again once back', async () => {
@@ -158,13 +156,12 @@ describe('a wholesaler', () => {
       newTrader('wholesaler'),
     ]);
     const { farmer: seller } = await farmer.postOffer({ pricePerKgMad: '5.00' });
-    const app = await openAppAs(buyer);
+    await openAppAs(buyer);
     await press('Sort: Newest first');
     await see(seller.displayName);
-    app.unmount();
 
     link.up = false;
-    openApp();
+    restartApp();
     await see('Offline');
     await see('Last updated');
     fireEvent.press(await see(seller.displayName));

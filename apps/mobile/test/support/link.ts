@@ -1,4 +1,7 @@
-type Interceptor = (request: SentRequest, pass: () => Promise<Response>) => Promise<Response>;
+/** `pass` sends the request on to the server, with another query if one is given. */
+type Interceptor = (request: SentRequest, pass: (query?: string) => Promise<Response>) => Promise<Response>;
+
+export const ANY_ROUTE = '*';
 
 export interface SentRequest {
   /** Such as "GET /offers", without the query. */
@@ -7,6 +10,8 @@ export interface SentRequest {
   headers: Record<string, string>;
   body?: string;
   signal?: AbortSignal | null;
+  /** The server's whole answer, once it has come. */
+  answer?: string;
 }
 
 const holder = globalThis as { directFetch?: typeof fetch; link?: ReturnType<typeof newLink> };
@@ -15,7 +20,12 @@ const holder = globalThis as { directFetch?: typeof fetch; link?: ReturnType<typ
 export const directFetch = (holder.directFetch ??= fetch);
 
 function newLink() {
-  return { up: true, sent: [] as SentRequest[], interceptors: new Map<string, Interceptor>() };
+  return {
+    up: true,
+    sent: [] as SentRequest[],
+    atServer: new Set<SentRequest>(),
+    interceptors: new Map<string, Interceptor>(),
+  };
 }
 
 /** The phone's connection to the real server. It records each request, and can fail as a weak signal does. */
@@ -27,7 +37,7 @@ export function resetLink() {
 
 export async function fetchOverLink(url: string, init: RequestInit = {}) {
   const [, path, query = ''] = /\/api([^?]*)\??(.*)/.exec(url)!;
-  const request = {
+  const request: SentRequest = {
     route: `${init.method ?? 'GET'} ${path}`,
     query,
     headers: init.headers as Record<string, string>,
@@ -36,9 +46,23 @@ export async function fetchOverLink(url: string, init: RequestInit = {}) {
   };
   link.sent.push(request);
   if (!link.up) throw new TypeError('Network request failed');
-  const pass = () => directFetch(url, init);
-  return link.interceptors.get(request.route)?.(request, pass) ?? pass();
+
+  async function pass(asked = query) {
+    if (path === '/events') return directFetch(url, init);
+    link.atServer.add(request);
+    try {
+      const response = await directFetch(`${url.split('?')[0]}?${asked}`, init);
+      request.answer = await response.text();
+      return replyOf(response.status, request.answer);
+    } finally {
+      link.atServer.delete(request);
+    }
+  }
+  const interceptor = link.interceptors.get(request.route) ?? link.interceptors.get(ANY_ROUTE);
+  return interceptor?.(request, pass) ?? pass();
 }
+
+const replyOf = (status: number, text: string) => ({ status, text: async () => text }) as Response;
 
 export const sentTo = (route: string) => link.sent.filter((request) => request.route === route);
 
@@ -57,7 +81,7 @@ export function interceptOnce(route: string, interceptor: Interceptor) {
 /** The server does the work, and the phone never hears of it. */
 export function loseNextReply(route: string) {
   interceptOnce(route, async (_request, pass) => {
-    await (await pass()).text();
+    await pass();
     throw new TypeError('Network request failed');
   });
 }
@@ -69,13 +93,34 @@ export function holdNextReply(route: string) {
   const answered = new Promise<void>((resolve) =>
     interceptOnce(route, async (_request, pass) => {
       const response = await pass();
-      const copy = new Response((await response.text()) || null, { status: response.status });
       resolve();
       await released;
-      return copy;
+      return response;
     }),
   );
   return { answered, release };
+}
+
+/** Passes every JSON reply through `JSON.parse`'s reviver, which may change any value in it. */
+export function rewriteReplies(reviver: (key: string, value: never) => unknown) {
+  return intercept(ANY_ROUTE, async (request, pass) => {
+    const reply = await pass();
+    if (!request.answer) return reply;
+    return replyOf(reply.status, JSON.stringify(JSON.parse(request.answer, reviver as never)));
+  });
+}
+
+/** Event streams that the test writes to, in place of the server's. */
+export function scriptedStreams() {
+  let current: ReadableStreamDefaultController<Uint8Array> | undefined;
+  intercept('GET /events', async () => {
+    const body = new ReadableStream({ start: (controller) => void (current = controller) });
+    return { ok: true, headers: new Headers({ 'Content-Type': 'text/event-stream' }), body } as Response;
+  });
+  return {
+    send: (text = 'event: order\ndata: {}\n\n') => current?.enqueue(new Uint8Array(Buffer.from(text))),
+    cut: () => current?.error(new Error('Connection reset')),
+  };
 }
 
 /** Never settles unless the request is aborted. */

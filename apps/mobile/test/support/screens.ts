@@ -1,5 +1,6 @@
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import type { ReactTestInstance } from 'react-test-renderer';
+import { queryClient } from '@/lib/copy/query-client';
 import { chooseLanguage } from '@/lib/i18n';
 import { sessionActions } from '@/lib/session/actions';
 import type { Trader } from './market';
@@ -9,6 +10,13 @@ afterEach(() => chooseLanguage('en'));
 
 /** The whole app, from its own route files. */
 export const openApp = (initialUrl = '/') => renderRouter('./app', { initialUrl });
+
+/** Of the market, only what was saved is left. */
+export function restartApp(url?: string) {
+  screen.unmount();
+  queryClient.clear();
+  return openApp(url);
+}
 
 export async function openAppAs(trader: Trader, url?: string) {
   await sessionActions.signIn(trader.credentials);
