@@ -153,10 +153,9 @@ const OWED = `(
 
 /** These may be missing, since data from before `party_left` has deletions of which nobody was told. */
 const MAY_BE_TOLD = `(
-  select o.id, 'party_left', stayer.id, 1 from orders o
-    join users leaver on leaver.id in (farmer_id, buyer_id) and leaver.deleted_at is not null
-    join users stayer on stayer.id in (farmer_id, buyer_id) and stayer.deleted_at is null
-  where status in ${list(DEAL_STATUSES)})`;
+  select o.id, 'party_left', case when buyer.deleted_at is null then buyer_id else farmer_id end, 1
+  from orders o join users buyer on buyer.id = buyer_id join users farmer on farmer.id = farmer_id
+  where status in ${list(DEAL_STATUSES)} and num_nonnulls(buyer.deleted_at, farmer.deleted_at) = 1)`;
 
 const TOLD = `(
   select order_id, type, user_id, count(*) as told from notifications where order_id is not null group by 1, 2, 3

@@ -282,7 +282,10 @@ onBothDatabases((server) => {
         { status: 'rejected', rejectCode: 'offer_closed', offer: { status: 'closed' } },
         { id: deal.id, status: 'accepted', message: 'Kept', farmer: DELETED, offer: { status: 'closed' } },
       ]);
-      expect((await buyer.inbox()).items[0]).toMatchObject({ orderId: pending.id, from: { deleted: true } });
+      expect((await buyer.inbox()).items.slice(0, 2)).toMatchObject([
+        { type: 'party_left', orderId: deal.id, from: { deleted: true } },
+        { type: 'order_rejected', orderId: pending.id, from: { deleted: true } },
+      ]);
       await expectNoTraceOf(farmer, 'A private');
     });
 

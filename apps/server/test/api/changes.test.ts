@@ -3,11 +3,12 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { openMemoryDatabase } from '../../src/db/embedded';
 import { migrate } from '../../src/db/migrate';
 import { createStore } from '../../src/db/store';
-import { readCursor } from '../../src/modules/marks/cursor';
+import { CURSOR_HOURS, readCursor } from '../../src/modules/marks/cursor';
 import { lookSince, MOST_MARKS } from '../../src/modules/marks/queries';
+import { clearExpired } from '../../src/modules/system/service';
+import { sharedServer } from '../guards/routes';
 import { onBothDatabases } from '../support/both-databases';
 import { openEvents, PATIENTLY } from '../support/event-stream';
-import { sharedServer } from '../guards/routes';
 import { dayFromNow, newPhone, ok, orderIn, type Trader, UNKNOWN_ID, withKey } from '../support/traders';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id).sort();
@@ -217,6 +218,17 @@ onBothDatabases((server) => {
     expect((await farmer.changes(cursor)).changes).toBeNull();
     await server.database.pool.query('truncate change_marks');
     expect((await farmer.changes(cursor)).changes?.fresh).toBe(true);
+  });
+
+  it('keeps a mark for as long as any cursor can ask for it, and no longer', async () => {
+    const farmer = await server.farmer();
+    const next = await follow(farmer);
+    const [lapsed, kept] = [await farmer.offer(), await farmer.offer()];
+    const age = "update change_marks set created_at = now() - $2 * interval '1 hour' where subject_id = $1";
+    await server.database.pool.query(age, [lapsed.id, CURSOR_HOURS + 25]);
+    await server.database.pool.query(age, [kept.id, CURSOR_HOURS + 1]);
+    await clearExpired(createStore(server.database.pool));
+    expect((await next())?.offers).toMatchObject([{ id: kept.id }]);
   });
 
   it('passes over marks that a backup brought from a cluster further on', async () => {

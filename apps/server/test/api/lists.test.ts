@@ -181,10 +181,11 @@ onBothDatabases((server) => {
           {
             id: expect.any(String),
             orderId: newestFirst[0]!.id,
+            offerId: newestFirst[0]!.offerId,
             type: 'order_created',
             read: false,
             createdAt: newestFirst[0]!.createdAt,
-            from: { displayName: 'A wholesaler', deleted: false },
+            from: { id: buyer.id, displayName: 'A wholesaler', deleted: false },
             requestedKg: 100,
             totalMad: '1450.00',
           },

@@ -1,7 +1,7 @@
 // A write marks what it changed for everyone who can see it, so that asking what is new reads only the answer.
 import { and, eq, gte, lt, or, type SQL, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
 import { ago, deleteSome, insertEach } from '../../db/fragments';
-import { changeMarks as marks, NOW } from '../../db/schema';
+import { changeMarks as marks, NOW, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, type Statement } from '../../db/statement';
 import type { Mark } from '../context';
 import { CURSOR_HOURS, type Horizon } from './cursor';
@@ -28,7 +28,10 @@ export interface MarkedWrite {
   readonly marks: SQL[];
 }
 
-/** One statement that makes a change and marks it. Answers with the marks, to be announced after the commit. */
+/**
+ * One statement that makes a change and marks it. Deleted users get no mark.
+ * Answers with the marks, to be announced after the commit.
+ */
 export function marking<Values extends object>(
   build: (values: Slots<Values>) => MarkedWrite,
 ): Statement<Values, Mark[]> {
@@ -37,7 +40,8 @@ export function marking<Values extends object>(
     const inserting = insertEach(
       marks,
       { userId: sql`user_id`, kind: sql`kind`, subjectId: sql`subject_id` },
-      sql`(${sql.join(write.marks, sql` union `)}) due`,
+      sql`(${sql.join(write.marks, sql` union `)}) due
+        join ${users} on ${users.id} = user_id and ${users.deletedAt} is null`,
     );
     const marked = db.$with('marked', markFields).as(sql`${inserting} returning user_id, kind, subject_id`);
     return db
@@ -84,6 +88,10 @@ export const listMarksSince = rows((v: Slots<Since>) =>
     .from(marks)
     .where(isNew(v))
     .limit(MOST_MARKS + 1),
+);
+
+export const deleteMarksOf = command((v: Slots<{ userId: string }>) =>
+  db.delete(marks).where(eq(marks.userId, v.userId)),
 );
 
 /** A day after the last cursor that could ask for them has lapsed. */

@@ -8,6 +8,7 @@ import { meView } from '../accounts/views';
 import { ApiError } from '../api-error';
 import type { Market } from '../context';
 import { deleteKeysOf } from '../idempotency/queries';
+import { deleteMarksOf } from '../marks/queries';
 import { deleteInboxOf } from '../notifications/queries';
 import { lockOffersOfFarmer, lockOffersTouchedByBuyer } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
@@ -50,6 +51,7 @@ export async function deleteAccount({ store, announce }: Market, userId: string)
       storeOutcome(tx, decideDeparture(userId, role)),
       role ? markProfile({ role })(tx, { userId }) : [],
       deleteInboxOf(tx, { userId }),
+      deleteMarksOf(tx, { userId }),
       deleteKeysOf(tx, { userId }),
       deleteDeviceTokensOf(tx, { userId }),
       endSessionsOf(tx, { userId }),
