@@ -3,8 +3,7 @@ CREATE TABLE "change_marks" (
 	"xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	"kind" text NOT NULL,
 	"subject_id" uuid NOT NULL,
-	"created_at" timestamp with time zone DEFAULT statement_timestamp() NOT NULL,
-	CONSTRAINT "change_marks_kind" CHECK ("change_marks"."kind" in ('order', 'offer', 'party', 'notification'))
+	"created_at" timestamp with time zone DEFAULT statement_timestamp() NOT NULL
 );--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"order_id" uuid NOT NULL,
@@ -12,7 +11,7 @@ CREATE TABLE "order_events" (
 	"type" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT statement_timestamp() NOT NULL,
 	CONSTRAINT "order_events_order_id_position_pk" PRIMARY KEY("order_id","position"),
-	CONSTRAINT "order_events_type" CHECK ("order_events"."type" in ('placed', 'accepted', 'rejected', 'cancelled', 'completed'))
+	CONSTRAINT "order_events_type" CHECK ("order_events"."type" = any('{placed,accepted,rejected,cancelled,completed}'))
 );--> statement-breakpoint
 ALTER TABLE "notifications" DROP CONSTRAINT "notifications_once";--> statement-breakpoint
 DROP INDEX "notifications_unread";--> statement-breakpoint
@@ -74,13 +73,13 @@ WHERE "event"."at" IS NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "change_marks_of_user" ON "change_marks" USING btree ("user_id","xid");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","order_id") WHERE not "notifications"."read";--> statement-breakpoint
-ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_platform" CHECK ("device_tokens"."platform" in ('android', 'ios', 'web'));--> statement-breakpoint
-ALTER TABLE "notifications" ADD CONSTRAINT "notifications_type" CHECK ("notifications"."type" in ('order_created', 'order_accepted', 'order_rejected', 'order_cancelled', 'party_left'));--> statement-breakpoint
-ALTER TABLE "offers" ADD CONSTRAINT "offers_status" CHECK ("offers"."status" in ('active', 'paused', 'closed'));--> statement-breakpoint
-ALTER TABLE "offers" ADD CONSTRAINT "offers_scale_type" CHECK ("offers"."scale_type" in ('farm_scale', 'public_weighbridge', 'buyer_scale'));--> statement-breakpoint
-ALTER TABLE "orders" ADD CONSTRAINT "orders_status" CHECK ("orders"."status" in ('pending', 'accepted', 'rejected', 'cancelled', 'completed'));--> statement-breakpoint
-ALTER TABLE "orders" ADD CONSTRAINT "orders_scale_type" CHECK ("orders"."scale_type" in ('farm_scale', 'public_weighbridge', 'buyer_scale'));--> statement-breakpoint
-ALTER TABLE "orders" ADD CONSTRAINT "orders_reject_code" CHECK ("orders"."reject_code" in ('sold_out', 'offer_closed', 'not_enough_left', 'price_moved', 'birds_not_ready', 'sold_elsewhere'));--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_platform" CHECK ("device_tokens"."platform" = any('{android,ios,web}'));--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_type" CHECK ("notifications"."type" = any('{order_created,order_accepted,order_rejected,order_cancelled,party_left}'));--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_status" CHECK ("offers"."status" = any('{active,paused,closed}'));--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_scale_type" CHECK ("offers"."scale_type" = any('{farm_scale,public_weighbridge,buyer_scale}'));--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_status" CHECK ("orders"."status" = any('{pending,accepted,rejected,cancelled,completed}'));--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_scale_type" CHECK ("orders"."scale_type" = any('{farm_scale,public_weighbridge,buyer_scale}'));--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_reject_code" CHECK ("orders"."reject_code" = any('{sold_out,offer_closed,not_enough_left,price_moved,birds_not_ready,sold_elsewhere}'));--> statement-breakpoint
 DROP TYPE "public"."notification_type";--> statement-breakpoint
 DROP TYPE "public"."offer_status";--> statement-breakpoint
 DROP TYPE "public"."order_status";--> statement-breakpoint

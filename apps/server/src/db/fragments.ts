@@ -2,7 +2,7 @@
 import { DEFAULT_PAGE_SIZE, LIMITS, type Role } from '@poultry-market/domain';
 import { and, desc, eq, getTableColumns, type SQL, sql, type SQLWrapper, type Subquery } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { NOW, type offers, type orders } from './schema';
+import { NOW, type offers, type orders, users } from './schema';
 import { db, type Slots } from './statement';
 
 export const COUNT = sql<number>`count(*)::int`;
@@ -18,6 +18,11 @@ export function unindexed(condition: SQL): SQL {
 
 export function isAmong(value: SQLWrapper, list: SQL<readonly string[]>): SQL {
   return sql`${value} = any(${list})`;
+}
+
+/** A subquery, since a join costs more to set up than the few rows that it would save. */
+export function isNotDeleted(userId: SQLWrapper): SQL {
+  return sql`(select ${users.deletedAt} is null from ${users} where ${users.id} = ${userId})`;
 }
 
 export function ago(interval: string): SQL {

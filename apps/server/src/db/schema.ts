@@ -46,8 +46,9 @@ const WEIGHT = { precision: 4, scale: 2 };
 const PRICE = { precision: 6, scale: 2 };
 const TOTAL = { precision: 10, scale: 2 };
 
+/** One array and not a list, since PostgreSQL reads a check anew for each statement. */
 function oneOf(value: SQLWrapper, vocabulary: readonly string[]): SQL {
-  return sql`${value} in (${sql.raw(vocabulary.map((word) => `'${word}'`).join(', '))})`;
+  return sql`${value} = any(${sql.raw(`'{${vocabulary.join()}}'`)})`;
 }
 
 function within(value: SQLWrapper, { min, max }: Range): SQL {
@@ -302,8 +303,6 @@ export const notifications = pgTable(
   ],
 );
 
-export const MARK_KINDS = ['order', 'offer', 'party', 'notification'] as const;
-
 /** Each says that something which a user can see has changed. They are added, and dropped after some days. */
 export const changeMarks = pgTable(
   'change_marks',
@@ -313,14 +312,11 @@ export const changeMarks = pgTable(
     xid: bigint('xid', { mode: 'number' })
       .notNull()
       .default(sql`pg_current_xact_id()::text::bigint`),
-    kind: text('kind', { enum: MARK_KINDS }).notNull(),
+    kind: text('kind', { enum: ['order', 'offer', 'party', 'notification'] }).notNull(),
     subjectId: uuid('subject_id').notNull(),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
   },
-  (t) => [
-    index('change_marks_of_user').on(t.userId, t.xid),
-    check('change_marks_kind', oneOf(t.kind, MARK_KINDS)),
-  ],
+  (t) => [index('change_marks_of_user').on(t.userId, t.xid)],
 );
 
 export const idempotencyKeys = pgTable(

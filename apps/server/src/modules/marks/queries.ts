@@ -1,7 +1,7 @@
 // A write marks what it changed for everyone who can see it, so that asking what is new reads only the answer.
 import { and, eq, gte, lt, or, type SQL, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
-import { ago, deleteSome, insertEach } from '../../db/fragments';
-import { changeMarks as marks, NOW, users } from '../../db/schema';
+import { ago, deleteSome, insertEach, isNotDeleted } from '../../db/fragments';
+import { changeMarks as marks, NOW } from '../../db/schema';
 import { command, db, row, rows, type Slots, type Statement } from '../../db/statement';
 import type { Mark } from '../context';
 import { CURSOR_HOURS, type Horizon } from './cursor';
@@ -40,8 +40,7 @@ export function marking<Values extends object>(
     const inserting = insertEach(
       marks,
       { userId: sql`user_id`, kind: sql`kind`, subjectId: sql`subject_id` },
-      sql`(${sql.join(write.marks, sql` union `)}) due
-        join ${users} on ${users.id} = user_id and ${users.deletedAt} is null`,
+      sql`(${sql.join(write.marks, sql` union all `)}) due where ${isNotDeleted(sql`user_id`)}`,
     );
     const marked = db.$with('marked', markFields).as(sql`${inserting} returning user_id, kind, subject_id`);
     return db

@@ -10,7 +10,15 @@ import {
   sql,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { COUNT, isAmong, newestFirst, newestInStatuses, PARTY, type StatusPage } from '../../db/fragments';
+import {
+  COUNT,
+  isAmong,
+  newestFirst,
+  newestInStatuses,
+  PARTY,
+  type StatusPage,
+  unindexed,
+} from '../../db/fragments';
 import { offers, orders, users, weightClassIn } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import { completedDealsOf, hasOrdered, pendingKgOn, pendingOrderOf, pendingOrdersOn } from './tally-queries';
@@ -42,7 +50,7 @@ export const findOwnOffer = row((v: Slots<OfOffer & OfUser>) =>
     .select({ ...offerFields, ...pendingFields, ...standingFields })
     .from(offers)
     .innerJoin(users, itsFarmer)
-    .where(and(eq(offers.id, v.offerId), eq(offers.farmerId, v.userId))),
+    .where(and(eq(offers.id, v.offerId), unindexed(eq(offers.farmerId, v.userId)))),
 );
 
 export const findOfferForBuyer = row((v: Slots<OfOffer & OfUser>) =>
@@ -133,7 +141,7 @@ export const lockOfferOfOrder = variants(({ role }: { role: Role }) =>
     const itsOffer = db
       .select({ id: orders.offerId })
       .from(orders)
-      .where(and(eq(orders.id, v.orderId), eq(orders[PARTY[role]], v.userId)));
+      .where(and(eq(orders.id, v.orderId), unindexed(eq(orders[PARTY[role]], v.userId))));
     return db
       .select({ remainingKg: offers.remainingKg })
       .from(offers)

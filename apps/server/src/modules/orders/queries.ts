@@ -26,10 +26,12 @@ interface OfOrder {
 const buyer = alias(users, 'buyer');
 const farmer = alias(users, 'farmer');
 
-const history = scalar<[type: OrderEventType, at: string][]>(
-  sql`select coalesce(json_agg(array[${orderEvents.type}, ${orderEvents.createdAt}::text] order by ${orderEvents.position}), '[]')
-    from ${orderEvents} where ${eq(orderEvents.orderId, orders.id)}`,
-);
+const itsEvents = db
+  .select({ event: sql`array[${orderEvents.type}, ${orderEvents.createdAt}::text]` })
+  .from(orderEvents)
+  .where(eq(orderEvents.orderId, orders.id))
+  .orderBy(orderEvents.position);
+const history = scalar<[type: OrderEventType, at: string][]>(sql`to_json(array${itsEvents})`);
 
 const orderFields = {
   ...getTableColumns(orders),
@@ -58,7 +60,7 @@ function pendingOrdersFor(role: Role): SQL<number | null> {
 }
 
 function isOwn(role: Role, v: Slots<OfUser & OfOrder>): SQL | undefined {
-  return and(eq(orders.id, v.orderId), eq(orders[PARTY[role]], v.userId));
+  return and(eq(orders.id, v.orderId), unindexed(eq(orders[PARTY[role]], v.userId)));
 }
 
 const itsOffer = eq(offers.id, orders.offerId);

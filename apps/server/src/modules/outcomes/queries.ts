@@ -1,18 +1,8 @@
 // Each step of an outcome is one statement, be its rows one or a thousand. Its text depends on the step's shape.
 import type { Happening, OrderEventType, OrderStatus } from '@poultry-market/domain';
-import {
-  and,
-  eq,
-  getTableColumns,
-  isNull,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-  type WithSubquery,
-} from 'drizzle-orm';
-import { COUNT, insertEach, OTHER_PARTY, PARTY } from '../../db/fragments';
-import { notifications, NOW, offers, orderEvents, orders, users } from '../../db/schema';
+import { and, eq, getTableColumns, or, type SQL, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
+import { COUNT, insertEach, isNotDeleted, OTHER_PARTY, PARTY, unindexed } from '../../db/fragments';
+import { notifications, NOW, offers, orderEvents, orders } from '../../db/schema';
 import { db, type Slots, variants } from '../../db/statement';
 import { markEach, type MarkedWrite, marking } from '../marks/queries';
 
@@ -41,12 +31,16 @@ const offerFields = { id: offers.id, farmerId: offers.farmerId };
 
 /** An offer is seen by its farmer and by whoever has ordered on it. */
 function offersWritten(written: WithSubquery & Record<keyof typeof offerFields, SQLWrapper>): MarkedWrite {
-  const itsOrders = sql`${written} join ${orders} on ${eq(orders.offerId, written.id)}`;
+  const buyers = db
+    .selectDistinct({ id: orders.buyerId })
+    .from(orders)
+    .where(eq(orders.offerId, written.id))
+    .as('buyers');
   return {
     steps: [written],
     marks: [
       markEach('offer', written.id, written.farmerId, written),
-      markEach('offer', written.id, orders.buyerId, itsOrders),
+      markEach('offer', written.id, buyers.id, sql`${written}, lateral ${buyers}`),
     ],
   };
 }
@@ -93,7 +87,7 @@ function notifying(concerned: Orders, { type, to }: NonNullable<Happening['notic
     notifications,
     { userId, type, orderId, offerId, fromId, requestedKg, totalMad },
     // A deleted user has no inbox.
-    sql`${concerned} join ${users} on ${and(eq(users.id, userId), isNull(users.deletedAt))}`,
+    sql`${concerned} where ${isNotDeleted(userId)}`,
   );
   const notified = db
     .$with('notified', { id: notifications.id, userId: notifications.userId })
@@ -131,10 +125,11 @@ const TIME_OF: Partial<Record<OrderEventType, { decidedAt: SQL } | { completedAt
 
 export const updateOrders = variants((step: Shape & Happening & { from?: OrderStatus }) =>
   marking((v: Slots<Values>) => {
-    const { change, from, event } = step;
+    const { scope, change, from, event } = step;
+    const inStatus = from && eq(orders.status, from);
     const due = and(
       isDue({ ...getTableColumns(orders), orderId: orders.id }, step, v),
-      from && eq(orders.status, from),
+      inStatus && scope.includes('orderId') ? unindexed(inStatus) : inStatus,
     );
     if (change.length === 0) {
       const unchanged = db.$with('concerned').as(db.select(orderFields).from(orders).where(due));

@@ -12,13 +12,15 @@ interface OfUser {
 /** A profile is seen by its owner and by whoever has shared an order with them. */
 export const markProfile = variants(({ role }: { role: Role }) =>
   marking((v: Slots<OfUser>) => {
-    const party = orders[PARTY[role]];
+    const partners = db
+      .selectDistinct({ id: orders[OTHER_PARTY[role]] })
+      .from(orders)
+      .where(eq(orders[PARTY[role]], v.userId))
+      .as('partners');
+    const own = sql`${v.userId}::uuid`;
     return {
       steps: [],
-      marks: [
-        markEach('party', users.id, users.id, sql`${users} where ${eq(users.id, v.userId)}`),
-        markEach('party', party, orders[OTHER_PARTY[role]], sql`${orders} where ${eq(party, v.userId)}`),
-      ],
+      marks: [markEach('party', own, own, sql`(select) once`), markEach('party', own, partners.id, partners)],
     };
   }),
 );
