@@ -37,7 +37,7 @@ export interface List<Row> {
 }
 
 /** Where a page ended, or null after the last. */
-export type Edge<Row> = { cursor: string; row: Row } | null;
+type Edge<Row> = { cursor: string; row: Row } | null;
 
 /** No event announces another farmer's offer, so a Browse this old is fetched again on return. */
 const BROWSE_FRESH_MS = 15_000;
@@ -98,7 +98,7 @@ export function ownOffersList(status: OfferStatus): List<HeldOffer> {
   };
 }
 
-export interface OrderFilters {
+interface OrderFilters {
   /** Without any, every order. */
   readonly statuses?: readonly OrderStatus[];
   readonly offerId?: string;

@@ -5,7 +5,7 @@ import { addPastOrders, idsOf, newMarket, type Trader } from '../support/market'
 import { accountRows } from '../support/phone';
 import { settle } from '../support/time';
 
-const LONG_HISTORY = Number(process.env.LONG_HISTORY ?? 150);
+const LONG_HISTORY = 150;
 const OPEN_OFFERS = 105;
 
 beforeEach(() => void scriptedStreams());
@@ -26,25 +26,21 @@ async function bytesSavedAfterReadingAll(trader: Trader) {
   return JSON.stringify(accountRows()).length;
 }
 
-it(
-  'downloads and saves about as much with a long history as with a short one',
-  async () => {
-    const market = await newMarket();
-    const measure = async () => ({
-      farmer: await bytesAtSignIn(market.farmer),
-      buyer: await bytesAtSignIn(market.buyer),
-      saved: await bytesSavedAfterReadingAll(market.farmer),
-    });
-    await addPastOrders(market, MOST_SAVED.orders);
-    const short = await measure();
-    await addPastOrders(market, LONG_HISTORY - MOST_SAVED.orders);
-    const long = await measure();
+it('downloads and saves about as much with a long history as with a short one', async () => {
+  const market = await newMarket();
+  const measure = async () => ({
+    farmer: await bytesAtSignIn(market.farmer),
+    buyer: await bytesAtSignIn(market.buyer),
+    saved: await bytesSavedAfterReadingAll(market.farmer),
+  });
+  await addPastOrders(market, MOST_SAVED.orders);
+  const short = await measure();
+  await addPastOrders(market, LONG_HISTORY - MOST_SAVED.orders);
+  const long = await measure();
 
-    for (const kind of ['farmer', 'buyer', 'saved'] as const)
-      expect(long[kind]).toBeLessThan(short[kind] * 1.05);
-  },
-  Math.max(120_000, LONG_HISTORY * 200),
-);
+  for (const kind of ['farmer', 'buyer', 'saved'] as const)
+    expect(long[kind]).toBeLessThan(short[kind] * 1.05);
+});
 
 it('saves more than 100 open orders and offers whole, behind any number of newer ones', async () => {
   const market = await newMarket();

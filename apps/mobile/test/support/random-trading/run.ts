@@ -21,7 +21,7 @@ const STEP_WEIGHTS = {
   'hold replies': 5,
   'release a reply': 10,
   'lose or find the signal': 2,
-  'lose the cursor': 1,
+  'lose the cursor': 3,
   'leave and return': 1,
   wait: 2,
   restart: 1,
