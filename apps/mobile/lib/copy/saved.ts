@@ -3,6 +3,7 @@ import { byNewest, isOneOf, OPEN_OFFER_STATUSES, OPEN_ORDER_STATUSES } from '@po
 import { parseJson } from '../runtime/json';
 import { accountKeysStartingWith, readAccountValue, writeAccountValue } from '../storage/preferences';
 import { type Copy, EMPTY_COPY } from './copy';
+import { viewOf } from './view';
 
 const CACHE = 'cache.';
 /** Raise the number when the copy changes shape. One of another shape is erased, and fetched again. */
@@ -10,6 +11,10 @@ const SLOT = `${CACHE}copy-1`;
 
 /** Besides the open business, which is always saved whole. */
 export const MOST_SAVED = { orders: 60, offers: 100, notifications: 40 };
+
+function byId<Row extends { id: string }>(rows: Row[]): Record<string, Row> {
+  return Object.fromEntries(rows.map((row) => [row.id, row]));
+}
 
 function only<Row>(
   table: Readonly<Record<string, Row>>,
@@ -51,12 +56,15 @@ function bounded(copy: Copy): Copy {
     orders,
     offers,
     parties,
-    notifications: Object.fromEntries(inbox.map((row) => [row.id, row])),
+    notifications: byId(inbox),
   };
 }
 
+/** Rows are saved as they are shown, so that none keeps a name or a phone that has been erased since it came. */
 export function saveCopy(copy: Copy): void {
-  writeAccountValue(SLOT, JSON.stringify(bounded(copy)));
+  const { orders, offers, notifications } = viewOf(copy);
+  const shown = { orders: byId(orders), offers: byId(offers), notifications: byId(notifications) };
+  writeAccountValue(SLOT, JSON.stringify(bounded({ ...copy, ...shown })));
 }
 
 export function loadCopy(): Copy {
