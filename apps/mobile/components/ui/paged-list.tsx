@@ -1,6 +1,13 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { FlatList, type ListRenderItemInfo, RefreshControl, View } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  type ListRenderItemInfo,
+  Platform,
+  RefreshControl,
+  View,
+} from 'react-native';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
@@ -61,6 +68,16 @@ export function GuardedRow<Item>({
   );
 }
 
+// Without a deadline, a browser's list draws further rows only when the page is idle. Chromium may never say
+// that it is, if the wheel turned while the page was loading.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
+
+/** A browser's list that is hidden as it scrolls reads its place as the top, and would come back blank. */
+function readPlaceAgain(list: Pick<FlatList, 'getScrollableNode'> | null): void {
+  if (Platform.OS === 'web')
+    (list?.getScrollableNode() as Element | null)?.dispatchEvent(new Event('scroll'));
+}
+
 const CONTENT = { padding: 16 };
 const idOf = (item: { id: string }): string => item.id;
 
@@ -93,6 +110,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={idOf}
       renderItem={renderItem}
       contentContainerStyle={CONTENT}
+      onLayout={() => readPlaceAgain(scroller.current)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={4}
