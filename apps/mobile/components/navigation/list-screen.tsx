@@ -19,7 +19,7 @@ export function ListScreen({ title, list, back, children }: ListScreenProps): Re
     </>
   );
   return (
-    <Screen title={title} back={back} actions={actions} updatedAt={list.updatedAt}>
+    <Screen title={title} back={back} actions={actions} updatedAt={list.loaded ? list.updatedAt : undefined}>
       {children}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Section } from '@/components/ui/layout';
 import { GuardedRow, MoreRows, StaleNotice } from '@/components/ui/paged-list';
 import { useWords } from '@/context/language';
 import { useList } from '@/hooks/copy/use-list';
+import { useCaughtUp } from '@/hooks/copy/use-view';
 import { ordersList } from '@/lib/copy/lists';
 import { OrderCard } from './order-card';
 
@@ -17,6 +18,8 @@ export function OrderGroups({
 }): ReactElement {
   const { t } = useWords();
   const list = useList(ordersList({ offerId, statuses }));
+  // The screen around it already tells of a failed catch-up.
+  const pageError = list.error === useCaughtUp().error ? null : list.error;
   return (
     <>
       {statuses.map((status) => {
@@ -31,7 +34,7 @@ export function OrderGroups({
           )
         );
       })}
-      <StaleNotice error={list.error} onRetry={list.refresh} />
+      <StaleNotice error={pageError} onRetry={list.refresh} />
       <MoreRows list={list} />
     </>
   );

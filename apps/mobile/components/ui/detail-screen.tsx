@@ -54,7 +54,7 @@ export function DetailScreen<Data>({
       title={title}
       back
       actions={<RefreshButton busy={refreshing} onPress={refresh} />}
-      updatedAt={updatedAt}
+      updatedAt={row === undefined ? undefined : updatedAt}
     >
       {body()}
     </Screen>

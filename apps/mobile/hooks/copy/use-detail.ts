@@ -24,7 +24,7 @@ export function useDetail<Table extends keyof Details>(table: Table, id: string)
   const isAnothers = row !== undefined && 'seenAt' in row && row.pendingOrders === null;
   return {
     row: row as Details[Table] | undefined,
-    error,
+    error: error ?? (row ? caughtUp.error : null),
     updatedAt: isAnothers ? row.seenAt : caughtUp.at,
     refresh: () => void Promise.all([refetch(), catchUp()]),
     refreshing: isFetching,
