@@ -60,6 +60,28 @@ test('the next user of a phone sees nothing of the last', async ({ open, farmer,
   expect(await phone.stored()).not.toContain('Volailles du Sud');
 });
 
+for (const screen of ['order', 'inbox', 'profile'] as const) {
+  test(`after a sign-out from elsewhere on the ${screen}, the next user starts at home`, async ({
+    open,
+    farmer,
+    buyer,
+    rival,
+  }) => {
+    const deal = await orderIn('accepted', farmer, buyer);
+    const paths = { order: `/order/${deal.id}`, inbox: '/notifications', profile: '/profile' };
+    const phone = await open(buyer, paths[screen]);
+    await phone.calls.idle();
+    await ok(
+      buyer.send('PUT', '/me/password', { currentPassword: PASSWORD, newPassword: 'two trucks tonight' }),
+    );
+    await phone.expectWelcome();
+    await phone.enter(rival.me.identifier);
+    await expect(phone.cards).toShow('Remaining 2,900 kg');
+    await expect(phone.title).toHaveText('Browse offers');
+    expect(await phone.stored()).not.toContain('Volailles du Sud');
+  });
+}
+
 test('a clock two years fast signs no one out, and time causes one refresh', async ({
   open,
   farmer,

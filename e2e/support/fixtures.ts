@@ -102,10 +102,10 @@ export const test = base.extend<Fixtures, { workerMarket: Market }>({
       );
       await device.prepare?.(context);
 
-      const page = await context.newPage();
-      const response = await page.goto(path);
+      const phone = new Phone(await context.newPage(), language);
+      const response = await phone.page.goto(path);
       expect(response?.headers()['content-security-policy']).toContain("script-src 'self'");
-      return new Phone(page, language);
+      return phone;
     });
 
     await Promise.all(contexts.map((context) => context.close()));

@@ -4,6 +4,7 @@ import type { Language } from '@poultry-market/domain';
 import { PASSWORD } from '../../apps/server/test/support/traders';
 import { CATALOGUES } from './catalogues';
 import { expect } from './expect';
+import { Calls } from './network';
 
 declare global {
   interface Window {
@@ -34,12 +35,14 @@ export class Phone {
   readonly sheet: Locator;
   readonly cards: Locator;
   readonly bell: Locator;
+  readonly calls: Calls;
 
   constructor(
     readonly page: Page,
     language: Language,
   ) {
     this.words = CATALOGUES[language];
+    this.calls = new Calls(page);
     this.screen = page.getByRole('main');
     this.title = page.getByRole('banner').getByRole('heading');
     this.sheet = page.getByRole('dialog');
@@ -85,6 +88,15 @@ export class Phone {
 
   back() {
     return this.tap(this.words.common.back);
+  }
+
+  /** Turns the wheel over the list until the row is drawn. */
+  async scrollTo(row: Locator) {
+    await this.page.mouse.move(180, 500);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 1000);
+      expect(await row.count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [50], timeout: 60_000 });
   }
 
   async submitCredentials(identifier: string, password: string, action: 'signIn' | 'createAccount') {
