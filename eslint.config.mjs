@@ -97,6 +97,13 @@ const FOR_AWAIT = {
   message: 'The types let any stream be iterated, but not every engine does. Use getReader().',
 };
 
+const STRAY_WRITE = {
+  selector: "MemberExpression[object.name='api'][property.name='send']",
+  message: 'Add it to lib/writes/kinds.ts, which settles it when no answer comes.',
+};
+/** The write path itself, and what the app sends by itself and may safely repeat. */
+const MAY_SEND = ['lib/writes/index.ts', 'lib/push/index.ts', 'hooks/notifications/use-notifications.ts'];
+
 const CLOCK = [
   "NewExpression[callee.name='Date'][arguments.length=0]",
   "[object.name='Date'][property.name='now']",
@@ -146,8 +153,12 @@ export default defineConfig(
     ignores: [...TESTS, ...NODE_IN_MOBILE],
     rules: {
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
-      'no-restricted-syntax': ['error', ...STYLE_TRAPS, FOR_AWAIT],
+      'no-restricted-syntax': ['error', ...STYLE_TRAPS, FOR_AWAIT, STRAY_WRITE],
     },
+  },
+  {
+    files: MAY_SEND.map((file) => `${MOBILE}/${file}`),
+    rules: { 'no-restricted-syntax': ['error', ...STYLE_TRAPS, FOR_AWAIT] },
   },
   {
     files: [`${DOMAIN}/**/*.ts`],

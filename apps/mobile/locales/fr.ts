@@ -16,9 +16,9 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     refresh: 'Actualiser',
     retry: 'Réessayer',
     save: 'Enregistrer',
-    saved: 'Enregistré',
     showMore: 'Afficher plus',
     notSaved: "Ce n'est pas enregistré sur votre téléphone",
+    open: 'Ouvrir',
   },
   units: {
     kg: 'kg',
@@ -121,7 +121,26 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     current: 'Mot de passe actuel',
     new: 'Nouveau mot de passe',
     otherDevices: 'Vos autres appareils seront déconnectés.',
-    changed: 'Mot de passe changé',
+  },
+  signOut: {
+    title: 'Se déconnecter\u00a0?',
+    confirm: 'Oui, me déconnecter',
+    text: 'Vos affaires et leurs numéros quittent ce téléphone. Ils reviennent quand vous vous reconnectez avec votre mot de passe.',
+    offline: 'Vous êtes hors ligne\u00a0: sans réseau, vous ne pourrez pas vous reconnecter.',
+  },
+  farewells: {
+    ended: {
+      title: 'Vous avez été déconnecté',
+      text: 'Votre session a pris fin, peut-être après un changement de mot de passe. Votre compte existe toujours\u00a0: reconnectez-vous.',
+    },
+    deleted: {
+      title: 'Votre compte a été supprimé',
+      text: 'Votre nom, votre téléphone et tout ce que vous avez écrit sont effacés.',
+    },
+    notDeleted: {
+      title: "Rien n'a été supprimé",
+      text: 'Votre session avait déjà pris fin. Reconnectez-vous pour supprimer votre compte.',
+    },
   },
   deletion: {
     title: 'Supprimer votre compte\u00a0?',
@@ -233,12 +252,20 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     rejects_one: '{{count, number}} commande en attente sera refusée',
     rejects_many: '{{count, number}} de commandes en attente seront refusées',
     rejects_other: '{{count, number}} commandes en attente seront refusées',
+    left: 'Il reste {{kg}} à {{price}}',
   },
   offerForm: {
     editTitle: "Modifier l'offre",
     avgWeight: "Poids moyen d'un poulet",
     note: 'Remarque (facultatif)',
-    posted: 'Offre publiée',
+    saveAndClose: "Enregistrer et fermer l'offre",
+    soldAndLeft: 'Vendu\u00a0: {{sold}} · Reste\u00a0: {{left}}',
+    belowSold: 'Le total ne peut pas être inférieur aux {{sold}} déjà vendus',
+    firstStays: {
+      active: 'La première offre reste en vente, avec {{kg}}',
+      paused: 'La première offre reste en pause, avec {{kg}}',
+    },
+    firstStaysAdvice: 'Pour les mêmes poulets, modifiez-la ou fermez-la plutôt.',
   },
   orders: {
     incoming: 'Commandes reçues',
@@ -269,8 +296,6 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     rejectsOthers_one: '{{count, number}} autre commande sera refusée pour stock épuisé.',
     rejectsOthers_many: "{{count, number}} d'autres commandes seront refusées pour stock épuisé.",
     rejectsOthers_other: '{{count, number}} autres commandes seront refusées pour stock épuisé.',
-    rejectWith: 'Refuser\u00a0: {{reason}}',
-    otherReason: 'Donner un autre motif',
     ownWords: 'Avec vos mots (facultatif)',
     again: 'Commander à nouveau (reste {{kg}})',
     othersPending_one: "Vous avez encore {{count, number}} autre commande en cours d'examen",
@@ -279,6 +304,8 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     othersPendingAdvice: "Annulez ce dont vous n'avez plus besoin avant qu'un éleveur ne l'accepte.",
     overtaken: 'Cette commande a changé avant votre confirmation.',
     seeOthers: 'Voir ces commandes',
+    acceptAt: 'Vous acceptez à {{price}}.',
+    acceptAndClose: "Accepter et fermer l'offre",
   },
   orderActions: {
     accept: {
@@ -286,28 +313,24 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
       title: 'Accepter cette commande\u00a0?',
       text: "Chacun verra le téléphone de l'autre. C'est irréversible.",
       confirm: 'Oui, accepter',
-      done: 'Commande acceptée',
     },
     reject: {
       open: 'Refuser',
       title: 'Refuser cette commande\u00a0?',
       text: 'Motif (facultatif)',
       confirm: 'Oui, refuser',
-      done: 'Commande refusée',
     },
     cancel: {
       open: 'Annuler la commande',
       title: 'Annuler cette commande\u00a0?',
       text: "L'éleveur sera prévenu.",
       confirm: 'Oui, annuler',
-      done: 'Commande annulée',
     },
     complete: {
       open: 'Marquer comme terminée',
       title: 'La transaction est terminée\u00a0?',
       text: 'Indiquez-le une fois les poulets chargés.',
       confirm: 'Oui, terminée',
-      done: 'Commande terminée',
     },
   },
   orderForm: {
@@ -317,10 +340,10 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     notReserved: "Rien n'est réservé tant que l'éleveur n'a pas accepté.",
     noFees: "C'est sans frais.",
     confirm: 'Confirmer la commande',
-    sent: 'Commande envoyée',
     before: 'Avant',
     now: 'Maintenant',
     acceptTerms: 'Commander à ces conditions',
+    moved: '{{title}}\u00a0: avant {{before}}, maintenant {{now}}',
   },
   notifications: {
     title: 'Notifications',
@@ -354,6 +377,30 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     discard: 'Quitter',
     stay: 'Rester',
   },
+  writes: {
+    sending: 'Envoi…',
+    checking: 'Vérification…',
+    unknown: "Pas encore de réponse\u00a0: c'est peut-être passé",
+    unknownAdvice: "L'application vérifiera dès le retour du réseau. Elle ne renvoie rien toute seule.",
+    leaveWaiting: 'Me le dire plus tard',
+    unsent: "Ce n'est pas parti",
+    unsentAdvice: "Rien n'a changé. Vous pouvez réessayer.",
+    postOffer: { done: 'Offre publiée', failed: "Votre offre n'a pas été publiée" },
+    changeOffer: { done: 'Offre enregistrée', failed: "La modification de l'offre n'a pas été enregistrée" },
+    closeOffer: { done: 'Offre fermée', failed: "L'offre n'a pas été fermée" },
+    placeOrder: { done: 'Votre commande est envoyée', failed: "Votre commande n'a pas été envoyée" },
+    accept: { done: 'Commande acceptée', failed: "La commande n'a pas été acceptée" },
+    reject: { done: 'Commande refusée', failed: "La commande n'a pas été refusée" },
+    cancel: { done: 'Commande annulée', failed: "La commande n'a pas été annulée" },
+    complete: { done: 'Commande terminée', failed: "La commande n'a pas été marquée terminée" },
+    editProfile: { done: 'Profil enregistré', failed: "Votre profil n'a pas été enregistré" },
+    changePassword: { done: 'Mot de passe changé', failed: "Votre mot de passe n'a pas été changé" },
+    deleteAccount: { done: 'Compte supprimé', failed: "Votre compte n'a pas été supprimé" },
+    markAllRead: {
+      done: 'Tout est marqué comme lu',
+      failed: "Les notifications n'ont pas été marquées comme lues",
+    },
+  },
   unknown: {
     value: 'Autre',
     reason: 'Autre motif',
@@ -364,9 +411,9 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
   failures: {
     network: 'Le serveur ne répond pas. Vérifiez votre réseau et réessayez.',
     unexpected: 'Une erreur est survenue. Réessayez.',
-    unsettled: "Pas de réponse\u00a0: l'envoi a peut-être abouti",
-    unsettledAdvice:
-      'Voici votre dernier envoi. Touchez Réessayer pour le savoir. Il ne comptera jamais deux fois.',
+    wait_one: 'Trop de tentatives. Patientez {{count, number}} minute.',
+    wait_many: 'Trop de tentatives. Patientez {{count, number}} minutes.',
+    wait_other: 'Trop de tentatives. Patientez {{count, number}} minutes.',
   },
   rejectReasons: {
     sold_out: 'Stock épuisé',
@@ -405,6 +452,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     identifier_invalid: 'Saisissez un numéro marocain ou une adresse e-mail',
     password_length: 'Un mot de passe compte 8 à 128 caractères',
     password_common: 'Ce mot de passe est trop facile à deviner. Choisissez-en un autre.',
+    below_sold: 'Le total ne peut pas être inférieur à ce qui est déjà vendu',
   },
   errors: {
     invalid_input: 'Certaines informations ne sont pas valides',
@@ -431,5 +479,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     internal: 'Une erreur est survenue sur le serveur',
     unavailable: 'Le service est indisponible. Réessayez bientôt.',
     update_required: "Mettez l'application à jour",
+    stock_changed: 'Le stock a changé\u00a0: cette commande prend maintenant tout ce qui reste',
+    request_abandoned: "Ce n'est pas parti",
   },
 };

@@ -21,6 +21,8 @@ export const ERRORS = {
   },
   total_below_sold: { status: 409, message: 'The total cannot be less than the kg already sold' },
   invalid_transition: { status: 409, message: 'The status of this order no longer allows that' },
+  stock_changed: { status: 409, message: 'The stock has changed: this order now takes all that is left' },
+  request_abandoned: { status: 409, message: 'This request was given up before it arrived' },
   too_large: { status: 413, message: 'The request is too large' },
   idempotency_key_reused: { status: 422, message: 'This request was already sent with other details' },
   update_required: { status: 426, message: 'Update the app' },

@@ -9,6 +9,7 @@ export * from './number-format';
 export * from './offer-rules';
 export * from './order-rules';
 export * from './outcomes';
+export * from './patch';
 export * from './problems';
 export * from './regions';
 export * from './rejections';

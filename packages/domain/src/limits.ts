@@ -17,6 +17,9 @@ export const LIMITS = {
 
 export const DEFAULT_PAGE_SIZE = 20;
 
+/** How long the server remembers an idempotency key. */
+export const REQUEST_KEY_DAYS = 30;
+
 export function isWithin(value: number, range: Range): boolean {
   return value >= range.min && value <= range.max;
 }

@@ -2,6 +2,7 @@ import { isAvailableDateAllowed, type PlainDate } from './dates';
 import { allow, type Decision, refuse } from './errors';
 import { changeOffers } from './order-rules';
 import type { OfferRecord, Outcome } from './outcomes';
+import { patchBetween } from './patch';
 import type { NewOffer, OfferPatch } from './schemas/offers';
 import { soldKg, statusWithStock } from './stock';
 
@@ -12,17 +13,6 @@ export type Terms = Pick<NewOffer, TermField>;
 
 export function changedTerms(before: Terms, after: Terms): TermField[] {
   return TERM_FIELDS.filter((field) => before[field] !== after[field]);
-}
-
-/** The part of `wanted` that differs from the offer. Sending only this never undoes another device's change. */
-export function patchBetween(offer: Required<OfferPatch>, wanted: OfferPatch): OfferPatch {
-  return Object.fromEntries(
-    Object.entries(wanted).filter(([field, value]) => value !== offer[field as keyof OfferPatch]),
-  );
-}
-
-export function isPatchApplied(patch: OfferPatch, offer: Required<OfferPatch>): boolean {
-  return Object.keys(patchBetween(offer, patch)).length === 0;
 }
 
 /** While it holds, only the note, the date and the status may change. */
@@ -67,7 +57,7 @@ export function decideOfferChange(
   }
   const remainingKg = wanted.totalKg - soldKg(offer);
   if (remainingKg < 0) return refuse('total_below_sold');
-  if (isPatchApplied(wanted, offer)) return allow({});
+  if (Object.keys(patchBetween(offer, wanted)).length === 0) return allow({});
 
   const status = statusWithStock(wanted.status, remainingKg);
   const termsVersion = offer.termsVersion + (termsMove ? 1 : 0);

@@ -13,6 +13,7 @@ export const FIELD_PROBLEMS = {
   kg_whole: 'Type whole kg, with no decimals. Example: 3500',
   kg_unreadable: 'Type one quantity, in kg. Example: 3500',
   over_remaining: 'That is more than the kg left',
+  below_sold: 'The total cannot be less than the kg already sold',
   correction_too_low: 'An offer holds at least 50 kg, sold kg included. Close it instead.',
   correction_too_high: 'An offer holds at most 100,000 kg, sold kg included. Post a new offer for the rest.',
   date_invalid: 'Choose a real date',

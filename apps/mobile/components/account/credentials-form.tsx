@@ -1,45 +1,31 @@
-import { type Credentials, loginBody, registerBody } from '@poultry-market/domain';
-import { type ReactElement, useRef, useState } from 'react';
+import { loginBody, registerBody } from '@poultry-market/domain';
+import { type ReactElement, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { FormBody, Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
+import { useAttempt } from '@/hooks/writes/use-attempt';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
-import { isOutcomeUnknown } from '@/lib/api/failures';
 import { ForgotPassword } from './forgot-password';
-
-/** After a lost reply the account may exist already, and then signing in is the way to finish. */
-function useRegistration(): (credentials: Credentials) => Promise<void> {
-  const { register, signIn } = useSession();
-  const mayExist = useRef(false);
-  return async (credentials) => {
-    try {
-      await register(credentials);
-    } catch (error) {
-      mayExist.current ||= isOutcomeUnknown(error);
-      if (!mayExist.current || isOutcomeUnknown(error)) throw error;
-      await signIn(credentials).catch(() => Promise.reject(error));
-    }
-  };
-}
 
 export function CredentialsForm({ startNew }: { startNew: boolean }): ReactElement {
   // Switched in place, so that what was typed stays.
   const [newAccount, setNewAccount] = useState(startNew);
   const { t } = useWords();
-  const { signIn } = useSession();
-  const register = useRegistration();
+  const { signIn, register } = useSession();
+  const attempt = useAttempt(newAccount ? register : signIn);
   const form = useSchemaForm({
     schema: newAccount ? registerBody : loginBody,
     initial: { identifier: '', password: '' },
-    save: newAccount ? register : signIn,
+    save: attempt.submit,
+    progress: attempt,
   });
   const title = t(newAccount ? 'auth.createAccount' : 'auth.signIn');
   const footer = (
-    <ActionBar error={form.error}>
-      <Button label={title} onPress={form.submit} busy={form.busy} />
+    <ActionBar progress={form}>
+      <Button label={title} onPress={form.submit} busy={form.locked} />
     </ActionBar>
   );
   return (
@@ -65,7 +51,11 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
         <Button
           variant="link"
           label={t(newAccount ? 'auth.haveAccount' : 'auth.needAccount')}
-          onPress={() => setNewAccount(!newAccount)}
+          disabled={form.locked}
+          onPress={() => {
+            form.clear();
+            setNewAccount(!newAccount);
+          }}
         />
       </FormBody>
     </Screen>

@@ -5,13 +5,12 @@ import { Trash2 } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { useSession } from '@/context/session';
 import { useCounts } from '@/hooks/account/use-account';
-import { useAttempt } from '@/hooks/writes/use-attempt';
+import { useWrite } from '@/hooks/writes/use-write';
 
 export function DeleteAccountSheet({ role, onClose }: { role: Role; onClose: () => void }): ReactElement {
   const { t } = useWords();
-  const deletion = useAttempt(useSession().deleteAccount);
+  const deletion = useWrite('deleteAccount');
   const accepted = useCounts()?.orders.accepted ?? 0;
   return (
     <ConfirmSheet
@@ -19,7 +18,7 @@ export function DeleteAccountSheet({ role, onClose }: { role: Role; onClose: () 
       icon={Trash2}
       tone="danger"
       confirmLabel={t('deletion.confirm')}
-      submission={deletion}
+      submission={{ ...deletion, submit: () => deletion.submit(undefined) }}
       onClose={onClose}
     >
       {accepted > 0 && (

@@ -4,23 +4,18 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { KeyRound } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useChangePassword } from '@/hooks/account/use-account';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { useWrite } from '@/hooks/writes/use-write';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useWords();
-  const toast = useToast();
-  const changePassword = useChangePassword();
+  const write = useWrite('changePassword', '', onClose);
   const form = useSchemaForm({
     schema: passwordBody,
     initial: { currentPassword: '', newPassword: '' },
-    save: async (change) => {
-      await changePassword(change);
-      toast(t('password.changed'));
-      onClose();
-    },
+    save: write.submit,
+    progress: write,
   });
   return (
     <ConfirmSheet
@@ -33,12 +28,14 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
     >
       <TextField
         control={form.control}
+        locked={form.locked}
         name="currentPassword"
         kind="password"
         label={t('password.current')}
       />
       <TextField
         control={form.control}
+        locked={form.locked}
         name="newPassword"
         kind="newPassword"
         label={t('password.new')}

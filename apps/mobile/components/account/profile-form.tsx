@@ -1,7 +1,6 @@
-import { formatPhone, type Me, profileForm, readPhone } from '@poultry-market/domain';
+import { formatPhone, type Me, patchBetween, profileForm, readPhone } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
 import { ChoiceField, PickerField } from '@/components/ui/choice-field';
 import { Truck, Warehouse } from '@/components/ui/icons';
 import { LeaveGuard } from '@/components/ui/leave-guard';
@@ -9,18 +8,19 @@ import { FormBody, Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
-import { useSession } from '@/context/session';
 import { useProfileRefresh } from '@/hooks/account/use-account';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { useWrite } from '@/hooks/writes/use-write';
 import { regionChoices } from './region-choices';
+import { SignOutButton } from './sign-out-button';
 
 /** Onboarding while the user has no role, and Edit profile afterwards. */
 export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { saveProfile, signOut } = useSession();
   useProfileRefresh();
   const onboarding = user.role === null;
+  const write = useWrite(onboarding ? 'onboard' : 'editProfile', '', onSaved);
   const phone = user.phone ?? readPhone(user.identifier);
   const form = useSchemaForm({
     schema: profileForm,
@@ -31,9 +31,11 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
       phone: phone ? formatPhone(phone) : '',
     },
     follows: true,
-    save: (profile) => saveProfile(profile).then(onSaved),
+    progress: write,
+    // Only what was edited is sent, so a change made on another phone holds.
+    save: (profile) => write.submit(onboarding ? profile : patchBetween(user, profile)),
   });
-  const { control } = form;
+  const field = { control: form.control, locked: form.locked };
   const roles = [
     { value: 'farmer', label: t('roles.farmer'), detail: t('onboarding.farmerDetail'), icon: Warehouse },
     {
@@ -44,7 +46,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
     },
   ];
   const footer = (
-    <ActionBar writes error={form.error}>
+    <ActionBar writes progress={form}>
       <SubmitButton label={t(onboarding ? 'onboarding.finish' : 'common.save')} submission={form} />
     </ActionBar>
   );
@@ -52,7 +54,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
     <Screen title={t(onboarding ? 'onboarding.title' : 'profile.edit')} back={!onboarding}>
       <FormBody footer={footer}>
         <TextField
-          control={control}
+          {...field}
           name="displayName"
           kind="name"
           label={t('profile.name')}
@@ -60,7 +62,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
         />
         {onboarding && (
           <ChoiceField
-            control={control}
+            {...field}
             name="role"
             label={t('onboarding.role')}
             hint={t('onboarding.roleHint')}
@@ -68,22 +70,22 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
           />
         )}
         <PickerField
-          control={control}
+          {...field}
           name="region"
           label={t('profile.region')}
           placeholder={t('common.choose')}
           choices={regionChoices(words, user.region)}
         />
         <TextField
-          control={control}
+          {...field}
           name="phone"
           kind="phone"
           label={t('profile.phone')}
           hint={t('profile.phoneHint')}
         />
-        {onboarding && <Button variant="link" label={t('profile.signOut')} onPress={() => void signOut()} />}
+        {onboarding && <SignOutButton variant="link" />}
       </FormBody>
-      {!onboarding && <LeaveGuard dirty={form.dirty} sending={form.running} />}
+      {!onboarding && <LeaveGuard form={form} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { ConnectHint } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { IconTile } from '@/components/ui/icon';
-import { KeyRound, LogOut, Pencil, Trash2, Truck, Warehouse } from '@/components/ui/icons';
+import { KeyRound, Pencil, Trash2, Truck, Warehouse } from '@/components/ui/icons';
 import { Card, FactRow } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -17,11 +17,12 @@ import { DeleteAccountSheet } from './delete-account-sheet';
 import { PasswordSheet } from './password-sheet';
 import { LanguagePicker, ThemePicker } from './preference-pickers';
 import { PrivacyNotice } from './privacy-notice';
+import { SignOutButton } from './sign-out-button';
 
 export function Profile(): ReactElement | null {
   const words = useWords();
   const { t } = words;
-  const { user, signOut } = useSession();
+  const { user } = useSession();
   useProfileRefresh();
   const [sheet, setSheet] = useState<'password' | 'delete' | null>(null);
   if (!user?.role || !user.displayName || !user.region || !user.phone) return null;
@@ -64,7 +65,7 @@ export function Profile(): ReactElement | null {
           onPress={() => setSheet('password')}
         />
         <PrivacyNotice variant="outline" />
-        <Button variant="outline" icon={LogOut} label={t('profile.signOut')} onPress={() => void signOut()} />
+        <SignOutButton variant="outline" />
         <Button
           variant="caution"
           writes

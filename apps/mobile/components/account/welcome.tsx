@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Hen } from '@/components/ui/hen';
 import { IconTile } from '@/components/ui/icon';
 import { Banknote, Truck, Warehouse } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/notice';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
+import { currentFarewell, onFarewell } from '@/lib/session/farewell';
 import { LanguagePicker } from './preference-pickers';
 import { PrivacyNotice } from './privacy-notice';
 
@@ -20,8 +22,17 @@ const POINTS = [
 
 export function Welcome(): ReactElement {
   const { t } = useWords();
+  const farewell = useSyncExternalStore(onFarewell, currentFarewell);
+  const reason = farewell && (
+    <Notice
+      tone={farewell === 'deleted' ? 'muted' : 'warning'}
+      title={t(`farewells.${farewell}.title`)}
+      text={t(`farewells.${farewell}.text`)}
+      urgent
+    />
+  );
   const footer = (
-    <ActionBar>
+    <ActionBar summary={reason}>
       <Button variant="outline" label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
       <Button label={t('auth.signIn')} onPress={() => router.navigate('/sign-in')} />
     </ActionBar>

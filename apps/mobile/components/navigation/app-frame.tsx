@@ -6,8 +6,10 @@ import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { ScreenNews } from '@/components/ui/screen';
 import { Surface } from '@/components/ui/surface';
 import { ToastProvider } from '@/components/ui/toast';
+import { WriteNews, WriteToasts } from '@/components/writes/write-news';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
 import { FONT_FAMILIES } from '@/lib/look/typography';
@@ -16,6 +18,8 @@ const FONTS = {
   [FONT_FAMILIES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },
   [FONT_FAMILIES.heavy]: { uri: IBMPlexSansArabic_700Bold, display: FontDisplay.SWAP },
 };
+
+const NEWS = <WriteNews />;
 
 /** Fonts, colours, direction and a centred column around every screen. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
@@ -41,7 +45,10 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
           <Surface>
             <View className="flex-1 bg-muted">
               <View className="w-full max-w-column flex-1 self-center bg-background">
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <ScreenNews value={NEWS}>{children}</ScreenNews>
+                  <WriteToasts />
+                </ToastProvider>
               </View>
             </View>
           </Surface>

@@ -3,14 +3,15 @@ import { ListScreen } from '@/components/navigation/list-screen';
 import { ConnectHint } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { BellOff, CheckCheck, Inbox as InboxIcon } from '@/components/ui/icons';
-import { FailureNotice, Notice } from '@/components/ui/notice';
+import { Notice, ProgressNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
+import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
 import { useList } from '@/hooks/copy/use-list';
-import { markAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
+import { useUnreadCount } from '@/hooks/notifications/use-notifications';
 import { useNotificationPermission } from '@/hooks/notifications/use-push';
-import { useAttempt } from '@/hooks/writes/use-attempt';
+import { useWrite } from '@/hooks/writes/use-write';
 import { inboxList } from '@/lib/copy/lists';
 import { NotificationRow } from './notification-row';
 
@@ -34,19 +35,17 @@ function PermissionBanner(): ReactElement | null {
 
 function MarkAllRead(): ReactElement | null {
   const { t } = useWords();
-  const { submit, busy, error } = useAttempt(markAllRead);
+  const write = useWrite('markAllRead');
   return useUnreadCount() === 0 ? null : (
     <>
-      <Button
-        writes
+      <SubmitButton
         variant="tinted"
         icon={CheckCheck}
         label={t('notifications.markAllRead')}
-        busy={busy}
-        onPress={submit}
+        submission={{ ...write, submit: () => write.submit(undefined) }}
       />
       <ConnectHint />
-      <FailureNotice error={error} />
+      <ProgressNotice progress={write} />
     </>
   );
 }

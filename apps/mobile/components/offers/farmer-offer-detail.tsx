@@ -11,8 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/writes/use-attempt';
-import { useChangeOffer } from '@/hooks/offers/use-offers';
+import { useWrite } from '@/hooks/writes/use-write';
 import { offerText } from '@/lib/i18n/shared-text';
 import { OfferFacts } from './offer-facts';
 import { OfferHeadline } from './offer-headline';
@@ -65,16 +64,21 @@ function QuickEdits({
 
 function ManageBar({ offer, onCloseOffer }: { offer: Offer; onCloseOffer: () => void }): ReactElement {
   const { t } = useWords();
-  const change = useChangeOffer(offer.id);
   const paused = offer.status === 'paused';
-  const toggle = useAttempt(() => change({ status: paused ? 'active' : 'paused' }));
+  const toggle = useWrite('pauseOrResume', offer.id);
   return (
-    <ActionBar writes error={toggle.error}>
+    <ActionBar writes progress={toggle}>
       <SubmitButton
+        // A new status is a new button, so a second tap cannot undo the change.
+        key={offer.status}
         variant="outline"
         icon={paused ? Play : Pause}
         label={t(paused ? 'offer.resume' : 'offer.pause')}
-        submission={toggle}
+        submission={{
+          ...toggle,
+          canRetry: false,
+          submit: () => toggle.submit({ status: paused ? 'active' : 'paused' }),
+        }}
       />
       <Button
         writes
@@ -99,8 +103,7 @@ export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
       <PostAgain offer={offer} variant="primary" />
     </ActionBar>
   ) : (
-    // A new status is a new bar, so neither a second tap nor a retry can undo the change.
-    <ManageBar key={offer.status} offer={offer} onCloseOffer={() => setSheet('close')} />
+    <ManageBar offer={offer} onCloseOffer={() => setSheet('close')} />
   );
   return (
     <ScrollBody footer={understood ? footer : <UpdateBar />}>

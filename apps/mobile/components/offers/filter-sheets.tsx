@@ -20,7 +20,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
 import type { BrowseControls } from '@/hooks/offers/use-browse-filters';
-import { useGroups } from '@/hooks/offers/use-offers';
+import { useGroups } from '@/hooks/offers/use-groups';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 
 type FilterSheetProps = Pick<BrowseControls, 'filters' | 'change'> & { onClose: () => void };
@@ -101,7 +101,7 @@ export function WeightFilter({ filters, change, onClose }: FilterSheetProps): Re
   const classes = WEIGHT_CLASSES.map((value) => ({ value, label: t(`weightClasses.${value}`) }));
   const choices = useCountedChoices(filters, 'weightClass', t('browse.anyWeight'), classes);
 
-  async function apply({ minKg, maxKg }: WeightRange): Promise<void> {
+  function apply({ minKg, maxKg }: WeightRange): void {
     change({ minKg, maxKg });
     onClose();
   }
@@ -121,7 +121,7 @@ export function WeightFilter({ filters, change, onClose }: FilterSheetProps): Re
         label={t('offer.avgWeight')}
         choices={choices}
         selected={words.weightRange(filters) === null ? ANY : (presetOf(filters) ?? null)}
-        onSelect={(name) => void apply(name === ANY ? {} : WEIGHT_CLASS_RANGES[name])}
+        onSelect={(name) => apply(name === ANY ? {} : WEIGHT_CLASS_RANGES[name])}
       />
       <Row>
         {(['minKg', 'maxKg'] as const).map((end) => (

@@ -1,6 +1,6 @@
 import { REGION_CODES, summariseGroups } from '@poultry-market/domain';
 import { useWords } from '@/context/language';
-import { useGroups } from '@/hooks/offers/use-offers';
+import { useGroups } from '@/hooks/offers/use-groups';
 
 /** Today's asking prices in a region, and how many offers stand behind them. */
 export function useMarketHint(chosen: string): string | null {

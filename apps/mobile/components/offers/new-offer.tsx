@@ -1,24 +1,24 @@
 import { type FormText, type NewOffer, type Offer, offerForm } from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { useToast } from '@/components/ui/toast';
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui/notice';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
-import { usePostOffer } from '@/hooks/offers/use-offers';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { useWrite } from '@/hooks/writes/use-write';
 import { today } from '@/lib/device/plain-date';
 import { offerAsTyped, OfferForm } from './offer-form';
 
 /** Blank, or filled in from an earlier offer to post it again. */
 export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
   const words = useWords();
-  const toast = useToast();
+  const { t } = words;
   const { homeRegion } = useTrader();
-  const { unsettled, create } = usePostOffer();
-  const [restored] = useState(unsettled);
+  const write = useWrite('postOffer', '', ({ wasUnknown, resultId }) =>
+    wasUnknown ? router.replace(`/offer/${resultId}`) : router.dismissTo('/my-offers?tab=active'),
+  );
 
   function initial(): FormText<NewOffer> {
-    if (restored) return offerAsTyped(restored, words);
     const availableFrom = earlier && earlier.availableFrom > today() ? earlier.availableFrom : today();
     if (earlier) return offerAsTyped({ ...earlier, availableFrom }, words);
     return {
@@ -35,13 +35,16 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
   const form = useSchemaForm({
     schema: offerForm(today()),
     initial: initial(),
-    follows: unsettled === null,
-    unsettled,
-    save: async (offer) => {
-      await create(offer);
-      toast(words.t('offerForm.posted'));
-      router.dismissTo('/my-offers?tab=active');
-    },
+    follows: true,
+    progress: write,
+    save: write.submit,
   });
-  return <OfferForm form={form} />;
+  const warning = earlier && earlier.status !== 'closed' && (
+    <Notice
+      tone="warning"
+      title={t(`offerForm.firstStays.${earlier.status}`, { kg: words.kg(earlier.remainingKg) })}
+      text={t('offerForm.firstStaysAdvice')}
+    />
+  );
+  return <OfferForm form={form} warning={warning} />;
 }

@@ -12,7 +12,7 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { ChoiceField, PickerField } from '@/components/ui/choice-field';
 import { DateField } from '@/components/ui/date-field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { UnsettledNotice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { FormBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
@@ -39,12 +39,16 @@ interface WatchingFieldProps {
   locked: boolean;
 }
 
-function QuantityField(field: WatchingFieldProps): ReactElement {
+function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: number }): ReactElement {
   const words = useWords();
   const [typedKg, typedWeight] = useWatch({ control: field.control, name: ['totalKg', 'avgWeightKg'] });
   const kg = typedKilos.safeParse(typedKg).data;
   const weight = typedBirdWeight.safeParse(typedWeight).data;
-  const hint = kg && weight ? words.kgInBirds(kg, weight) : null;
+  const sold = words.kg(soldKg);
+  const hint = [
+    kg && weight && words.kgInBirds(kg, weight),
+    soldKg > 0 && words.t('offerForm.soldAndLeft', { sold, left: words.kg(Math.max(0, (kg ?? 0) - soldKg)) }),
+  ];
   return (
     <TextField
       {...field}
@@ -52,7 +56,8 @@ function QuantityField(field: WatchingFieldProps): ReactElement {
       kind="whole"
       label={words.t('offer.total')}
       unit={words.t('units.kg')}
-      hint={hint}
+      hint={hint.filter(Boolean).join('\n')}
+      problemTexts={{ below_sold: words.t('offerForm.belowSold', { sold }) }}
     />
   );
 }
@@ -76,23 +81,30 @@ interface OfferFormProps extends PropsWithChildren {
   form: SchemaForm<FormText<NewOffer>, NewOffer>;
   /** Pending orders hold everything but the date and the note. */
   termsLocked?: boolean;
+  /** Why nothing can be edited. */
+  frozenBy?: string;
+  soldKg?: number;
+  saveLabel?: string;
+  /** Stays in view above Save. */
+  warning?: ReactElement | false;
 }
 
-export function OfferForm({ form, termsLocked = false, children }: OfferFormProps): ReactElement {
+export function OfferForm(props: OfferFormProps): ReactElement {
+  const { form, termsLocked = false, frozenBy, soldKg = 0, saveLabel, warning, children } = props;
   const words = useWords();
   const { t } = words;
   const { homeRegion } = useTrader();
-  const free = { control: form.control, locked: form.locked };
-  const term = { control: form.control, locked: form.locked || termsLocked };
-  const footer = (
-    <ActionBar
-      writes={!form.unsettled}
-      error={form.unsettled ? null : form.error}
-      summary={form.unsettled && <UnsettledNotice />}
-    >
-      <SubmitButton label={t('common.save')} submission={form} />
-    </ActionBar>
-  );
+  const locked = form.locked || frozenBy !== undefined;
+  const free = { control: form.control, locked };
+  const term = { control: form.control, locked: locked || termsLocked };
+  const footer =
+    frozenBy && !form.locked ? (
+      <ActionBar summary={<Notice tone="muted" title={frozenBy} urgent />} />
+    ) : (
+      <ActionBar writes progress={form} summary={warning}>
+        <SubmitButton key={saveLabel} label={saveLabel ?? t('common.save')} submission={form} />
+      </ActionBar>
+    );
   return (
     <FormBody footer={footer}>
       {children}
@@ -103,7 +115,7 @@ export function OfferForm({ form, termsLocked = false, children }: OfferFormProp
         label={t('offerForm.avgWeight')}
         unit={t('units.kg')}
       />
-      <QuantityField {...term} />
+      <QuantityField {...term} soldKg={soldKg} />
       <PriceField {...term} />
       <ChoiceField
         {...term}
@@ -120,7 +132,7 @@ export function OfferForm({ form, termsLocked = false, children }: OfferFormProp
       />
       <DateField {...free} name="availableFrom" label={t('offer.availableFrom')} />
       <TextField {...free} name="note" kind="message" label={t('offerForm.note')} />
-      <LeaveGuard dirty={form.dirty && !form.unsettled} sending={form.running} />
+      <LeaveGuard form={{ dirty: form.dirty, locked }} />
     </FormBody>
   );
 }

@@ -1,15 +1,14 @@
 import {
   isLockedByOrders,
   type Offer,
-  type OfferPatch,
   priceForm,
   remainingForm,
   soldKg,
-  totalForRemaining,
   typedKilos,
 } from '@poultry-market/domain';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { PendingLines } from '@/components/orders/pending-lines';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/confirm-sheet';
 import { Banknote, Lock, Weight } from '@/components/ui/icons';
@@ -17,11 +16,9 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/writes/use-attempt';
-import { useChangeOffer } from '@/hooks/offers/use-offers';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { useWrite } from '@/hooks/writes/use-write';
 import { useMarketHint } from './market-hint';
 import { PendingLock } from './pending-lock';
 
@@ -32,46 +29,45 @@ interface OfferSheetProps {
   onClose: () => void;
 }
 
-function useSaveAndClose({ offer, onClose }: OfferSheetProps): (patch: OfferPatch) => Promise<void> {
-  const { t } = useWords();
-  const toast = useToast();
-  const change = useChangeOffer(offer.id);
-  return async (patch) => {
-    const { status } = await change(patch);
-    toast(t(status === 'closed' ? 'rejectReasons.offer_closed' : 'common.saved'));
-    onClose();
-  };
-}
-
-function useCloseSheet(props: OfferSheetProps): ConfirmSheetProps {
-  const { t } = useWords();
-  const save = useSaveAndClose(props);
-  const count = props.offer.pendingOrders ?? 0;
+function useCloseSheet({ offer, onClose }: OfferSheetProps): ConfirmSheetProps {
+  const words = useWords();
+  const { t } = words;
+  const write = useWrite('closeOffer', offer.id, onClose);
+  const count = offer.pendingOrders ?? 0;
   return {
     title: t('closeOffer.title'),
     icon: Lock,
     tone: 'danger',
     confirmLabel: t('closeOffer.confirm'),
-    submission: useAttempt(() => save({ status: 'closed' })),
-    onClose: props.onClose,
+    terms: String(count),
+    submission: { ...write, submit: () => write.submit({ status: 'closed' }) },
+    onClose,
     children: (
       <>
-        {count > 0 && <Notice tone="warning" title={t('closeOffer.rejects', { count })} />}
+        <Text variant="strong">
+          {t('closeOffer.left', { kg: words.kg(offer.remainingKg), price: words.price(offer.pricePerKgMad) })}
+        </Text>
+        {count > 0 && (
+          <Notice tone="warning" title={t('closeOffer.rejects', { count })}>
+            <PendingLines offerId={offer.id} />
+          </Notice>
+        )}
         <Text>{t('closeOffer.text')}</Text>
       </>
     ),
   };
 }
 
-function PriceSheet(props: OfferSheetProps): ReactElement {
-  const { offer, onClose } = props;
+function PriceSheet({ offer, onClose }: OfferSheetProps): ReactElement {
   const words = useWords();
   const { t } = words;
+  const write = useWrite('changePrice', offer.id, onClose);
   const form = useSchemaForm({
     schema: priceForm,
     initial: { pricePerKgMad: words.editable(offer.pricePerKgMad) },
     follows: true,
-    save: useSaveAndClose(props),
+    save: write.submit,
+    progress: write,
   });
   const hint = useMarketHint(offer.region);
   return (
@@ -101,13 +97,15 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
   const { offer, onClose } = props;
   const words = useWords();
   const { t } = words;
-  const save = useSaveAndClose(props);
+  const write = useWrite('correctRemaining', offer.id, onClose);
   const schema = remainingForm(offer);
   const form = useSchemaForm({
     schema,
     initial: { remainingKg: words.editable(offer.remainingKg) },
     follows: true,
-    save: ({ remainingKg }) => save({ totalKg: totalForRemaining(offer, remainingKg) }),
+    checkedAgainst: soldKg(offer),
+    save: write.submit,
+    progress: write,
   });
   const typed = useWatch({ control: form.control, name: 'remainingKg' });
   const kg = typedKilos.safeParse(typed).data;
@@ -121,7 +119,7 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
     <ConfirmSheet
       title={t('offer.correctRemaining')}
       icon={Weight}
-      confirmLabel={t('common.save')}
+      confirmLabel={t(kg === 0 && !mustClose ? 'offerForm.saveAndClose' : 'common.save')}
       submission={form}
       dirty={form.dirty}
       onClose={onClose}

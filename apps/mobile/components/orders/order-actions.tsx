@@ -12,10 +12,9 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Ban, Check, CheckCheck, Truck, X } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
-import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/writes/use-attempt';
-import { useOrderAction } from '@/hooks/orders/use-orders';
+import { useWriteIn } from '@/hooks/writes/use-write';
+import { isUnderWay } from '@/lib/writes/write';
 import { noLongerFits } from './order-card';
 import { OrderSheet } from './order-sheets';
 
@@ -25,24 +24,6 @@ const BUTTONS: Record<OrderAction, Pick<ButtonProps, 'variant' | 'icon'>> = {
   cancel: { variant: 'caution', icon: Ban },
   complete: { variant: 'outline', icon: CheckCheck },
 };
-
-function DoesNotFitBar({ order, onOtherReason }: { order: Order; onOtherReason: () => void }): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const act = useOrderAction(order);
-  const rejection = useAttempt(() => act('reject', { reasonCode: 'not_enough_left' }));
-  const reason = t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) });
-  return (
-    <ActionBar
-      writes
-      error={rejection.error}
-      summary={<Notice tone="danger" title={t('errors.not_enough_quantity')} />}
-    >
-      <SubmitButton variant="danger" label={t('order.rejectWith', { reason })} submission={rejection} />
-      <Button writes variant="link" label={t('order.otherReason')} onPress={onOtherReason} />
-    </ActionBar>
-  );
-}
 
 function OrderAgainBar({ order }: { order: Order }): ReactElement {
   const words = useWords();
@@ -65,14 +46,19 @@ export function OrderActions({ order, role }: { order: Order; role: Role }): Rea
   const [sheet, setSheet] = useState<OrderAction | null>(null);
 
   function bar(): ReactElement | null {
-    if (role === 'farmer' && noLongerFits(order))
-      return <DoesNotFitBar order={order} onOtherReason={() => setSheet('reject')} />;
     if (role === 'wholesaler' && order.status === 'rejected' && order.offer.status === 'active')
       return <OrderAgainBar order={order} />;
+    const tooLarge = role === 'farmer' && noLongerFits(order);
     // The main action comes last, under the thumb.
-    const actions = availableActions(order.status, role).reverse();
+    const actions = availableActions(order.status, role)
+      .filter((action) => !(tooLarge && action === 'accept'))
+      .reverse();
+    const reason = t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) });
     return actions.length === 0 ? null : (
-      <ActionBar writes>
+      <ActionBar
+        writes
+        summary={tooLarge && <Notice tone="danger" title={t('errors.not_enough_quantity')} text={reason} />}
+      >
         {actions.map((action) => (
           <Button
             key={action}
@@ -87,7 +73,8 @@ export function OrderActions({ order, role }: { order: Order; role: Role }): Rea
   }
 
   // The order may move under an open sheet: by this very action, told by a live event, or by the other party.
-  const stillPossible = sheet !== null && availableActions(order.status, role).includes(sheet);
+  const underWay = isUnderWay(useWriteIn(sheet && { kind: sheet, subject: order.id }));
+  const stillPossible = sheet !== null && (underWay || availableActions(order.status, role).includes(sheet));
   const overtaken = sheet !== null && !stillPossible && !hasTakenEffect(sheet, order.status);
   return (
     <>

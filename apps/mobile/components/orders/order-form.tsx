@@ -17,14 +17,14 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Calendar, MapPin, Scale, Send } from '@/components/ui/icons';
 import { IconLine, Spread } from '@/components/ui/layout';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { Notice, UnsettledNotice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { FormBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import type { SchemaForm } from '@/hooks/writes/use-schema-form';
-import { TermsChangedSheet } from './terms-changed-sheet';
+import { MovedTermsNotice, MovedTermsSheet } from './moved-terms';
 import { useOrderForm } from './use-order-form';
 
 /** From a pickup's load to a truck's. */
@@ -99,19 +99,19 @@ function LiveTotal({ form, offer }: PartProps): ReactElement {
 export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { form, terms, change, dismissChange } = useOrderForm(live);
-  const offer = { ...terms, remainingKg: live.remainingKg };
+  const { form, seen, moved, askingKg, dismissQuestion } = useOrderForm(live);
+  const offer = { ...seen, farmer: live.farmer, remainingKg: live.remainingKg };
   const summary = (
     <>
+      {askingKg === null && <MovedTermsNotice moved={moved} />}
       <LiveTotal form={form} offer={offer} />
-      {form.unsettled && <UnsettledNotice />}
     </>
   );
   const footer =
     (live.myPendingOrderId || live.status !== 'active' || !isUnderstood(live)) && !form.locked ? (
       <OrderBar offer={live} />
     ) : (
-      <ActionBar writes={!form.unsettled} error={form.unsettled ? null : form.error} summary={summary}>
+      <ActionBar writes progress={askingKg === null ? form : undefined} summary={summary}>
         <SubmitButton icon={Send} label={t('orderForm.confirm')} submission={form} />
       </ActionBar>
     );
@@ -123,7 +123,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         <Spread>
           <IconLine icon={MapPin} text={words.region(offer.region)} />
           <IconLine icon={Scale} text={words.scale(offer.scaleType)} />
-          <IconLine icon={Calendar} text={words.availability(live.availableFrom)} />
+          <IconLine icon={Calendar} text={words.availability(offer.availableFrom)} />
         </Spread>
       </View>
       <Quantity form={form} offer={offer} />
@@ -135,8 +135,16 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         label={t('orderForm.message')}
         locked={form.locked}
       />
-      <LeaveGuard dirty={form.dirty && !form.unsettled} sending={form.running} />
-      {change && <TermsChangedSheet {...change} submission={form} onClose={dismissChange} />}
+      <LeaveGuard form={form} />
+      {askingKg !== null && (
+        <MovedTermsSheet
+          seen={seen}
+          current={live}
+          requestedKg={askingKg}
+          submission={form}
+          onClose={dismissQuestion}
+        />
+      )}
     </FormBody>
   );
 }

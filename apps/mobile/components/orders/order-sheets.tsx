@@ -1,28 +1,29 @@
 import {
-  decideOrderAction,
+  fitsStock,
   type Order,
   type OrderAction,
   READY_REASONS,
   rejectForm,
-  type RejectInput,
+  stockAfterSale,
 } from '@poultry-market/domain';
-import type { ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ChoiceField } from '@/components/ui/choice-field';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/confirm-sheet';
 import { Ban, CheckCheck, CircleCheck, CircleX } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/notice';
+import { Quote } from '@/components/ui/quote';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { useAttempt } from '@/hooks/writes/use-attempt';
-import { useOrderAction } from '@/hooks/orders/use-orders';
+import { isBusy } from '@/hooks/writes/submission';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { useWrite } from '@/hooks/writes/use-write';
 import { noLongerFits } from './order-card';
 import { OrderTotals } from './order-totals';
+import { PendingLines } from './pending-lines';
 
-interface OrderSheetProps {
-  action: OrderAction;
+interface OrderSheetProps<Action = OrderAction> {
+  action: Action;
   order: Order;
   onClose: () => void;
 }
@@ -34,67 +35,82 @@ const LOOKS = {
   complete: { icon: CheckCheck, tone: 'info' },
 } as const;
 
-function useSheet({ action, order, onClose }: OrderSheetProps): {
-  frame: (typeof LOOKS)[OrderAction] & { title: string; confirmLabel: string; onClose: () => void };
-  act: (rejection?: RejectInput) => Promise<void>;
-} {
-  const { t } = useWords();
-  const toast = useToast();
-  const send = useOrderAction(order);
-  return {
-    frame: {
-      ...LOOKS[action],
-      title: t(`orderActions.${action}.title`),
-      confirmLabel: t(`orderActions.${action}.confirm`),
-      onClose,
-    },
-    act: async (rejection) => {
-      await send(action, rejection);
-      toast(t(`orderActions.${action}.done`));
-      onClose();
-    },
-  };
-}
+type FrameProps = PropsWithChildren<OrderSheetProps> &
+  Pick<ConfirmSheetProps, 'submission'> &
+  Partial<ConfirmSheetProps>;
 
-/** What accepting would do, by the same rule that the server will apply. */
-function AcceptPreview({ order, quiet }: { order: Order; quiet: boolean }): ReactElement | null {
+/** Whatever is asked, it is asked of a named party, for these kilos and this amount. */
+function Frame({ action, order, children, ...sheet }: FrameProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const decision = decideOrderAction('accept', 'farmer', order, order.offer);
-  if (!decision.ok)
-    return quiet ? null : <Notice tone="danger" title={t(`errors.${decision.code}`)} urgent />;
-
-  const { offer, rejectsPendingAs } = decision.value;
-  if (rejectsPendingAs === null) {
-    return (
-      <Notice
-        tone="info"
-        title={t('order.leftAfter')}
-        text={words.kgInBirds(offer.remainingKg, order.offer.avgWeightKg)}
-      />
-    );
-  }
-  const count = (order.offer.pendingOrders ?? 1) - 1;
   return (
-    <Notice
-      tone="warning"
-      title={t('order.sellsOut')}
-      text={count > 0 ? t('order.rejectsOthers', { count }) : undefined}
-    />
+    <ConfirmSheet
+      {...LOOKS[action]}
+      {...sheet}
+      title={t(`orderActions.${action}.title`)}
+      confirmLabel={sheet.confirmLabel ?? t(`orderActions.${action}.confirm`)}
+    >
+      <Text variant="section">{words.name(action === 'cancel' ? order.farmer : order.buyer)}</Text>
+      <OrderTotals order={order} />
+      {children}
+    </ConfirmSheet>
   );
 }
 
-function PlainSheet(props: OrderSheetProps): ReactElement {
-  const { action, order } = props;
-  const { t } = useWords();
-  const { frame, act } = useSheet(props);
-  const attempt = useAttempt(() => act());
+function AcceptSheet(props: OrderSheetProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const write = useWrite('accept', props.order.id, props.onClose);
+  // Its own acceptance may reach the copy before the reply does.
+  const [order, setOrder] = useState(props.order);
+  if (!isBusy(write) && order !== props.order) setOrder(props.order);
+
+  const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, order.offer);
+  const [openedAsSellOut] = useState(sellsOut);
+  const askedAgain = sellsOut && !openedAsSellOut;
+  const count = (order.offer.pendingOrders ?? 1) - 1;
+
+  function consequence(): ReactElement | null {
+    if (!fitsStock(order.requestedKg, order.offer))
+      return write.error ? null : <Notice tone="danger" title={t('errors.not_enough_quantity')} urgent />;
+    if (!sellsOut)
+      return (
+        <Notice
+          tone="info"
+          title={t('order.leftAfter')}
+          text={words.kgInBirds(remainingKg, order.offer.avgWeightKg)}
+        />
+      );
+    return (
+      <Notice
+        tone="warning"
+        title={t('order.sellsOut')}
+        text={count > 0 ? t('order.rejectsOthers', { count }) : undefined}
+        urgent={askedAgain}
+      >
+        <PendingLines offerId={order.offerId} except={order.id} />
+      </Notice>
+    );
+  }
+
   return (
-    <ConfirmSheet {...frame} submission={attempt}>
-      <OrderTotals order={order} />
-      {action === 'accept' && <AcceptPreview order={order} quiet={attempt.error !== null} />}
-      <Text>{t(`orderActions.${action}.text`)}</Text>
-    </ConfirmSheet>
+    <Frame
+      {...props}
+      confirmLabel={askedAgain ? t('order.acceptAndClose') : undefined}
+      terms={sellsOut ? `rejects ${count}` : undefined}
+      submission={{
+        ...write,
+        canRetry: write.canRetry && !askedAgain,
+        submit: () => write.submit({ sellsOut }),
+      }}
+    >
+      {consequence()}
+      <Quote label={t('order.message')} text={order.message} />
+      <Text>
+        <Text variant="strong">{t('order.acceptAt', { price: words.price(order.unitPriceMad) })}</Text>
+        {` ${t('orderActions.accept.text')}`}
+      </Text>
+    </Frame>
   );
 }
 
@@ -102,17 +118,21 @@ function RejectSheet(props: OrderSheetProps): ReactElement {
   const { order } = props;
   const words = useWords();
   const { t } = words;
-  const { frame, act } = useSheet(props);
-  const form = useSchemaForm({ schema: rejectForm, initial: { reasonCode: '', reason: '' }, save: act });
-  const reasons = READY_REASONS.filter((code) => code !== 'not_enough_left' || noLongerFits(order)).map(
-    (value) => ({
-      value,
-      label: t(`rejectReasons.${value}`, { kg: words.kg(order.offer.remainingKg) }),
-    }),
-  );
+  const write = useWrite('reject', order.id, props.onClose);
+  const tooLarge = noLongerFits(order);
+  const form = useSchemaForm({
+    schema: rejectForm,
+    initial: { reasonCode: tooLarge ? 'not_enough_left' : '', reason: '' },
+    save: write.submit,
+    progress: write,
+  });
+  const reasons = READY_REASONS.filter((code) => code !== 'not_enough_left' || tooLarge).map((value) => ({
+    value,
+    label: t(`rejectReasons.${value}`, { kg: words.kg(order.offer.remainingKg) }),
+  }));
   const field = { control: form.control, locked: form.locked };
   return (
-    <ConfirmSheet {...frame} submission={form} dirty={form.dirty}>
+    <Frame {...props} submission={form} dirty={form.dirty}>
       <ChoiceField
         {...field}
         optional
@@ -121,10 +141,24 @@ function RejectSheet(props: OrderSheetProps): ReactElement {
         choices={reasons}
       />
       <TextField {...field} name="reason" kind="message" label={t('order.ownWords')} />
-    </ConfirmSheet>
+    </Frame>
   );
 }
 
-export function OrderSheet(props: OrderSheetProps): ReactElement {
-  return props.action === 'reject' ? <RejectSheet {...props} /> : <PlainSheet {...props} />;
+function PlainSheet(props: OrderSheetProps<'cancel' | 'complete'>): ReactElement {
+  const write = useWrite(props.action, props.order.id, props.onClose);
+  return (
+    <Frame {...props} submission={{ ...write, submit: () => write.submit(undefined) }}>
+      <Text>{useWords().t(`orderActions.${props.action}.text`)}</Text>
+    </Frame>
+  );
+}
+
+export function OrderSheet({ action, ...props }: OrderSheetProps): ReactElement {
+  if (action === 'accept') return <AcceptSheet action={action} {...props} />;
+  return action === 'reject' ? (
+    <RejectSheet action={action} {...props} />
+  ) : (
+    <PlainSheet action={action} {...props} />
+  );
 }

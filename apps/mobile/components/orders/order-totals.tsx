@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { BigFigure, TotalsPanel } from '@/components/ui/metrics';
 import { useWords } from '@/context/language';
 
-export function OrderTotals({ order }: { order: Order }): ReactElement {
+type Totals = Pick<Order, 'requestedKg' | 'totalMad' | 'unitPriceMad'> & {
+  offer: Pick<Order['offer'], 'avgWeightKg'>;
+};
+
+export function OrderTotals({ order }: { order: Totals }): ReactElement {
   const words = useWords();
   return (
     <TotalsPanel>

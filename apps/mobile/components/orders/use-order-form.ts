@@ -1,80 +1,63 @@
-import {
-  changedTerms,
-  type FormText,
-  type Offer,
-  orderForm,
-  type OrderRequest,
-} from '@poultry-market/domain';
+import { fitsStock, type FormText, type Offer, orderForm, type OrderRequest } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useToast } from '@/components/ui/toast';
 import { useWords } from '@/context/language';
-import { usePlaceOrder } from '@/hooks/orders/use-orders';
 import { type SchemaForm, useSchemaForm } from '@/hooks/writes/use-schema-form';
-import { ApiError } from '@/lib/api/failures';
-import { fetchDetail } from '@/lib/copy/details';
-
-export interface TermsChange {
-  seen: Offer;
-  current: Offer;
-  requestedKg: number;
-}
+import { useWrite } from '@/hooks/writes/use-write';
+import { hasCode } from '@/lib/api/failures';
+import { type MovedTerm, movedTerms } from './moved-terms';
 
 interface OrderFormState {
   form: SchemaForm<FormText<OrderRequest>, OrderRequest>;
-  /** The terms on screen, and the only ones that an order is ever sent on. */
-  terms: Offer;
-  /** While there is one, submitting orders on its new terms. */
-  change: TermsChange | null;
+  /** The offer as it was when the form opened, or when the buyer was last asked about a change. */
+  seen: Offer;
+  moved: MovedTerm[];
+  /** The kilos about which the buyer is being asked. Submitting then orders them on the new terms. */
+  askingKg: number | null;
   /** Takes the new terms onto the form without ordering. */
-  dismissChange: () => void;
+  dismissQuestion: () => void;
 }
 
 export function useOrderForm(offer: Offer): OrderFormState {
-  const words = useWords();
-  const toast = useToast();
-  const { unsettled, create } = usePlaceOrder(offer.id);
-  // Held still from the first keystroke, so that a price cannot move under the thumb.
-  const [terms, setTerms] = useState(offer);
-  const [change, setChange] = useState<TermsChange | null>(null);
+  const write = useWrite('placeOrder', offer.id, ({ wasUnknown, resultId }) =>
+    // By now it may have its answer, and be in another tab.
+    wasUnknown ? router.replace(`/order/${resultId}`) : router.dismissTo('/my-orders?tab=underReview'),
+  );
+  const [seen, setSeen] = useState(offer);
+  const moved = movedTerms(seen, offer, useWords());
+  const [confirmedKg, setConfirmedKg] = useState<number | null>(null);
+  const [asking, setAsking] = useState(false);
 
-  async function place({ requestedKg, message }: OrderRequest): Promise<void> {
-    const seen = change?.current ?? terms;
-    setTerms(seen);
-    setChange(null);
-    try {
-      const order = await create({
-        offerId: offer.id,
-        requestedKg,
-        message,
-        termsVersion: seen.termsVersion,
-      });
-      // The date is no term, so the server takes the order even if it has just moved. The buyer is told.
-      const date = order.offer.availableFrom;
-      const moved = date === offer.availableFrom ? '' : `\n${words.availability(date)}`;
-      toast(words.t('orderForm.sent') + moved);
-      router.dismissTo('/my-orders?tab=underReview');
-    } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'offer_changed')) throw error;
-      const current = await fetchDetail('offers', offer.id);
-      if (changedTerms(seen, current).length > 0) return setChange({ seen, current, requestedKg });
-      // Nothing differs from the screen: they changed and changed back, or the try that was refused was an old one.
-      setTerms(current);
-      throw error;
-    }
-  }
+  // The question is only worth asking while the order could follow it. Otherwise the form says why not.
+  const canAsk =
+    moved.length > 0 && confirmedKg !== null && offer.status === 'active' && fitsStock(confirmedKg, offer);
+  const askingKg = canAsk && (asking || hasCode(write.error, 'offer_changed')) ? confirmedKg : null;
+  if (asking !== (askingKg !== null)) setAsking(!asking);
 
   const form = useSchemaForm({
     schema: orderForm(offer),
-    initial: { requestedKg: words.editable(unsettled?.requestedKg ?? ''), message: unsettled?.message ?? '' },
-    unsettled,
-    save: place,
+    initial: { requestedKg: '', message: '' },
+    checkedAgainst: offer.remainingKg,
+    progress: write,
+    save(request) {
+      setConfirmedKg(request.requestedKg);
+      if (moved.length > 0 && askingKg === null) return setAsking(true);
+      const { id: offerId, termsVersion, availableFrom } = offer;
+      write.submit({ ...request, offerId, termsVersion, availableFrom });
+    },
   });
-  if (!form.dirty && !form.locked && offer.termsVersion > terms.termsVersion) setTerms(offer);
 
-  function dismissChange(): void {
-    if (change) setTerms(change.current);
-    setChange(null);
+  function dismissQuestion(): void {
+    setSeen(offer);
+    write.clear();
   }
-  return { form, terms, change, dismissChange };
+  // The moved terms themselves say it better.
+  const error = moved.length > 0 && hasCode(form.error, 'offer_changed') ? null : form.error;
+  return {
+    form: { ...form, error, canRetry: form.canRetry && moved.length === 0 },
+    seen,
+    moved,
+    askingKg,
+    dismissQuestion,
+  };
 }

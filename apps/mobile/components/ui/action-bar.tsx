@@ -3,8 +3,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
+import { IDLE, isBusy, type Progress } from '@/hooks/writes/submission';
 import { Row } from './layout';
-import { FailureNotice, Notice } from './notice';
+import { Notice, ProgressNotice } from './notice';
 import { Text } from './text';
 
 export function ConnectHint(): ReactElement | null {
@@ -17,7 +18,8 @@ export function ConnectHint(): ReactElement | null {
 }
 
 interface ActionBarProps extends PropsWithChildren {
-  error?: Error | null;
+  /** Of the write that its buttons start. */
+  progress?: Progress;
   /** Says why its buttons are disabled while offline. */
   writes?: boolean;
   /** Stays in view with the buttons: a total, a warning. */
@@ -25,23 +27,24 @@ interface ActionBarProps extends PropsWithChildren {
 }
 
 /** The pinned foot of a screen or a sheet. A failure shows here, beside the button that caused it. */
-export function ActionBar({ error = null, writes, summary, children }: ActionBarProps): ReactElement {
+export function ActionBar({ progress = IDLE, writes, summary, children }: ActionBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const hasNews = progress.error !== null || progress.state === 'unknown' || progress.state === 'unsent';
   return (
     <View className="gap-2 border-t border-border bg-card px-4 pt-3" style={{ paddingBottom: bottom + 12 }}>
-      {(summary || error) && (
+      {(summary || hasNews) && (
         // With large text these could push the buttons off the screen.
         <ScrollView
           tabIndex={0}
           style={{ flexGrow: 0, maxHeight: height * 0.3 }}
           contentContainerClassName="gap-2"
         >
-          <FailureNotice error={error} />
+          <ProgressNotice progress={progress} />
           {summary}
         </ScrollView>
       )}
-      {writes && <ConnectHint />}
+      {writes && !isBusy(progress) && <ConnectHint />}
       <Row>{children}</Row>
     </View>
   );

@@ -17,7 +17,7 @@ export function ChoiceField<Values extends FieldValues, Output>(
   const choose = (value: string): void =>
     field.onChange(props.optional && value === field.value ? '' : value);
   return (
-    <Field label={props.label} hint={props.hint} problem={fieldState.error?.message}>
+    <Field label={props.label} hint={props.hint} problem={fieldState.error?.message} formRef={field.ref}>
       <Choices
         label={props.label}
         choices={props.choices}
@@ -64,7 +64,7 @@ export function PickerField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController(props);
   const [open, setOpen] = useState(false);
   return (
-    <Field label={label} hint={props.hint} problem={fieldState.error?.message}>
+    <Field label={label} hint={props.hint} problem={fieldState.error?.message} formRef={field.ref}>
       <PickerBox
         label={label}
         value={choices.find((choice) => choice.value === field.value)?.label ?? props.placeholder}

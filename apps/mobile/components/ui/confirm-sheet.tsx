@@ -1,29 +1,41 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/context/language';
-import type { Submission } from '@/hooks/writes/use-attempt';
+import type { Submission } from '@/hooks/writes/submission';
 import { ActionBar } from './action-bar';
 import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';
 import { SubmitButton } from './submit-button';
 
-export interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'held'> {
   confirmLabel: string;
+  declineLabel?: string;
   submission: Submission;
+  /** What is being agreed to, where that can change under the thumb. The button then waits a moment again. */
+  terms?: string;
+  /** It needs no signal. */
+  local?: boolean;
 }
 
-/** A sheet that ends in one write: its consequence or its fields, then the way out and the way on. */
-export function ConfirmSheet({ confirmLabel, submission, ...sheet }: ConfirmSheetProps): ReactElement {
+/** Every confirmation: a consequence or some fields, then the way out and the way on. */
+export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
+  const { confirmLabel, declineLabel, submission, terms, local, ...sheet } = props;
   const { t } = useWords();
+  const sending = submission.state === 'sending';
+  // What has been sent cannot be called back, so nothing may look as if it could.
+  const decline =
+    submission.state === 'unknown' ? t('writes.leaveWaiting') : (declineLabel ?? t('common.notNow'));
   return (
     <Sheet
       {...sheet}
+      held={sending}
       footer={
-        <ActionBar writes error={submission.error}>
-          <Button variant="outline" label={t('common.notNow')} onPress={sheet.onClose} />
+        <ActionBar writes={!local} progress={submission}>
+          <Button variant="outline" label={decline} disabled={sending} onPress={sheet.onClose} />
           <SubmitButton
-            key={confirmLabel}
+            key={`${confirmLabel} ${terms}`}
             label={confirmLabel}
             variant={sheet.tone === 'danger' ? 'danger' : 'primary'}
+            writes={!local}
             submission={submission}
           />
         </ActionBar>

@@ -9,7 +9,7 @@ export function DateField<Values extends FieldValues, Output>(
 ): ReactElement {
   const { field, fieldState } = useController(props);
   return (
-    <Field label={props.label} problem={fieldState.error?.message}>
+    <Field label={props.label} problem={fieldState.error?.message} formRef={field.ref}>
       <DateInput
         label={props.label}
         value={field.value}

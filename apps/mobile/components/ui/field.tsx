@@ -1,10 +1,20 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { useWords } from '@/context/language';
 import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
+import { RevealContext } from './reveal';
 import { Text } from './text';
 
 /** What every field takes to sit in a form. */
@@ -22,12 +32,36 @@ interface FieldProps extends PropsWithChildren {
   /** A problem's key, or ready words. */
   problem?: string;
   messageId?: string;
+  /** The form focuses the first field that is wrong, which brings it and its message into view. */
+  formRef?: Ref<{ focus: () => void }>;
+  onFocused?: () => void;
 }
 
-export function Field({ label, hint, problem, messageId, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  hint,
+  problem,
+  messageId,
+  formRef,
+  onFocused,
+  children,
+}: FieldProps): ReactElement {
   const words = useWords();
+  const reveal = use(RevealContext);
+  const box = useRef<View>(null);
+  const [timesFocused, setTimesFocused] = useState(0);
+  useImperativeHandle(formRef, () => ({
+    focus() {
+      onFocused?.();
+      setTimesFocused((times) => times + 1);
+    },
+  }));
+  useEffect(() => {
+    if (timesFocused > 0 && box.current) reveal(box.current);
+  }, [timesFocused, reveal]);
+
   return (
-    <View className="gap-1">
+    <View ref={box} collapsable={false} className="gap-1">
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (

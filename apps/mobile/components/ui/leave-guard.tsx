@@ -1,48 +1,39 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWords } from '@/context/language';
+import { IDLE } from '@/hooks/writes/submission';
 import { guardUnload, undoHistoryStep } from '@/lib/navigation/browser-exit';
-import { ActionBar } from './action-bar';
-import { Button } from './button';
+import { ConfirmSheet } from './confirm-sheet';
 import { TriangleAlert } from './icons';
-import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface LeaveGuardProps {
-  dirty: boolean;
-  /** True while the form is sending itself, and so is the one that leaves. */
-  sending: RefObject<boolean>;
-}
-
-/** Asks before Back throws away what was typed. */
-export function LeaveGuard({ dirty, sending }: LeaveGuardProps): ReactElement | null {
+/** Asks before Back throws away what was typed. What has been sent is kept with its write, and needs no question. */
+export function LeaveGuard({ form }: { form: { dirty: boolean; locked: boolean } }): ReactElement | null {
   const { t } = useWords();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
+  const unsaved = form.dirty && !form.locked;
 
-  useEffect(() => (dirty ? guardUnload() : undefined), [dirty]);
-  usePreventRemove(dirty, ({ data: { action } }) => {
-    if (sending.current) return navigation.dispatch(action);
+  useEffect(() => (unsaved ? guardUnload() : undefined), [unsaved]);
+  usePreventRemove(unsaved, ({ data: { action } }) => {
     if (action.type === 'RESET') undoHistoryStep();
     setHeld(action);
   });
 
-  if (held === null) return null;
-  const stay = (): void => setHeld(null);
   return (
-    <Sheet
-      title={t('leave.title')}
-      icon={TriangleAlert}
-      tone="warning"
-      onClose={stay}
-      footer={
-        <ActionBar>
-          <Button variant="caution" label={t('leave.discard')} onPress={() => navigation.dispatch(held)} />
-          <Button label={t('leave.stay')} onPress={stay} />
-        </ActionBar>
-      }
-    >
-      <Text>{t('leave.text')}</Text>
-    </Sheet>
+    held && (
+      <ConfirmSheet
+        local
+        title={t('leave.title')}
+        icon={TriangleAlert}
+        tone="danger"
+        confirmLabel={t('leave.discard')}
+        declineLabel={t('leave.stay')}
+        submission={{ ...IDLE, submit: () => navigation.dispatch(held) }}
+        onClose={() => setHeld(null)}
+      >
+        <Text>{t('leave.text')}</Text>
+      </ConfirmSheet>
+    )
   );
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/context/language';
+import type { Progress } from '@/hooks/writes/submission';
 import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import { CircleAlert, Info, type LucideIcon, TriangleAlert } from './icons';
@@ -60,9 +61,12 @@ export function FailureNotice({
   );
 }
 
-export function UnsettledNotice(): ReactElement {
+/** How a write stands, beside the button that started it. */
+export function ProgressNotice({ progress }: { progress: Progress }): ReactElement | null {
   const { t } = useWords();
-  return (
-    <Notice tone="warning" title={t('failures.unsettled')} text={t('failures.unsettledAdvice')} urgent />
-  );
+  if (progress.state === 'unknown')
+    return <Notice tone="warning" title={t('writes.unknown')} text={t('writes.unknownAdvice')} urgent />;
+  if (progress.state === 'unsent')
+    return <Notice tone="danger" title={t('writes.unsent')} text={t('writes.unsentAdvice')} urgent />;
+  return <FailureNotice error={progress.error} />;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/context/connectivity';
@@ -21,6 +21,9 @@ export interface ScreenProps extends PropsWithChildren {
   updatedAt?: number;
 }
 
+/** What every screen shows under its header while it is in front. */
+export const ScreenNews = createContext<ReactNode>(null);
+
 function OfflineBanner({ updatedAt }: Pick<ScreenProps, 'updatedAt'>): ReactElement | null {
   const words = useWords();
   const text = updatedAt ? words.t('common.dataFrom', { time: words.time(updatedAt) }) : undefined;
@@ -36,6 +39,7 @@ export function Screen({ title, back, actions, updatedAt, children }: ScreenProp
   const { top } = useSafeAreaInsets();
   // A browser keeps the other tabs in the page, where the keyboard would still reach their controls.
   const focused = useIsFocused();
+  const news = use(ScreenNews);
   return (
     <View className={cn('flex-1 bg-background', !focused && 'web:invisible')} style={{ paddingTop: top }}>
       {title !== undefined && (
@@ -55,6 +59,7 @@ export function Screen({ title, back, actions, updatedAt, children }: ScreenProp
       )}
       <View role="main" className="flex-1">
         <OfflineBanner updatedAt={updatedAt} />
+        {focused && news}
         {children}
       </View>
     </View>

@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/context/language';
+import { isBusy, type Submission } from '@/hooks/writes/submission';
 import { useArmed } from '@/hooks/writes/use-armed';
-import type { Submission } from '@/hooks/writes/use-attempt';
 import { Button, type ButtonProps } from './button';
 import { RefreshCw } from './icons';
 
-interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon'> {
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'writes'> {
   submission: Submission;
 }
 
-export function SubmitButton({ submission, ...button }: SubmitButtonProps): ReactElement {
+export function SubmitButton({ submission, writes = true, ...button }: SubmitButtonProps): ReactElement {
   const { t } = useWords();
-  const shared = { onPress: submission.submit, busy: submission.busy, held: !useArmed() };
-  // A lost reply looks like being offline, and is the very moment when the user must be able to ask again.
-  return submission.unsettled ? (
-    <Button {...shared} variant={button.variant} label={t('common.retry')} icon={RefreshCw} />
-  ) : (
-    <Button {...shared} {...button} writes />
+  const busy = isBusy(submission);
+  const look = busy
+    ? { label: t(submission.state === 'unknown' ? 'writes.checking' : 'writes.sending') }
+    : submission.canRetry && { label: t('common.retry'), icon: RefreshCw };
+  return (
+    <Button
+      {...button}
+      {...look}
+      writes={writes}
+      busy={busy}
+      held={!useArmed()}
+      onPress={submission.submit}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import { vars } from 'nativewind';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useSyncExternalStore } from 'react';
 import { Platform, View } from 'react-native';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
+import { isShieldUp, onShieldChange } from '@/lib/device/tap-shield';
 import { type Palette, PALETTES } from '@/lib/look/palette';
 
 function colorVariables(palette: Palette): ReturnType<typeof vars> {
@@ -13,7 +14,12 @@ function colorVariables(palette: Palette): ReturnType<typeof vars> {
 
 const VARIABLES = { light: colorVariables(PALETTES.light), dark: colorVariables(PALETTES.dark) };
 
-/** Gives a window its colours and its direction. A sheet is a window of its own, so it needs one too. */
+function TapShield(): ReactElement | null {
+  const up = useSyncExternalStore(onShieldChange, isShieldUp);
+  return up ? <View testID="tap-shield" collapsable={false} className="absolute inset-0" /> : null;
+}
+
+/** Gives a window its colours, its direction and its tap shield. A sheet is a window of its own, so it needs one too. */
 export function Surface({ children }: PropsWithChildren): ReactElement {
   const direction = useWords().isRtl ? 'rtl' : 'ltr';
   const variables = VARIABLES[useTheme().name];
@@ -24,6 +30,7 @@ export function Surface({ children }: PropsWithChildren): ReactElement {
   return (
     <View testID="surface" className="flex-1" {...placement}>
       {children}
+      <TapShield />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import type { FieldProblem } from '@poultry-market/domain';
-import { type ReactElement, useId, useState } from 'react';
+import { type FieldProblem, westernDigits } from '@poultry-market/domain';
+import { type ReactElement, useId, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useWords } from '@/context/language';
@@ -42,6 +42,7 @@ export function TextField<Values extends FieldValues, Output>(
   const { t, isRtl } = useWords();
   const { colors } = useTheme();
   const messageId = useId();
+  const input = useRef<TextInput>(null);
   const [revealed, setRevealed] = useState(false);
 
   const problem = fieldState.error?.message;
@@ -56,12 +57,15 @@ export function TextField<Values extends FieldValues, Output>(
       hint={hint}
       problem={problemTexts?.[problem as FieldProblem] ?? problem}
       messageId={messageId}
+      formRef={ref}
+      onFocused={() => input.current?.focus()}
     >
       <View className={fieldBox({ invalid: fieldState.invalid, locked })}>
         <TextInput
-          ref={ref}
+          ref={input}
           value={value}
-          onChangeText={onChange}
+          // Arabic digits swap their groups even in a left-to-right box, and Western ones do not.
+          onChangeText={(text) => onChange(leftToRight && !secret ? westernDigits(text) : text)}
           onBlur={onBlur}
           onSubmitEditing={onSubmit}
           readOnly={locked}

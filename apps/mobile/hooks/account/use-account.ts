@@ -1,9 +1,7 @@
-import type { Counts, Info, PasswordChange, RegionCode, Role } from '@poultry-market/domain';
+import type { Counts, Info, RegionCode, Role } from '@poultry-market/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useSession } from '@/context/session';
 import { api } from '@/lib/api';
-import { ApiError, isOutcomeUnknown } from '@/lib/api/failures';
 import { useView } from '../copy/use-view';
 
 /** For the screens behind sign-in. Both are null for the one render in which a session ends. */
@@ -28,17 +26,4 @@ export function useProfileRefresh(): UseQueryResult<true> {
 
 export function useServerInfo(): UseQueryResult<Info> {
   return useQuery({ queryKey: ['info'], queryFn: ({ signal }) => api.get<Info>('/info', { signal }) });
-}
-
-export function useChangePassword(): (change: PasswordChange) => Promise<void> {
-  const mayHaveChanged = useRef(false);
-  const send = (body: PasswordChange): Promise<void> => api.send('PUT', '/me/password', { body });
-  return (change) =>
-    send(change).catch((error: unknown) => {
-      mayHaveChanged.current ||= isOutcomeUnknown(error);
-      if (!mayHaveChanged.current || !(error instanceof ApiError && error.code === 'wrong_password'))
-        throw error;
-      // After a lost reply the new password may be the current one already.
-      return send({ ...change, currentPassword: change.newPassword });
-    });
 }

@@ -19,10 +19,6 @@ function markRead(path: string, body?: { orderId: string }): Promise<void> {
 /** It stays unread, which the inbox shows. */
 const ifMarkingFails = (): void => undefined;
 
-export function markAllRead(): Promise<void> {
-  return markRead('/notifications/read');
-}
-
 export function openNotification({
   id,
   orderId,

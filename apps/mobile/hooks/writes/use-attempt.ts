@@ -1,37 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
-import { type RefObject, useRef } from 'react';
-import { isOutcomeUnknown } from '@/lib/api/failures';
+import { useRef } from 'react';
+import { raiseShield } from '@/lib/device/tap-shield';
+import type { Submission } from './submission';
 
-export interface Submission {
-  submit: () => void;
-  busy: boolean;
-  error: Error | null;
-  /** The last try may or may not have gone through, so the only way on is to try it again. */
-  unsettled: boolean;
-}
-
-export interface Attempt<Input> extends Omit<Submission, 'submit'> {
-  submit: (input: Input) => void;
-  running: RefObject<boolean>;
-}
-
-/** Runs a write, one at a time. */
-export function useAttempt<Input = void>(write: (input: Input) => Promise<unknown>): Attempt<Input> {
+/** For what needs no session and is safe to repeat, such as signing in. Anything else is a `useWrite`. */
+export function useAttempt<Input = void>(act: (input: Input) => Promise<unknown>): Submission<Input> {
   // State would be a render too late to stop the second tap of a double tap.
   const running = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) =>
-      write(input).finally(() => {
+      act(input).finally(() => {
         running.current = false;
       }),
-    // The input may be a password.
-    gcTime: 0,
   });
 
   function submit(input: Input): void {
     if (running.current) return;
     running.current = true;
+    raiseShield();
     mutate(input);
   }
-  return { submit, running, busy: isPending, error, unsettled: isOutcomeUnknown(error) };
+  return {
+    submit,
+    state: isPending ? 'sending' : error ? 'refused' : 'idle',
+    error,
+    canRetry: false,
+    clear: () => void (running.current || reset()),
+  };
 }

@@ -1,79 +1,103 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type RefObject, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   type Control,
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   useForm,
   type UseFormSetFocus,
   type UseFormSetValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api/failures';
-import { type Submission, useAttempt } from './use-attempt';
+import { IDLE, isBusy, type Progress, type Submission } from './submission';
 
 interface FormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   initial: Values;
-  /** Fields that the user has not touched keep up with `initial`, which may first come from an old cache. */
+  /** Fields that the user has not touched keep up with `initial`. */
   follows?: boolean;
-  save: (output: Output) => Promise<unknown>;
-  /** A save of unknown outcome. Submitting repeats it unchecked: the stock may have moved because of it. */
-  unsettled?: Output | null;
+  /** A figure that the schema depends on. When it moves, a form that was submitted is checked again. */
+  checkedAgainst?: number;
+  save: (output: Output) => void;
+  /** Of what `save` starts. */
+  progress?: Progress;
 }
 
 export interface SchemaForm<Values extends FieldValues, Output> extends Submission {
   control: Control<Values, unknown, Output>;
   setValue: UseFormSetValue<Values>;
   setFocus: UseFormSetFocus<Values>;
-  running: RefObject<boolean>;
   dirty: boolean;
-  /** For a write that must be settled as it was sent before anything in it changes. */
   locked: boolean;
+}
+
+function problemsIn(error: Error | null, fields: object): [field: string, problem: string][] {
+  const problems = error instanceof ApiError ? { ...error.fields, ...error.fieldCodes } : {};
+  return Object.entries(problems).filter(([field]) => field in fields);
 }
 
 /** A form checked by a domain schema. What the server says of a field shows at that field. */
 export function useSchemaForm<Values extends FieldValues, Output>(
   options: FormOptions<Values, Output>,
 ): SchemaForm<Values, Output> {
-  const { schema, initial, save } = options;
-  const { control, setValue, setFocus, setError, handleSubmit, formState } = useForm<Values, unknown, Output>(
-    {
+  const { schema, initial, save, checkedAgainst, progress = IDLE } = options;
+  const { control, setValue, setFocus, setError, clearErrors, trigger, subscribe, handleSubmit, formState } =
+    useForm<Values, unknown, Output>({
       resolver: zodResolver(schema),
       defaultValues: initial as DefaultValues<Values>,
       values: options.follows ? initial : undefined,
       resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
-    },
-  );
-  const [refusedFields, setRefusedFields] = useState(false);
+    });
+  const { error, draft } = progress;
+  const locked = isBusy(progress);
+  const { isSubmitted, dirtyFields } = formState;
 
-  const attempt = useAttempt(async (output: Output) => {
-    try {
-      await save(output);
-    } catch (error) {
-      const problems =
-        error instanceof ApiError ? Object.entries({ ...error.fields, ...error.fieldCodes }) : [];
-      const ours = problems.filter(([field]) => field in initial);
-      for (const [field, message] of ours)
-        setError(field as Path<Values>, { message }, { shouldFocus: true });
-      setRefusedFields(ours.length > 0);
-      throw error;
-    }
+  const latest = useRef({ initial, progress, checkable: false });
+  useEffect(() => {
+    latest.current = { initial, progress, checkable: isSubmitted && !locked };
   });
 
-  const repeat = options.unsettled ?? null;
-  const unsettled = !attempt.busy && (repeat !== null || attempt.unsettled);
+  useEffect(() => {
+    for (const [field, value] of Object.entries(draft ?? {})) {
+      const text = String(value ?? '') as PathValue<Values, Path<Values>>;
+      if (field in latest.current.initial) setValue(field as Path<Values>, text, { shouldDirty: true });
+    }
+    return subscribe({
+      formState: { values: true },
+      callback: ({ name }) => name && latest.current.progress.clear(),
+    });
+  }, [draft, setValue, subscribe]);
+
+  useEffect(() => {
+    problemsIn(error, latest.current.initial).forEach(([field, message], index) =>
+      setError(field as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    const wait = error instanceof ApiError ? error.retryAfterSeconds : undefined;
+    const timer = wait ? setTimeout(() => latest.current.progress.clear(), wait * 1000) : undefined;
+    return () => clearTimeout(timer);
+  }, [error, setError]);
+
+  const refusedNow = progress.state === 'refused' && problemsIn(error, initial).length === 0;
+  useEffect(() => {
+    if (latest.current.checkable && checkedAgainst !== undefined)
+      void trigger(undefined, { shouldFocus: refusedNow });
+  }, [checkedAgainst, refusedNow, trigger]);
+
   return {
+    ...progress,
     control,
     setValue,
     setFocus,
-    submit: () => (repeat === null ? void handleSubmit(attempt.submit)() : attempt.submit(repeat)),
-    running: attempt.running,
-    busy: attempt.busy,
-    error: refusedFields ? null : attempt.error,
-    unsettled,
-    dirty: Object.keys(formState.dirtyFields).length > 0,
-    locked: attempt.busy || unsettled,
+    submit: () => void (locked || handleSubmit(save)()),
+    error: refusedNow ? error : null,
+    clear() {
+      clearErrors();
+      progress.clear();
+    },
+    dirty: Object.keys(dirtyFields).length > 0,
+    locked,
   };
 }

@@ -6,14 +6,20 @@ export class ApiError extends Error {
   readonly code: string;
   readonly fields?: Record<string, string>;
   readonly fieldCodes?: Record<string, string>;
+  readonly accountDeleted?: boolean;
 
-  constructor(status: number, body: ErrorBody) {
+  constructor(
+    status: number,
+    body: ErrorBody,
+    readonly retryAfterSeconds?: number,
+  ) {
     super(body.message);
     this.name = 'ApiError';
     this.status = status;
     this.code = body.code;
     this.fields = body.fields;
     this.fieldCodes = body.fieldCodes;
+    this.accountDeleted = body.accountDeleted;
   }
 }
 

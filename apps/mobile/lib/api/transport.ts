@@ -24,7 +24,13 @@ export const WRITE_DEADLINE_MS = 15_000;
 const VERSION = Constants.expoConfig?.version;
 
 const messages = z.record(z.string(), z.string()).optional();
-const errorBody = z.object({ code: z.string(), message: z.string(), fields: messages, fieldCodes: messages });
+const errorBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: messages,
+  fieldCodes: messages,
+  accountDeleted: z.boolean().optional(),
+});
 
 let requestsSoFar = 0;
 /** The number of the last request sent before the signal was lost. */
@@ -40,10 +46,10 @@ export function urlOf(path: string, query: QueryParameters = {}): string {
 }
 
 /** Only a refusal in our own format is believed: a portal or a proxy can answer with any status. */
-export function failureOf(status: number, text: string): ApiError | NetworkError {
+export function failureOf(status: number, text: string, retryAfter?: string | null): ApiError | NetworkError {
   const body = errorBody.safeParse(parseJson(text)).data;
   return body
-    ? new ApiError(status, body)
+    ? new ApiError(status, body, Number(retryAfter) || undefined)
     : new NetworkError(`Something else answered, with status ${status}`);
 }
 
@@ -51,7 +57,7 @@ async function fetchWhole(
   url: string,
   call: Call,
   token?: string,
-): Promise<{ status: number; text: string }> {
+): Promise<{ status: number; text: string; retryAfter: string | null }> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const deadline = setTimeout(abort, call.method === 'GET' ? READ_DEADLINE_MS : WRITE_DEADLINE_MS);
@@ -69,7 +75,11 @@ async function fetchWhole(
       body: JSON.stringify(call.body),
       signal: controller.signal,
     });
-    return { status: response.status, text: await response.text() };
+    return {
+      status: response.status,
+      text: await response.text(),
+      retryAfter: response.headers.get('Retry-After'),
+    };
   } catch (cause) {
     throw new NetworkError(undefined, { cause });
   } finally {
@@ -96,10 +106,10 @@ export async function exchange(call: Call, token?: string): Promise<unknown> {
   const url = urlOf(call.path, call.query);
   const request = ++requestsSoFar;
   try {
-    const { status, text } = await fetchWhole(url, call, token);
+    const { status, text, retryAfter } = await fetchWhole(url, call, token);
     const body = parseJson(text);
     const succeeded = status === 204 || (status >= 200 && status < 300 && typeof body === 'object');
-    if (!succeeded) throw failureOf(status, text);
+    if (!succeeded) throw failureOf(status, text, retryAfter);
     noteReply(request);
     return body;
   } catch (error) {

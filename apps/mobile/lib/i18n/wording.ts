@@ -193,6 +193,8 @@ export class Wording {
   failure(error: Error): string {
     if (error instanceof NetworkError) return this.t('failures.network');
     if (!(error instanceof ApiError)) return this.t('failures.unexpected');
+    if (error.retryAfterSeconds)
+      return this.t('failures.wait', { count: Math.ceil(error.retryAfterSeconds / 60) });
     return isErrorCode(error.code) ? this.t(`errors.${error.code}`) : error.message;
   }
 }

@@ -1,13 +1,19 @@
-import type { Credentials, Me, ProfileInput } from '@poultry-market/domain';
+import type { Credentials, Me } from '@poultry-market/domain';
 import { api } from '../api';
-import { exchange } from '../api/transport';
+import { type Call, exchange } from '../api/transport';
 import { hasCode } from '../api/failures';
 import { newId } from '../runtime/ids';
+import { setFarewell } from './farewell';
 import { reloadSession, saveSession, type StoredSession } from './store';
 import { requestSession, requireSession } from './tokens';
 
-async function open(path: string, credentials: Credentials): Promise<void> {
-  saveSession({ ...(await requestSession(path, credentials)), id: newId() });
+/** Kept until it succeeds, so that a repeat, by the user or by the phone itself, signs in to the account that it made. */
+let registrationKey = newId();
+
+async function open(call: Omit<Call, 'method'>): Promise<void> {
+  saveSession({ ...(await requestSession(call)), id: newId() });
+  setFarewell(null);
+  registrationKey = newId();
 }
 
 async function endOnServer({ accessToken, refreshToken }: StoredSession): Promise<void> {
@@ -17,19 +23,15 @@ async function endOnServer({ accessToken, refreshToken }: StoredSession): Promis
     await logOut(accessToken);
   } catch (error) {
     if (!hasCode(error, 'unauthenticated')) throw error;
-    await logOut((await requestSession('/auth/refresh', { refreshToken })).accessToken);
+    await logOut((await requestSession({ path: '/auth/refresh', body: { refreshToken } })).accessToken);
   }
 }
 
 export const sessionActions = {
-  signIn: (credentials: Credentials): Promise<void> => open('/auth/login', credentials),
+  signIn: (body: Credentials): Promise<void> => open({ path: '/auth/login', body }),
 
-  register: (credentials: Credentials): Promise<void> => open('/auth/register', credentials),
-
-  async saveProfile(profile: ProfileInput): Promise<void> {
-    const user = await api.send<Me>('PUT', '/me', { body: profile });
-    saveSession({ ...requireSession(), user });
-  },
+  register: (body: Credentials): Promise<void> =>
+    open({ path: '/auth/register', body, idempotencyKey: registrationKey }),
 
   /** Another device may have edited the profile. */
   async reloadProfile(signal?: AbortSignal): Promise<void> {
@@ -44,10 +46,5 @@ export const sessionActions = {
     const ended = reloadSession();
     saveSession(null);
     if (ended) endOnServer(ended).catch(() => undefined);
-  },
-
-  async deleteAccount(): Promise<void> {
-    await api.send('DELETE', '/me');
-    saveSession(null);
   },
 };

@@ -1,7 +1,8 @@
 import { ERRORS } from '@poultry-market/domain';
 import { jwtDecode } from 'jwt-decode';
-import { exchange } from '../api/transport';
+import { type Call, exchange } from '../api/transport';
 import { ApiError, hasCode, NetworkError } from '../api/failures';
+import { setFarewell } from './farewell';
 import { reloadSession, saveSession, tokensAndUser, type StoredSession } from './store';
 
 const RENEW_AFTER_SHARE_OF_LIFETIME = 0.95;
@@ -12,8 +13,11 @@ function renewalTime(accessToken: string): number | null {
   return exp && iat ? Date.now() + (exp - iat) * 1000 * RENEW_AFTER_SHARE_OF_LIFETIME : null;
 }
 
-export async function requestSession(path: string, body: unknown): Promise<Omit<StoredSession, 'id'>> {
-  const reply = tokensAndUser.safeParse(await exchange({ method: 'POST', path, body })).data;
+export async function requestSession(
+  call: Omit<Call, 'method'>,
+  accessToken?: string,
+): Promise<Omit<StoredSession, 'id'>> {
+  const reply = tokensAndUser.safeParse(await exchange({ method: 'POST', ...call }, accessToken)).data;
   if (!reply) throw new NetworkError('Something else answered in place of the server');
   return { ...reply, renewAt: renewalTime(reply.accessToken) };
 }
@@ -32,7 +36,11 @@ export function requireSession(id?: string): StoredSession {
  */
 async function refresh(stale: StoredSession): Promise<StoredSession> {
   try {
-    const fresh = await requestSession('/auth/refresh', { refreshToken: stale.refreshToken });
+    // The old access token lets the server say whether the account is gone, or only the session.
+    const fresh = await requestSession(
+      { path: '/auth/refresh', body: { refreshToken: stale.refreshToken } },
+      stale.accessToken,
+    );
     const latest = requireSession(stale.id);
     if (latest.refreshToken === stale.refreshToken) {
       // A profile saved in the meantime is newer than the one in this reply.
@@ -40,7 +48,10 @@ async function refresh(stale: StoredSession): Promise<StoredSession> {
     }
   } catch (error) {
     if (!hasCode(error, 'unauthenticated')) throw error;
-    if (reloadSession()?.refreshToken === stale.refreshToken) saveSession(null);
+    if (reloadSession()?.refreshToken === stale.refreshToken) {
+      setFarewell(error.accountDeleted ? 'deleted' : 'ended');
+      saveSession(null);
+    }
   }
   return requireSession(stale.id);
 }

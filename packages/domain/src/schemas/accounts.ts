@@ -45,10 +45,12 @@ export const loginBody = z.strictObject({ identifier: identifierField, password:
 export const refreshBody = z.strictObject({ refreshToken: z.string().min(1) });
 export const profileBody = z.strictObject({ displayName, role: role.optional(), region: regionField, phone });
 export const onboardingBody = profileBody.extend({ role });
+export const profilePatchBody = profileBody.partial();
 export const passwordBody = z.strictObject({ currentPassword: existingPassword, newPassword });
 export const deviceTokenBody = z.strictObject({ token: deviceToken, platform: z.enum(PLATFORMS) });
 
 export type Credentials = z.output<typeof loginBody>;
 export type ProfileInput = z.output<typeof profileBody>;
+export type ProfilePatch = z.output<typeof profilePatchBody>;
 export type PasswordChange = z.output<typeof passwordBody>;
 export type DeviceTokenInput = z.output<typeof deviceTokenBody>;

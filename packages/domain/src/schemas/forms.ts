@@ -2,7 +2,8 @@
 import { z } from 'zod';
 import { isAvailableDateAllowed, type PlainDate } from '../dates';
 import { LIMITS } from '../limits';
-import { fitsStock, type Stock, totalForRemaining } from '../stock';
+import type { Decimal } from '../money';
+import { fitsStock, soldKg, type Stock, totalForRemaining } from '../stock';
 import { readBirdWeight, readKilos, readPrice, type Reading } from '../typing/figures';
 import type { WeightRange } from '../weight';
 import { onboardingBody, type ProfileInput } from './accounts';
@@ -27,15 +28,18 @@ export const typedRequestedKg = typedKilos.pipe(newOrderBody.shape.requestedKg);
 export type FormText<T> = { [Field in keyof T]-?: string };
 export type FormSchema<T> = z.ZodType<T, FormText<T>>;
 
-export function offerForm(today: PlainDate, currentDate?: PlainDate): FormSchema<NewOffer> {
+export function offerForm(
+  today: PlainDate,
+  edited?: Stock & Pick<NewOffer, 'availableFrom'>,
+): FormSchema<NewOffer> {
   return z.object({
     avgWeightKg: typedBirdWeight,
-    totalKg: typedTotalKg,
+    totalKg: typedTotalKg.refine((kg) => !edited || kg >= soldKg(edited), problem('below_sold')),
     pricePerKgMad: typedPrice,
     scaleType: z.string().pipe(offerFields.scaleType),
     region: z.string().pipe(offerFields.region),
     availableFrom: offerFields.availableFrom.refine(
-      (date) => isAvailableDateAllowed(date, today, currentDate),
+      (date) => isAvailableDateAllowed(date, today, edited?.availableFrom),
       problem('date_range'),
     ),
     note: writtenText,
@@ -63,13 +67,29 @@ export function orderForm(stock: Pick<Stock, 'remainingKg'>): FormSchema<OrderRe
   });
 }
 
-const optionalWeight = z
-  .string()
-  .transform((text) => text.trim() || undefined)
-  .pipe(typedBirdWeight.optional());
+/** Past this a figure is grams or a slip, rather than a way of saying "any". */
+const HEAVIEST_BOUND_KG = 100;
+
+/** One end of a range. Blank, 0, and a figure beyond what any bird weighs on that side all leave it open. */
+function weightBound(isBeyond: (kg: number) => boolean): z.ZodType<Decimal | undefined, string> {
+  return z
+    .string()
+    .transform((text) => {
+      const reading = readBirdWeight(text);
+      const isOpen =
+        'value' in reading
+          ? Number(reading.value) === 0 || isBeyond(Number(reading.value))
+          : reading.problem === 'required';
+      return isOpen ? undefined : text;
+    })
+    .pipe(typedBirdWeight.optional());
+}
 
 export const weightRangeForm: FormSchema<WeightRange> = z
-  .object({ minKg: optionalWeight, maxKg: optionalWeight })
+  .object({
+    minKg: weightBound((kg) => kg < LIMITS.avgWeightKg.min),
+    maxKg: weightBound((kg) => kg > LIMITS.avgWeightKg.max && kg <= HEAVIEST_BOUND_KG),
+  })
   .refine(isOrderedRange, { ...problem('weight_order'), path: ['maxKg'] });
 
 export const profileForm: FormSchema<ProfileInput> = onboardingBody.extend({

@@ -16,7 +16,13 @@ export const offerFields = {
 };
 
 export const newOfferBody = z.strictObject({ ...offerFields, note: freeText.default(null) });
-export const offerPatchBody = z.strictObject({ ...offerFields, status: z.enum(OFFER_STATUSES) }).partial();
+export const offerPatchBody = z
+  .strictObject({
+    ...offerFields,
+    remainingKg: kilosField({ min: 0, max: LIMITS.totalKg.max }, 'correction_too_high'),
+    status: z.enum(OFFER_STATUSES),
+  })
+  .partial();
 
 export function isOrderedRange({ minKg, maxKg }: WeightRange): boolean {
   return minKg === undefined || maxKg === undefined || toHundredths(minKg) <= toHundredths(maxKg);

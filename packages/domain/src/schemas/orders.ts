@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { READY_REASONS } from '../rejections';
 import { ORDER_STATUSES } from '../vocabulary';
 import { freeText, kilosField, pageQuery } from './fields';
+import { offerFields } from './offers';
 
 export const newOrderBody = z.strictObject({
   /** Any string: an id that is malformed is "not found", like one that is absent. */
@@ -10,6 +11,11 @@ export const newOrderBody = z.strictObject({
   requestedKg: kilosField(LIMITS.requestedKg, 'requested_range'),
   message: freeText.default(null),
   termsVersion: z.int().nonnegative().nullish(),
+  availableFrom: offerFields.availableFrom.nullish(),
+});
+
+export const acceptBody = z.strictObject({
+  sellsOut: z.boolean().optional().describe('False refuses an acceptance that would take the last kilo'),
 });
 
 export const rejectBody = z.strictObject({
@@ -36,5 +42,6 @@ export const changesQuery = z.strictObject({
 });
 
 export type NewOrder = z.output<typeof newOrderBody>;
+export type AcceptInput = z.output<typeof acceptBody>;
 export type RejectInput = z.output<typeof rejectBody>;
 export type OrdersQuery = z.output<typeof ordersQuery>;

@@ -158,6 +158,7 @@ export const changesShape = z.object({
     .nullable()
     .describe('Null when nothing has changed'),
 });
+export const settledShape = z.object({ kind: z.enum(['offer', 'order', 'account']), id });
 export const infoShape = z.object({ version: z.string(), supportContact: z.string().nullable() });
 
 export const errorShape = z.object({
@@ -168,6 +169,7 @@ export const errorShape = z.object({
     .record(z.string(), z.string())
     .optional()
     .describe('Codes by which to translate those messages'),
+  accountDeleted: z.boolean().optional().describe("With unauthenticated: the access token's account is gone"),
 });
 
 export type Me = z.infer<typeof meShape>;
@@ -181,6 +183,7 @@ export type InboxPage = z.infer<typeof inboxPageShape>;
 export type Counts = z.infer<typeof countsShape>;
 export type ChangesReply = z.infer<typeof changesShape>;
 export type Changes = NonNullable<ChangesReply['changes']>;
+export type Settled = z.infer<typeof settledShape>;
 export type Info = z.infer<typeof infoShape>;
 export type ErrorBody = z.infer<typeof errorShape>;
 

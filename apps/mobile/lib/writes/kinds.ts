@@ -1,0 +1,66 @@
+import type {
+  AcceptInput,
+  NewOffer,
+  NewOrder,
+  OfferPatch,
+  PasswordChange,
+  ProfileInput,
+  ProfilePatch,
+  RejectInput,
+} from '@poultry-market/domain';
+
+/** What each kind of write sends. */
+export interface Bodies {
+  postOffer: NewOffer;
+  editOffer: OfferPatch;
+  changePrice: OfferPatch;
+  correctRemaining: OfferPatch;
+  pauseOrResume: OfferPatch;
+  closeOffer: OfferPatch;
+  placeOrder: NewOrder;
+  accept: AcceptInput;
+  reject: RejectInput;
+  cancel: undefined;
+  complete: undefined;
+  onboard: ProfileInput;
+  editProfile: ProfilePatch;
+  changePassword: PasswordChange;
+  deleteAccount: undefined;
+  markAllRead: undefined;
+}
+
+export type WriteKind = keyof Bodies;
+
+export interface Route {
+  readonly method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** `:id` stands for the write's subject, here and in `screen`. */
+  readonly path: string;
+  readonly gives?: 'offers' | 'orders' | 'profile';
+  /** Where the user makes it. */
+  readonly screen: string;
+  /** Its body is never stored. */
+  readonly secret?: true;
+}
+
+const OFFER_CHANGE = { method: 'PATCH', path: '/offers/:id', gives: 'offers', screen: '/offer/:id' } as const;
+const ORDER_ACTION = { method: 'POST', gives: 'orders', screen: '/order/:id' } as const;
+
+/** Every write that a signed-in user can ask for. */
+export const WRITES: Record<WriteKind, Route> = {
+  postOffer: { method: 'POST', path: '/offers', gives: 'offers', screen: '/offer/new' },
+  editOffer: { ...OFFER_CHANGE, screen: '/offer/:id/edit' },
+  changePrice: OFFER_CHANGE,
+  correctRemaining: OFFER_CHANGE,
+  pauseOrResume: OFFER_CHANGE,
+  closeOffer: OFFER_CHANGE,
+  placeOrder: { method: 'POST', path: '/orders', gives: 'orders', screen: '/offer/:id/order' },
+  accept: { ...ORDER_ACTION, path: '/orders/:id/accept' },
+  reject: { ...ORDER_ACTION, path: '/orders/:id/reject' },
+  cancel: { ...ORDER_ACTION, path: '/orders/:id/cancel' },
+  complete: { ...ORDER_ACTION, path: '/orders/:id/complete' },
+  onboard: { method: 'PUT', path: '/me', gives: 'profile', screen: '/onboarding' },
+  editProfile: { method: 'PATCH', path: '/me', gives: 'profile', screen: '/edit-profile' },
+  changePassword: { method: 'PUT', path: '/me/password', screen: '/profile', secret: true },
+  deleteAccount: { method: 'DELETE', path: '/me', screen: '/profile' },
+  markAllRead: { method: 'POST', path: '/notifications/read', screen: '/notifications' },
+};
