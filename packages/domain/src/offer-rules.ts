@@ -4,7 +4,7 @@ import { changeOffers } from './order-rules';
 import type { OfferRecord, Outcome } from './outcomes';
 import { patchBetween } from './patch';
 import type { NewOffer, OfferPatch } from './schemas/offers';
-import { soldKg, statusWithStock } from './stock';
+import { correctionProblem, soldKg, statusWithStock, totalForRemaining } from './stock';
 
 /** What a buyer agrees to. A change to any of them raises `termsVersion`. */
 export const TERM_FIELDS = ['pricePerKgMad', 'avgWeightKg', 'scaleType', 'region'] as const;
@@ -36,12 +36,13 @@ export function decideOfferChange(
   patch: OfferPatch,
   today: PlainDate,
 ): Decision<Outcome> {
+  const corrected = patch.remainingKg ?? offer.remainingKg;
   const wanted = {
     pricePerKgMad: patch.pricePerKgMad ?? offer.pricePerKgMad,
     avgWeightKg: patch.avgWeightKg ?? offer.avgWeightKg,
     scaleType: patch.scaleType ?? offer.scaleType,
     region: patch.region ?? offer.region,
-    totalKg: patch.totalKg ?? offer.totalKg,
+    totalKg: patch.totalKg ?? totalForRemaining(offer, corrected),
     availableFrom: patch.availableFrom ?? offer.availableFrom,
     note: patch.note === undefined ? offer.note : patch.note,
     status: patch.status ?? offer.status,
@@ -49,6 +50,8 @@ export function decideOfferChange(
   if (!isAvailableDateAllowed(wanted.availableFrom, today, offer.availableFrom)) {
     return refuse('invalid_input', { availableFrom: 'date_range' });
   }
+  const fault = correctionProblem(offer, corrected);
+  if (fault) return refuse('invalid_input', { remainingKg: fault });
   if (offer.status === 'closed') return refuse('offer_closed');
 
   const termsMove = changedTerms(offer, wanted).length > 0;

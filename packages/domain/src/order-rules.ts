@@ -12,7 +12,7 @@ import {
   together,
 } from './outcomes';
 import type { RejectCode, Rejection } from './rejections';
-import type { NewOrder, RejectInput } from './schemas/orders';
+import type { NewOrder, OrderActionInput, RejectInput } from './schemas/orders';
 import { fitsStock, stockAfterSale } from './stock';
 import type { OrderEventType, OrderStatus, Role } from './vocabulary';
 
@@ -86,6 +86,7 @@ export function decidePlacement(
 ): Decision<Outcome> {
   if (offer.status !== 'active') return refuse('offer_not_active');
   if ((request.termsVersion ?? offer.termsVersion) !== offer.termsVersion) return refuse('offer_changed');
+  if ((request.availableFrom ?? offer.availableFrom) !== offer.availableFrom) return refuse('offer_changed');
   if (buyerHasPending) return refuse('already_pending');
   if (!fitsStock(request.requestedKg, offer)) return refuse('not_enough_quantity');
   const order: PlacedOrder = {
@@ -119,18 +120,19 @@ export function decideOrderAction(
   role: Role,
   order: Pick<PlacedOrder, 'id' | 'offerId' | 'status' | 'requestedKg'>,
   offer: Pick<OfferState, 'remainingKg'>,
-  reason: RejectInput = {},
+  input: OrderActionInput = {},
 ): Decision<Outcome> {
   const { from, by } = ORDER_TRANSITIONS[action];
   if (role !== by) return refuse('forbidden');
   if (order.status !== from) return refuse('invalid_transition');
 
-  const details = action === 'reject' ? rejectionFor(reason, offer) : undefined;
+  const details = action === 'reject' ? rejectionFor(input, offer) : undefined;
   const moved = { orders: [transition(action, { orderId: order.id }, details)] };
   if (action !== 'accept') return allow(moved);
 
   if (!fitsStock(order.requestedKg, offer)) return refuse('not_enough_quantity');
   const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, offer);
+  if (sellsOut && input.sellsOut === false) return refuse('stock_changed');
   const stock: Partial<OfferState> = sellsOut ? { remainingKg, status: 'closed' } : { remainingKg };
   return allow(together(moved, changeOffers({ offerId: order.offerId }, stock, 'sold_out')));
 }

@@ -1,3 +1,5 @@
+import { LIMITS } from './limits';
+import type { FieldProblem } from './problems';
 import type { OfferStatus } from './vocabulary';
 
 export interface Stock {
@@ -46,4 +48,11 @@ export function stockShares(stock: Stock, pendingKg: number): StockShares {
 /** The total that leaves `remainingKg`: how a farmer records kilos sold elsewhere or lost. */
 export function totalForRemaining(stock: Stock, remainingKg: number): number {
   return soldKg(stock) + remainingKg;
+}
+
+/** Why no total can leave `remainingKg`, if none can. */
+export function correctionProblem(stock: Stock, remainingKg: number): FieldProblem | undefined {
+  const totalKg = totalForRemaining(stock, remainingKg);
+  if (totalKg < LIMITS.totalKg.min) return 'correction_too_low';
+  return totalKg > LIMITS.totalKg.max ? 'correction_too_high' : undefined;
 }

@@ -131,11 +131,12 @@ const PARTIES = [
   ),
   check(
     'idempotency key',
-    'A request key of user %s stands for %s, which is no offer or order of theirs',
+    'A request key of user %s stands for %s, which is no offer, order or account of theirs',
     'user_id, resource_id',
     `idempotency_keys k
-     where not exists (select from offers where id = k.resource_id and farmer_id = k.user_id)
-       and not exists (select from orders where id = k.resource_id and buyer_id = k.user_id)`,
+     where k.resource_id <> k.user_id
+       and not exists (select from offers where id = k.resource_id and farmer_id = k.user_id)
+       and not exists (select from orders where id = k.resource_id and k.user_id in (buyer_id, farmer_id))`,
   ),
 ];
 

@@ -326,9 +326,9 @@ export const idempotencyKeys = pgTable(
       .notNull()
       .references(() => users.id),
     key: text('key').notNull(),
-    /** A hash of the request's body. */
+    /** A hash of the request, or a word that says it was given up. */
     fingerprint: text('fingerprint').notNull(),
-    /** The offer or order that the request created. */
+    /** The offer or order that the request wrote, or else its user. */
     resourceId: uuid('resource_id').notNull(),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
   },

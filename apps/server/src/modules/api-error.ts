@@ -6,6 +6,7 @@ export interface ErrorDetails {
   /** In place of the code's usual one. */
   readonly message?: string;
   readonly retryAfterSeconds?: number;
+  readonly accountDeleted?: true;
 }
 
 /** An expected refusal. Throwing one rolls back the transaction and answers the request. */

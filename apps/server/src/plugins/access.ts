@@ -2,6 +2,7 @@ import type { Role } from '@poultry-market/domain';
 import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 import type { Sessions } from '../modules/accounts/sessions';
+import type { AccessClaims } from '../modules/accounts/tokens';
 import { ApiError } from '../modules/api-error';
 import type { Caller, Trader } from '../modules/context';
 
@@ -32,15 +33,26 @@ export const access = fastifyPlugin<{ sessions: Sessions }>(async (app, { sessio
   app.decorateRequest('caller');
   app.decorateRequest('trader');
 
-  async function identify(request: FastifyRequest): Promise<Caller | 'expired' | undefined> {
+  function claimsOf(request: FastifyRequest): AccessClaims | undefined {
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
-    const claims = token === undefined ? undefined : sessions.tokens.readAccess(token);
+    return token === undefined ? undefined : sessions.tokens.readAccess(token);
+  }
+
+  async function identify(request: FastifyRequest): Promise<Caller | 'expired' | undefined> {
+    const claims = claimsOf(request);
     if (!claims) return undefined;
     const expiresAt = claims.exp * 1000;
     if (expiresAt <= Date.now()) return 'expired';
     const session = await sessions.findLive(claims.sid);
     return session?.userId === claims.sub ? { expiresAt, ...session } : undefined;
   }
+
+  // Tells a phone whose session has ended whether its account has too. What is thrown goes on to be answered.
+  app.setErrorHandler(async (error, request) => {
+    const claims = error instanceof ApiError && error.code === 'unauthenticated' && claimsOf(request);
+    const isDeleted = claims && (await sessions.isDeleted(claims.sub));
+    throw isDeleted ? new ApiError('unauthenticated', { accountDeleted: true }) : error;
+  });
 
   app.addHook('onRequest', async (request) => {
     const { access: needed = DEFAULT_ACCESS, uncounted } = request.routeOptions.config;

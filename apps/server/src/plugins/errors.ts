@@ -30,7 +30,7 @@ function asApiError(error: FastifyError): ApiError {
 
 function bodyOf({ code, message, details }: ApiError): ErrorBody {
   const faults = Object.entries(details.fields ?? {});
-  if (faults.length === 0) return { code, message };
+  if (faults.length === 0) return { code, message, accountDeleted: details.accountDeleted };
   return {
     code,
     message,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isAvailableDateAllowed, type PlainDate } from '../dates';
 import { LIMITS } from '../limits';
 import type { Decimal } from '../money';
-import { fitsStock, soldKg, type Stock, totalForRemaining } from '../stock';
+import { correctionProblem, fitsStock, soldKg, type Stock } from '../stock';
 import { readBirdWeight, readKilos, readPrice, type Reading } from '../typing/figures';
 import type { WeightRange } from '../weight';
 import { onboardingBody, type ProfileInput } from './accounts';
@@ -50,9 +50,10 @@ export const priceForm: FormSchema<Pick<NewOffer, 'pricePerKgMad'>> = z.object({
 
 export function remainingForm(stock: Stock): FormSchema<{ remainingKg: number }> {
   return z.object({
-    remainingKg: typedKilos
-      .refine((kg) => totalForRemaining(stock, kg) >= LIMITS.totalKg.min, problem('correction_too_low'))
-      .refine((kg) => totalForRemaining(stock, kg) <= LIMITS.totalKg.max, problem('correction_too_high')),
+    remainingKg: typedKilos.transform((kg, context) => {
+      const fault = correctionProblem(stock, kg);
+      return fault ? fail(context, fault) : kg;
+    }),
   });
 }
 

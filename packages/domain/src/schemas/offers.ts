@@ -19,10 +19,18 @@ export const newOfferBody = z.strictObject({ ...offerFields, note: freeText.defa
 export const offerPatchBody = z
   .strictObject({
     ...offerFields,
-    remainingKg: kilosField({ min: 0, max: LIMITS.totalKg.max }, 'correction_too_high'),
+    remainingKg: z
+      .number(problem('kg_whole'))
+      .min(0, problem('correction_too_low'))
+      .max(LIMITS.totalKg.max, problem('correction_too_high'))
+      .int(),
     status: z.enum(OFFER_STATUSES),
   })
-  .partial();
+  .partial()
+  .refine((patch) => patch.totalKg === undefined || patch.remainingKg === undefined, {
+    error: 'Send remainingKg or totalKg, not both',
+    path: ['remainingKg'],
+  });
 
 export function isOrderedRange({ minKg, maxKg }: WeightRange): boolean {
   return minKg === undefined || maxKg === undefined || toHundredths(minKg) <= toHundredths(maxKg);

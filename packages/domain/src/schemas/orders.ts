@@ -44,4 +44,5 @@ export const changesQuery = z.strictObject({
 export type NewOrder = z.output<typeof newOrderBody>;
 export type AcceptInput = z.output<typeof acceptBody>;
 export type RejectInput = z.output<typeof rejectBody>;
+export type OrderActionInput = AcceptInput & RejectInput;
 export type OrdersQuery = z.output<typeof ordersQuery>;

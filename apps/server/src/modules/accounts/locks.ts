@@ -1,5 +1,5 @@
 // Every transaction locks in one order, which is why none can deadlock:
-// the acting user, then offers by id, then their orders, then notifications.
+// the acting user, then offers by id, then the request's key, then orders, then notifications.
 import type { Transaction } from '../../db/store';
 import { ApiError } from '../api-error';
 import { type Account, lockAccount, shareUser } from './queries';

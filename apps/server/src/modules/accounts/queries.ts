@@ -1,7 +1,8 @@
-import type { DeviceTokenInput, ProfileInput, Role } from '@poultry-market/domain';
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import type { DeviceTokenInput, ProfileInput } from '@poultry-market/domain';
+import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { isAmong } from '../../db/fragments';
 import { deviceTokens, NOW, secrets, users } from '../../db/schema';
-import { command, db, row, type Slots } from '../../db/statement';
+import { command, db, row, rows, type Slots } from '../../db/statement';
 
 interface OfUser {
   userId: string;
@@ -33,6 +34,13 @@ export const findByIdentifier = row((v: Slots<{ identifier: string }>) =>
   db.select(account).from(users).where(eq(users.identifier, v.identifier)),
 );
 
+export const findDeletedUsers = rows((v: Slots<{ userIds: string[] }>) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(isAmong(users.id, v.userIds), isNotNull(users.deletedAt))),
+);
+
 export const shareUser = row((v: Slots<OfUser>) =>
   db.select({ id: users.id }).from(users).where(isLiving(v.userId)).for('share'),
 );
@@ -48,7 +56,7 @@ export const insertUser = command((v: Slots<OfUser & { identifier: string; passw
     .onConflictDoNothing(),
 );
 
-export const saveProfile = command((v: Slots<OfUser & ProfileInput & { role: Role }>) =>
+export const saveProfile = command((v: Slots<OfUser & Pick<Account, keyof ProfileInput>>) =>
   db
     .update(users)
     .set({ role: v.role, displayName: v.displayName, region: v.region, phone: v.phone })

@@ -1,9 +1,18 @@
 import { randomInt } from 'node:crypto';
-import { type DeviceTokenInput, identifierField, type Me, type PasswordChange } from '@poultry-market/domain';
+import {
+  type DeviceTokenInput,
+  identifierField,
+  type Me,
+  type PasswordChange,
+  type Settled,
+} from '@poultry-market/domain';
 import type { Database } from '../../db/database';
 import { createStore, type Store } from '../../db/store';
 import { ApiError } from '../api-error';
 import type { Caller } from '../context';
+import type { RequestKey } from '../idempotency/keys';
+import { findKey } from '../idempotency/queries';
+import { settleKey, writeOnce } from '../idempotency/service';
 import { holdUser, stillThere, takeUser } from './locks';
 import { forgetGuesses, hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
 import {
@@ -17,8 +26,12 @@ import {
 import { endOtherSessions, endSessionsOf } from './session-queries';
 import { meView } from './views';
 
+export async function getAccount(store: Store, userId: string): Promise<Account> {
+  return stillThere(await findAccount(store, { userId }));
+}
+
 export async function getMe(store: Store, userId: string): Promise<Me> {
-  return meView(stillThere(await findAccount(store, { userId })));
+  return meView(await getAccount(store, userId));
 }
 
 export function registerDevice(store: Store, userId: string, device: DeviceTokenInput): Promise<void> {
@@ -28,26 +41,51 @@ export function registerDevice(store: Store, userId: string, device: DeviceToken
   });
 }
 
-export async function confirmPassword(store: Store, userId: string, password: string): Promise<Account> {
-  const account = stillThere(await findAccount(store, { userId }));
-  if (!(await isRightPassword(store, userId, password, account.passwordHash)))
-    throw new ApiError('wrong_password');
-  return account;
+export function settleRequest(store: Store, userId: string, key: string): Promise<Settled | undefined> {
+  return store.transaction(async (tx) => {
+    await holdUser(tx, userId);
+    return settleKey(tx, userId, key);
+  });
 }
 
-export async function changePassword(store: Store, caller: Caller, change: PasswordChange): Promise<void> {
-  const { userId, sessionId } = caller;
-  const confirmed = await confirmPassword(store, userId, change.currentPassword);
-  refuseIfGuessable(change.newPassword, 'newPassword', [confirmed.identifier, confirmed.phone]);
-  const passwordHash = await hashPassword(change.newPassword);
-  await store.transaction(async (tx) => {
-    const account = await takeUser(tx, userId);
-    if (account.passwordHash !== confirmed.passwordHash) throw new ApiError('wrong_password');
-    await tx.commitWith([
-      savePassword(tx, { userId, passwordHash }),
-      endOtherSessions(tx, { userId, sessionId }),
-      forgetGuesses(tx, account),
-    ]);
+export async function confirmPassword(store: Store, account: Account, password: string): Promise<void> {
+  if (!(await isRightPassword(store, account.id, password, account.passwordHash)))
+    throw new ApiError('wrong_password');
+}
+
+export function changePassword(
+  store: Store,
+  { userId, sessionId }: Caller,
+  { currentPassword, newPassword }: PasswordChange,
+  key?: RequestKey,
+): Promise<void> {
+  return writeOnce(store, {
+    userId,
+    key,
+    // The fingerprint says nothing of the passwords, so a repeat is known by asking for the one now in force.
+    async repeat() {
+      const { passwordHash } = await getAccount(store, userId);
+      if (!(await isRightPassword(store, userId, newPassword, passwordHash)))
+        throw new ApiError('idempotency_key_reused');
+    },
+    async write(useKey) {
+      const confirmed = await getAccount(store, userId);
+      // Asked after the account is read, so that a repeat's old password is never tried against the new hash.
+      if (key && (await findKey(store, { ...key, userId }))) throw new ApiError('idempotency_key_reused');
+      await confirmPassword(store, confirmed, currentPassword);
+      refuseIfGuessable(newPassword, 'newPassword', [confirmed.identifier, confirmed.phone]);
+      const passwordHash = await hashPassword(newPassword);
+      await store.transaction(async (tx) => {
+        const account = await takeUser(tx, userId);
+        if (account.passwordHash !== confirmed.passwordHash) throw new ApiError('wrong_password');
+        await tx.commitWith([
+          useKey(tx, userId),
+          savePassword(tx, { userId, passwordHash }),
+          endOtherSessions(tx, { userId, sessionId }),
+          forgetGuesses(tx, account),
+        ]);
+      });
+    },
   });
 }
 

@@ -2,6 +2,7 @@ import { loginBody, refreshBody, registerBody } from '@poultry-market/domain';
 import { sessionShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ApiError } from '../api-error';
+import { keyHeader, keyOf } from '../idempotency/keys';
 import { noContent } from '../wire';
 import type { Sessions } from './sessions';
 
@@ -10,9 +11,15 @@ export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = asyn
     '/auth/register',
     {
       config: { access: 'public' },
-      schema: { summary: 'Create an account', body: registerBody, response: { 201: sessionShape } },
+      schema: {
+        summary: 'Create an account',
+        headers: keyHeader,
+        body: registerBody,
+        response: { 201: sessionShape },
+      },
     },
-    async (request, reply) => reply.code(201).send(await sessions.register(request.body)),
+    async (request, reply) =>
+      reply.code(201).send(await sessions.register(request.body, keyOf(request, { withBody: false }))),
   );
 
   app.post(

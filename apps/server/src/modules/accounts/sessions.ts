@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Credentials, Session } from '@poultry-market/domain';
+import type { Credentials, ErrorCode, Session } from '@poultry-market/domain';
 import { present } from '../../db/statement';
 import type { Store } from '../../db/store';
 import { ApiError } from '../api-error';
 import { batched } from '../batched';
 import type { Caller } from '../context';
+import type { RequestKey } from '../idempotency/keys';
+import { findKey, insertKey } from '../idempotency/queries';
+import { idOf } from '../wire';
 import { stillThere } from './locks';
 import { forgetGuesses, hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
-import { type Account, findAccount, findByIdentifier, insertUser, lockAccount } from './queries';
+import {
+  type Account,
+  findAccount,
+  findByIdentifier,
+  findDeletedUsers,
+  insertUser,
+  lockAccount,
+} from './queries';
 import { endSession, findLiveSessions, insertSession, renewSession } from './session-queries';
 import type { RefreshClaims, Tokens } from './tokens';
 import { meView } from './views';
@@ -19,7 +29,8 @@ export interface Sessions {
   readonly tokens: Tokens;
   /** Asks the database every time, so that an ended session fails on its very next call. */
   findLive(sessionId: string): Promise<LiveSession | undefined>;
-  register(credentials: Credentials): Promise<Session>;
+  isDeleted(userId: string): Promise<boolean>;
+  register(credentials: Credentials, key?: RequestKey): Promise<Session>;
   signIn(credentials: Credentials): Promise<Session>;
   refresh(session: LiveSession, presented: RefreshClaims): Promise<Session>;
   signOut(sessionId: string): Promise<void>;
@@ -31,6 +42,11 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
     return new Map(live.map((session) => [session.sessionId, session]));
   });
 
+  const findDeletedTogether = batched(nextTurn, async (userIds: string[]) => {
+    const deleted = await findDeletedUsers(store, { userIds: userIds.map(idOf) });
+    return new Set(deleted.map((user) => user.id));
+  });
+
   function issue(account: Account, sid: string, generation = 1): Session {
     return {
       accessToken: tokens.signAccess({ sub: account.id, sid, role: account.role }),
@@ -39,42 +55,70 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
     };
   }
 
+  /** Answers with nothing when the identifier is taken. */
+  async function createAccount(
+    { identifier, password }: Credentials,
+    key?: RequestKey,
+  ): Promise<Session | undefined> {
+    const passwordHash = await hashPassword(password);
+    const [userId, sessionId] = [randomUUID(), randomUUID()];
+    return store.transaction(async (tx) => {
+      const isFree = !(await findByIdentifier(tx, { identifier }));
+      // The insert settles a race between two registrations.
+      if (!isFree || !(await insertUser(tx, { userId, identifier, passwordHash })))
+        return tx.commitWith([]).then(() => undefined);
+      const [account] = await tx.commitWith([
+        findAccount(tx, { userId }),
+        key && insertKey(tx, { ...key, userId, resourceId: userId }),
+        insertSession(tx, { sessionId, userId }),
+        forgetGuesses(tx, { id: userId, identifier }),
+      ]);
+      return issue(present(account), sessionId);
+    });
+  }
+
+  async function signInTo(
+    known: Account | undefined,
+    { identifier, password }: Credentials,
+    refusal: ErrorCode,
+  ): Promise<Session> {
+    const isRight = await isRightPassword(store, identifier, password, known?.passwordHash);
+    if (!known || !isRight) throw new ApiError(refusal);
+    return store.transaction(async (tx) => {
+      const account = await lockAccount(tx, { userId: known.id });
+      // The password may have been changed, or the account deleted, while the hash was being checked.
+      if (account?.passwordHash !== known.passwordHash) throw new ApiError(refusal);
+      const sessionId = randomUUID();
+      await tx.commitWith([insertSession(tx, { sessionId, userId: account.id })]);
+      return issue(account, sessionId);
+    });
+  }
+
+  async function findMadeWith(key: RequestKey, identifier: string): Promise<Account | undefined> {
+    const account = await findByIdentifier(store, { identifier });
+    const earlier = account && (await findKey(store, { ...key, userId: account.id }));
+    return earlier?.fingerprint === key.fingerprint ? account : undefined;
+  }
+
   return {
     tokens,
 
     findLive: async (sessionId) => (await findTogether(sessionId)).get(sessionId),
 
-    async register({ identifier, password }) {
-      refuseIfGuessable(password, 'password', [identifier]);
-      const passwordHash = await hashPassword(password);
-      const [userId, sessionId] = [randomUUID(), randomUUID()];
-      return store.transaction(async (tx) => {
-        const isFree = !(await findByIdentifier(tx, { identifier }));
-        // The insert settles a race between two registrations.
-        if (!isFree || !(await insertUser(tx, { userId, identifier, passwordHash })))
-          throw new ApiError('identifier_taken');
-        const [account] = await tx.commitWith([
-          findAccount(tx, { userId }),
-          insertSession(tx, { sessionId, userId }),
-          forgetGuesses(tx, { id: userId, identifier }),
-        ]);
-        return issue(present(account), sessionId);
-      });
+    isDeleted: async (userId) => (await findDeletedTogether(userId)).has(userId),
+
+    async register(credentials, key) {
+      refuseIfGuessable(credentials.password, 'password', [credentials.identifier]);
+      const session = await createAccount(credentials, key);
+      if (session) return session;
+      const made = key && (await findMadeWith(key, credentials.identifier));
+      if (!made) throw new ApiError('identifier_taken');
+      // A repeat is a sign-in, and its wrong passwords count like any others.
+      return signInTo(made, credentials, 'identifier_taken');
     },
 
-    async signIn({ identifier, password }) {
-      const known = await findByIdentifier(store, { identifier });
-      const isRight = await isRightPassword(store, identifier, password, known?.passwordHash);
-      if (!known || !isRight) throw new ApiError('wrong_credentials');
-      return store.transaction(async (tx) => {
-        const account = await lockAccount(tx, { userId: known.id });
-        // The password may have been changed, or the account deleted, while the hash was being checked.
-        if (account?.passwordHash !== known.passwordHash) throw new ApiError('wrong_credentials');
-        const sessionId = randomUUID();
-        await tx.commitWith([insertSession(tx, { sessionId, userId: account.id })]);
-        return issue(account, sessionId);
-      });
-    },
+    signIn: async (credentials) =>
+      signInTo(await findByIdentifier(store, credentials), credentials, 'wrong_credentials'),
 
     async refresh({ sessionId, userId }, { generation }) {
       if (!(await renewSession(store, { sessionId, generation }))) {

@@ -1,10 +1,8 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { REQUEST_KEY_DAYS, type Settled } from '@poultry-market/domain';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { ago, deleteSome } from '../../db/fragments';
-import { idempotencyKeys as keys } from '../../db/schema';
+import { idempotencyKeys as keys, offers } from '../../db/schema';
 import { command, db, row, type Slots } from '../../db/statement';
-
-/** Far longer than any phone goes on retrying. */
-const KEPT_FOR = '30 days';
 
 interface Key {
   userId: string;
@@ -20,10 +18,25 @@ export const insertKey = command((v: Slots<Key & { fingerprint: string; resource
     .values({ userId: v.userId, key: v.key, fingerprint: v.fingerprint, resourceId: v.resourceId }),
 );
 
+/** The fingerprint of a key that was given up. No request has it, since a digest is longer. */
+export const ABANDONED = 'abandoned';
+
+/** Waits for a transaction that is inserting the same key, and does nothing if that one commits. */
+export const abandonKey = command((v: Slots<Key>) =>
+  db
+    .insert(keys)
+    .values({ userId: v.userId, key: v.key, fingerprint: ABANDONED, resourceId: v.userId })
+    .onConflictDoNothing(),
+);
+
+const kind = sql<Settled['kind']>`case when ${keys.resourceId} = ${keys.userId} then 'account'
+  when ${offers.id} is not null then 'offer' else 'order' end`;
+
 export const findKey = row((v: Slots<Key>) =>
   db
-    .select({ fingerprint: keys.fingerprint, resourceId: keys.resourceId })
+    .select({ fingerprint: keys.fingerprint, resourceId: keys.resourceId, kind })
     .from(keys)
+    .leftJoin(offers, eq(offers.id, keys.resourceId))
     .where(and(eq(keys.userId, v.userId), eq(keys.key, v.key))),
 );
 
@@ -32,5 +45,5 @@ export const deleteKeysOf = command((v: Slots<{ userId: string }>) =>
 );
 
 export const deleteOldKeys = command((v: Slots<{ most: number }>) =>
-  deleteSome(keys, lt(keys.createdAt, ago(KEPT_FOR)), v.most),
+  deleteSome(keys, lt(keys.createdAt, ago(`${REQUEST_KEY_DAYS} days`)), v.most),
 );

@@ -1,47 +1,48 @@
-import { randomUUID } from 'node:crypto';
+import type { Settled } from '@poultry-market/domain';
 import { DatabaseError } from 'pg';
-import { z } from 'zod';
+import { present } from '../../db/statement';
 import type { Store, Transaction } from '../../db/store';
 import { ApiError } from '../api-error';
-import { digest } from '../digest';
-import { findKey, insertKey, KEY_CONSTRAINT } from './queries';
+import type { RequestKey } from './keys';
+import { ABANDONED, abandonKey, findKey, insertKey, KEY_CONSTRAINT } from './queries';
 
-export const idempotencyHeader = z.looseObject({
-  'idempotency-key': z.string().min(1).max(255).optional(),
-});
-
-interface Creation<Resource> {
+interface Write<Result> {
   readonly userId: string;
-  readonly key: string | undefined;
-  /** As its schema gives it, so that two spellings of one request are the same. */
-  readonly body: object;
-  /** Creates the resource under `id`, and calls `useKey` among the writes that it commits. */
-  create(id: string, useKey: (tx: Transaction) => Promise<unknown> | undefined): Promise<Resource>;
-  find(id: string): Promise<Resource>;
-}
-
-function fingerprintOf(body: object): string {
-  return digest(JSON.stringify(body, (_field, value: unknown) => value ?? undefined));
+  readonly key: RequestKey | undefined;
+  /** Calls `useKey` first among the statements that it commits, with the id of the offer, order or user written. */
+  write(useKey: (tx: Transaction, resourceId: string) => Promise<unknown> | undefined): Promise<Result>;
+  /** The answer to a repeat. */
+  repeat(resourceId: string): Promise<Result>;
 }
 
 /**
  * A repeat cannot commit: either the rules refuse it or the key's uniqueness does, once the first has committed.
  * Only then is the key looked up, so a first request pays for one insert and nothing more.
  */
-export async function createOnce<Resource>(store: Store, creation: Creation<Resource>): Promise<Resource> {
-  const { userId, key, body, create, find } = creation;
-  const resourceId = randomUUID();
-  if (key === undefined) return create(resourceId, () => undefined);
-
-  const fingerprint = fingerprintOf(body);
+export async function writeOnce<Result>(
+  store: Store,
+  { userId, key, write, repeat }: Write<Result>,
+): Promise<Result> {
+  if (!key) return write(() => undefined);
   try {
-    return await create(resourceId, (tx) => insertKey(tx, { userId, key, fingerprint, resourceId }));
+    return await write((tx, resourceId) => insertKey(tx, { ...key, userId, resourceId }));
   } catch (error) {
     const mayBeRepeat =
       error instanceof ApiError || (error instanceof DatabaseError && error.constraint === KEY_CONSTRAINT);
-    const earlier = mayBeRepeat ? await findKey(store, { userId, key }) : undefined;
+    const earlier = mayBeRepeat ? await findKey(store, { ...key, userId }) : undefined;
     if (!earlier) throw error;
-    if (earlier.fingerprint !== fingerprint) throw new ApiError('idempotency_key_reused');
-    return find(earlier.resourceId);
+    if (earlier.fingerprint === ABANDONED) throw new ApiError('request_abandoned');
+    if (earlier.fingerprint !== key.fingerprint) throw new ApiError('idempotency_key_reused');
+    return repeat(earlier.resourceId);
   }
+}
+
+/**
+ * Commits `tx`, and answers with what the key's write touched, or with nothing if it will never happen.
+ * The write and this both insert the key, so only one of them can.
+ */
+export async function settleKey(tx: Transaction, userId: string, key: string): Promise<Settled | undefined> {
+  const [, stored] = await tx.commitWith([abandonKey(tx, { userId, key }), findKey(tx, { userId, key })]);
+  const { fingerprint, kind, resourceId } = present(stored);
+  return fingerprint === ABANDONED ? undefined : { kind, id: resourceId };
 }

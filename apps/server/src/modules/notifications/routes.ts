@@ -2,6 +2,7 @@ import { pageQuery, readNotificationsBody } from '@poultry-market/domain';
 import { inboxPageShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Market } from '../context';
+import { keyHeader, keyOf } from '../idempotency/keys';
 import { idParams, noContent } from '../wire';
 import { getInbox, readAll, readOne } from './service';
 
@@ -24,11 +25,14 @@ export const notificationRoutes: FastifyPluginAsyncZod<{ market: Market }> = asy
     {
       schema: {
         summary: 'Mark my notifications as read: all, or those about one order',
+        headers: keyHeader,
         body: readNotificationsBody,
         response: noContent,
       },
     },
     async (request, reply) =>
-      reply.code(204).send(await readAll(market, request.caller.userId, request.body.orderId)),
+      reply
+        .code(204)
+        .send(await readAll(market, request.caller.userId, request.body.orderId, keyOf(request))),
   );
 };

@@ -5,6 +5,8 @@ import type { Store } from '../../db/store';
 import { takeUser } from '../accounts/locks';
 import { found } from '../api-error';
 import type { Market } from '../context';
+import type { RequestKey } from '../idempotency/keys';
+import { writeOnce } from '../idempotency/service';
 import { pageOf, positionOf } from '../paging';
 import { idOf } from '../wire';
 import { countUnread, findNotifications, listInbox, markRead } from './queries';
@@ -30,12 +32,26 @@ export async function readOne({ store, announce }: Market, userId: string, id: s
 }
 
 /** The whole inbox, or what it has about one order. */
-export async function readAll({ store, announce }: Market, userId: string, orderId?: string): Promise<void> {
+export function readAll(
+  { store, announce }: Market,
+  userId: string,
+  orderId?: string,
+  key?: RequestKey,
+): Promise<void> {
   const reading = markRead({ which: orderId === undefined ? 'all' : 'ofOrder' });
-  const [marks] = await store.transaction(async (tx) => {
-    // Two writers of many rows could otherwise lock them in different orders.
-    await takeUser(tx, userId);
-    return tx.commitWith([reading(tx, { userId, id: idOf(orderId ?? '') })]);
+  return writeOnce(store, {
+    userId,
+    key,
+    repeat: async () => undefined,
+    write: (useKey) =>
+      store.transaction(async (tx) => {
+        // Two writers of many rows could otherwise lock them in different orders.
+        await takeUser(tx, userId);
+        const [, marks] = await tx.commitWith([
+          useKey(tx, userId),
+          reading(tx, { userId, id: idOf(orderId ?? '') }),
+        ]);
+        announce(marks);
+      }),
   });
-  announce(marks);
 }

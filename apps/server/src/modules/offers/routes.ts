@@ -2,7 +2,7 @@ import { browseQuery, myOffersQuery, newOfferBody, offerPatchBody } from '@poult
 import { groupsShape, offerPageShape, offerShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Market } from '../context';
-import { idempotencyHeader } from '../idempotency/service';
+import { creationKeyOf, keyHeader, keyOf } from '../idempotency/keys';
 import { idParams } from '../wire';
 import { createGroupReader } from './groups';
 import { browse, changeOffer, createOffer, getOffer, listMyOffers } from './service';
@@ -50,13 +50,15 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       config: { access: 'farmer' },
       schema: {
         summary: 'Post an offer',
-        headers: idempotencyHeader,
+        headers: keyHeader,
         body: newOfferBody,
         response: { 201: offerShape },
       },
     },
-    async ({ caller, body, headers }, reply) =>
-      reply.code(201).send(await createOffer(market, caller.userId, body, headers['idempotency-key'])),
+    async (request, reply) =>
+      reply
+        .code(201)
+        .send(await createOffer(market, request.caller.userId, request.body, creationKeyOf(request))),
   );
 
   app.get(
@@ -72,10 +74,11 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       schema: {
         summary: 'Edit, pause, resume or close my offer',
         params: idParams,
+        headers: keyHeader,
         body: offerPatchBody,
         response: { 200: offerShape },
       },
     },
-    (request) => changeOffer(market, request.caller.userId, request.params.id, request.body),
+    (request) => changeOffer(market, request.caller.userId, request.params.id, request.body, keyOf(request)),
   );
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   type BrowseQuery,
   decideNewOffer,
@@ -19,7 +20,8 @@ import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
-import { createOnce } from '../idempotency/service';
+import type { RequestKey } from '../idempotency/keys';
+import { writeOnce } from '../idempotency/service';
 import { storeOutcome } from '../outcomes/service';
 import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
@@ -68,19 +70,19 @@ export async function createOffer(
   { store, announce }: Market,
   userId: string,
   body: NewOffer,
-  key?: string,
+  key?: RequestKey,
 ): Promise<Offer> {
-  const row = await createOnce(store, {
+  const row = await writeOnce(store, {
     userId,
     key,
-    body,
-    find: (offerId) => findOwnOffer(store, { offerId, userId }),
-    create: (offerId, useKey) =>
+    repeat: (offerId) => findOwnOffer(store, { offerId, userId }),
+    write: (useKey) =>
       store.transaction(async (tx) => {
         await holdUser(tx, userId);
+        const offerId = randomUUID();
         const outcome = allowed(decideNewOffer({ ...body, id: offerId, farmerId: userId }, today()));
         const [, marks, created] = await tx.commitWith([
-          useKey(tx),
+          useKey(tx, offerId),
           storeOutcome(tx, outcome),
           findOwnOffer(tx, { offerId, userId }),
         ]);
@@ -92,22 +94,38 @@ export async function createOffer(
 }
 
 export async function changeOffer(
-  market: Market,
+  { store, announce }: Market,
   userId: string,
   offerId: string,
   patch: OfferPatch,
+  key?: RequestKey,
 ): Promise<Offer> {
   const own = { offerId, userId };
-  const [marks, row] = await market.store.transaction(async (tx) => {
-    const [, , loaded] = await Promise.all([holdUser(tx, userId), lockOffer(tx, own), findOwnOffer(tx, own)]);
-    if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
-      // Bad input is answered before a missing offer.
-      throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
-    }
-    const current = found(loaded);
-    const outcome = allowed(decideOfferChange(current, current.pendingOrders, patch, today()));
-    return tx.commitWith([storeOutcome(tx, outcome), findOwnOffer(tx, own)]);
+  const row = await writeOnce(store, {
+    userId,
+    key,
+    repeat: () => findOwnOffer(store, own),
+    write: (useKey) =>
+      store.transaction(async (tx) => {
+        const [, , loaded] = await Promise.all([
+          holdUser(tx, userId),
+          lockOffer(tx, own),
+          findOwnOffer(tx, own),
+        ]);
+        if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
+          // Bad input is answered before a missing offer.
+          throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
+        }
+        const current = found(loaded);
+        const outcome = allowed(decideOfferChange(current, current.pendingOrders, patch, today()));
+        const [, marks, changed] = await tx.commitWith([
+          useKey(tx, offerId),
+          storeOutcome(tx, outcome),
+          findOwnOffer(tx, own),
+        ]);
+        announce(marks);
+        return changed;
+      }),
   });
-  market.announce(marks);
   return offerView(present(row));
 }

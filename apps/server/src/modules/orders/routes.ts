@@ -1,12 +1,27 @@
-import { newOrderBody, ORDER_TRANSITIONS, ordersQuery, rejectBody } from '@poultry-market/domain';
+import {
+  acceptBody,
+  newOrderBody,
+  ORDER_ACTIONS,
+  ORDER_TRANSITIONS,
+  type OrderAction,
+  type OrderActionInput,
+  ordersQuery,
+  rejectBody,
+} from '@poultry-market/domain';
 import { countsShape, orderPageShape, orderShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import type { Market } from '../context';
-import { idempotencyHeader } from '../idempotency/service';
-import { idParams } from '../wire';
+import { creationKeyOf, keyHeader, keyOf } from '../idempotency/keys';
+import { idOf, idParams } from '../wire';
 import { actOnOrder, countMine, getOrder, listMyOrders, placeOrder } from './service';
 
 const oneOrder = { params: idParams, response: { 200: orderShape } };
+
+const ACTION_BODIES: Partial<Record<OrderAction, z.ZodType<OrderActionInput>>> = {
+  accept: acceptBody,
+  reject: rejectBody,
+};
 
 export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
   const { store } = market;
@@ -29,34 +44,46 @@ export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       config: { access: 'wholesaler' },
       schema: {
         summary: 'Place an order',
-        headers: idempotencyHeader,
+        headers: keyHeader,
         body: newOrderBody,
         response: { 201: orderShape },
       },
     },
-    async ({ trader, body, headers }, reply) =>
-      reply.code(201).send(await placeOrder(market, trader, body, headers['idempotency-key'])),
+    async (request, reply) => {
+      const order = { ...request.body, offerId: idOf(request.body.offerId) };
+      return reply
+        .code(201)
+        .send(await placeOrder(market, request.trader, order, creationKeyOf(request, order)));
+    },
   );
 
   app.get('/orders/:id', { schema: { summary: 'One order', ...oneOrder } }, (request) =>
     getOrder(store, request.trader, request.params.id),
   );
 
-  for (const action of ['accept', 'cancel', 'complete'] as const) {
+  for (const action of ORDER_ACTIONS) {
     const { from, to, by } = ORDER_TRANSITIONS[action];
+    const body = ACTION_BODIES[action];
     app.post(
       `/orders/:id/${action}`,
-      { config: { access: by }, schema: { summary: `Move an order from ${from} to ${to}`, ...oneOrder } },
-      (request) => actOnOrder(market, request.trader, request.params.id, action),
+      {
+        config: { access: by },
+        schema: {
+          summary: `Move an order from ${from} to ${to}`,
+          headers: keyHeader,
+          ...(body && { body }),
+          ...oneOrder,
+        },
+      },
+      (request) =>
+        actOnOrder(
+          market,
+          request.trader,
+          request.params.id,
+          action,
+          request.body as OrderActionInput,
+          keyOf(request),
+        ),
     );
   }
-
-  app.post(
-    '/orders/:id/reject',
-    {
-      config: { access: ORDER_TRANSITIONS.reject.by },
-      schema: { summary: 'Reject a pending order, with or without a reason', body: rejectBody, ...oneOrder },
-    },
-    (request) => actOnOrder(market, request.trader, request.params.id, 'reject', request.body),
-  );
 };

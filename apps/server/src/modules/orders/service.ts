@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   type Counts,
   decideOrderAction,
@@ -7,9 +8,9 @@ import {
   type Order,
   ORDER_STATUSES,
   type OrderAction,
+  type OrderActionInput,
   type OrdersQuery,
   type Page,
-  type RejectInput,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
@@ -18,7 +19,8 @@ import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, found } from '../api-error';
 import type { Market, Trader } from '../context';
-import { createOnce } from '../idempotency/service';
+import type { RequestKey } from '../idempotency/keys';
+import { writeOnce } from '../idempotency/service';
 import { countOffersOf, lockOffer, lockOfferOfOrder } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
 import { pageOf, positionOf } from '../paging';
@@ -34,29 +36,28 @@ import {
 import { orderView } from './views';
 
 export async function placeOrder(
-  market: Market,
+  { store, announce }: Market,
   { userId, role }: Trader,
   body: NewOrder,
-  key?: string,
+  key?: RequestKey,
 ): Promise<Order> {
-  const { store, announce } = market;
-  const offerId = idOf(body.offerId);
-  const row = await createOnce(store, {
+  const { offerId } = body;
+  const row = await writeOnce(store, {
     userId,
     key,
-    body: { ...body, offerId },
-    find: (orderId) => findOrder({ role })(store, { orderId, userId }),
-    create: (orderId, useKey) =>
+    repeat: (orderId) => findOrder({ role })(store, { orderId, userId }),
+    write: (useKey) =>
       store.transaction(async (tx) => {
         const [, locked, pending] = await Promise.all([
           holdUser(tx, userId),
           lockOffer(tx, { offerId }),
           findPendingOrder(tx, { offerId, userId }),
         ]);
+        const orderId = randomUUID();
         const request = { ...body, id: orderId, buyerId: userId };
         const outcome = allowed(decidePlacement(found(locked), request, pending !== undefined));
         const [, marks, placed] = await tx.commitWith([
-          useKey(tx),
+          useKey(tx, orderId),
           storeOutcome(tx, outcome),
           findOrder({ role })(tx, { orderId, userId }),
         ]);
@@ -68,24 +69,36 @@ export async function placeOrder(
 }
 
 export async function actOnOrder(
-  market: Market,
+  { store, announce }: Market,
   { userId, role }: Trader,
   orderId: string,
   action: OrderAction,
-  reason?: RejectInput,
+  input: OrderActionInput,
+  key?: RequestKey,
 ): Promise<Order> {
   const own = { orderId, userId };
-  const [marks, row] = await market.store.transaction(async (tx) => {
-    const [, locked, order] = await Promise.all([
-      holdUser(tx, userId),
-      lockOfferOfOrder({ role })(tx, own),
-      findOrderState(tx, own),
-    ]);
-    const offer = found(locked);
-    const outcome = allowed(decideOrderAction(action, role, present(order), offer, reason));
-    return tx.commitWith([storeOutcome(tx, outcome), findOrder({ role })(tx, own)]);
+  const row = await writeOnce(store, {
+    userId,
+    key,
+    repeat: () => findOrder({ role })(store, own),
+    write: (useKey) =>
+      store.transaction(async (tx) => {
+        const [, locked, order] = await Promise.all([
+          holdUser(tx, userId),
+          lockOfferOfOrder({ role })(tx, own),
+          findOrderState(tx, own),
+        ]);
+        const offer = found(locked);
+        const outcome = allowed(decideOrderAction(action, role, present(order), offer, input));
+        const [, marks, moved] = await tx.commitWith([
+          useKey(tx, orderId),
+          storeOutcome(tx, outcome),
+          findOrder({ role })(tx, own),
+        ]);
+        announce(marks);
+        return moved;
+      }),
   });
-  market.announce(marks);
   return orderView(present(row));
 }
 
