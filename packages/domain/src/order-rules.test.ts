@@ -89,6 +89,26 @@ describe('accepting', () => {
     });
   });
 
+  it.each([
+    [2000, 'pending', 'stock_changed'],
+    [2001, 'pending', 'not_enough_quantity'],
+    [2000, 'accepted', 'invalid_transition'],
+  ] as const)('%i kg, %s, when no sell-out was shown gives %s', (requestedKg, status, code) => {
+    expect(
+      decideOrderAction('accept', 'farmer', orderOf(requestedKg, status), offer, { sellsOut: false }),
+    ).toEqual({ ok: false, code });
+  });
+
+  it.each([
+    [1999, false],
+    [1999, true],
+    [2000, true],
+  ])('%i kg goes ahead with sellsOut %s', (requestedKg, sellsOut) => {
+    expect(decideOrderAction('accept', 'farmer', orderOf(requestedKg), offer, { sellsOut })).toEqual(
+      accept(requestedKg),
+    );
+  });
+
   it('more than remains is refused, after a wrong status', () => {
     expect(accept(2001)).toEqual({ ok: false, code: 'not_enough_quantity' });
     expect(accept(2001, 'accepted')).toEqual({ ok: false, code: 'invalid_transition' });
@@ -131,6 +151,13 @@ describe('placing an order', () => {
       ok: true,
       value: { placed: { order, event: 'placed', notice: { type: 'order_created', to: 'farmer' } } },
     });
+  });
+
+  it('holds to the date that the buyer saw, if they say', () => {
+    const seeing = (availableFrom: string | null, hasPending = false) =>
+      decidePlacement(offer, { ...request, availableFrom }, hasPending);
+    expect([seeing(offer.availableFrom).ok, seeing(null).ok]).toEqual([true, true]);
+    expect(seeing('2027-01-07', true)).toEqual({ ok: false, code: 'offer_changed' });
   });
 
   it.each([

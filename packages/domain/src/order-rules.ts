@@ -107,7 +107,7 @@ export function decidePlacement(
   return allow({ placed: { order, ...happening('placed') } });
 }
 
-function rejectionFor(input: RejectInput, offer: Pick<OfferState, 'remainingKg'>): Rejection {
+export function rejectionFor(input: RejectInput, offer: Pick<OfferState, 'remainingKg'>): Rejection {
   return {
     rejectCode: input.reasonCode ?? null,
     rejectNote: input.reason ?? null,

@@ -49,7 +49,8 @@ const SOUND_MARKET = `
     (@farmer, @completed, 'order_created'), (@farmer, @cancelled, 'order_created'),
     (@farmer, @cancelled, 'order_cancelled'), (@farmer, @completed, 'party_left'),
     (@buyer, @accepted, 'order_accepted'), (@buyer, @rejected, 'order_rejected')`)};
-  insert into idempotency_keys values (@farmer, 'a', '', @open), (@buyer, 'a', '', @pending)`;
+  insert into idempotency_keys values (@farmer, 'a', '', @open), (@buyer, 'a', '', @pending),
+    (@farmer, 'b', '', @accepted), (@farmer, 'c', '', @farmer), (@buyer, 'b', 'abandoned', @buyer)`;
 
 const DROP_SAFEGUARDS = `do $$ declare found record; begin
   for found in select conrelid::regclass as owner, conname from pg_constraint
@@ -84,7 +85,9 @@ const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['order buyer', ...set('orders', 'pending', 'buyer_id = gen_random_uuid()')],
   ['order offer', ...set('orders', 'pending', 'farmer_id = @goneFarmer')],
   ['order offer', 'rejected', 'delete from offers where id = @closed'],
-  ['idempotency key', 'accepted', "insert into idempotency_keys values (@farmer, 'b', '', @accepted)"],
+  ['idempotency key', 'completed', "insert into idempotency_keys values (@buyer, 'x', '', @completed)"],
+  ['idempotency key', 'open', "insert into idempotency_keys values (@buyer, 'x', '', @open)"],
+  ['idempotency key', 'buyer', "insert into idempotency_keys values (@farmer, 'x', '', @buyer)"],
   ['missing notification', 'pending', 'delete from notifications where order_id = @pending'],
   ['missing notification', 'accepted', "delete from notifications where type = 'order_accepted'"],
   ['missing notification', 'rejected', 'update notifications set user_id = @farmer'],

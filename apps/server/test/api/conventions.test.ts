@@ -106,7 +106,9 @@ onBothDatabases((server) => {
     test('the OpenAPI document describes every route', async () => {
       const { paths = {} } = await server.anyone.read<OpenAPIV3_1.Document>('/openapi.json');
       const described = Object.entries(paths).flatMap(([path, methods]) =>
-        Object.keys(methods!).map((method) => `${method.toUpperCase()} /api${path.replace('{id}', ':id')}`),
+        Object.keys(methods!).map(
+          (method) => `${method.toUpperCase()} /api${path.replace(/\{(\w+)\}/, ':$1')}`,
+        ),
       );
       expect(described.sort()).toEqual(
         server.app.apiRoutes.map(({ method, url }) => `${method} ${url}`).sort(),

@@ -5,7 +5,7 @@ import type { Database } from '../../src/db/database';
 import { contentsOf } from '../operations/contents';
 import { DATABASES } from '../support/both-databases';
 import { type StandIn, startStandIn } from '../support/stand-in';
-import { type Reply, withKey } from '../support/traders';
+import { PASSWORD, type Reply, withKey } from '../support/traders';
 
 const SQL_ERROR = 'select 1 / 0';
 const LOST_CONNECTION = 'select pg_terminate_backend(pg_backend_pid())';
@@ -65,8 +65,24 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
     ['an order', ({ latecomer, offer }) => latecomer.tryOrder(offer, 100, {}, withKey('k'))],
     ['a new offer', ({ farmer }) => farmer.tryOffer({}, withKey('k'))],
     ['closing', ({ farmer, offer }) => farmer.edit(offer, { status: 'closed' })],
+    ['a keyed accept', ({ farmer, order }) => farmer.act(order, 'accept', {}, withKey('k'))],
+    ['a keyed rejection', ({ farmer, order }) => farmer.act(order, 'reject', {}, withKey('k'))],
+    ['a keyed edit', ({ farmer, offer }) => farmer.edit(offer, { note: 'Later' }, withKey('k'))],
+    ['a new name', ({ farmer }) => farmer.send('PATCH', '/me', { displayName: 'New' }, withKey('k'))],
+    ['reading the inbox', ({ farmer }) => farmer.send('POST', '/notifications/read', {}, withKey('k'))],
+    ['giving up a key', ({ farmer }) => farmer.settle('k')],
+    [
+      'a sign-up',
+      ({ farmer }) =>
+        farmer.send(
+          'POST',
+          '/auth/register',
+          { identifier: `new.${farmer.me.identifier}`, password: PASSWORD },
+          withKey('k'),
+        ),
+    ],
     ["a farmer's deletion", ({ farmer }) => farmer.send('DELETE', '/me')],
-    ["a buyer's deletion", ({ buyer }) => buyer.send('DELETE', '/me')],
+    ["a buyer's deletion", ({ buyer }) => buyer.send('DELETE', '/me', {}, withKey('k'))],
   ];
   const FAULTS = [
     { kind: 'an SQL error', sql: SQL_ERROR, answer: '500 internal' },
@@ -100,6 +116,22 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
       expect(await contentsOf(server.database)).not.toEqual(before);
       expect(await auditDatabase(server.database)).toEqual([]);
     });
+  });
+
+  it('a change of password whose key cannot be stored does not happen', async () => {
+    const farmer = await server.farmer();
+    const passwords = { currentPassword: PASSWORD, newPassword: 'four hens now' };
+    const change = () => farmer.send('PUT', '/me/password', passwords, withKey('k'));
+    const before = await contentsOf(server.database);
+    await server.database.pool.query(
+      'alter table idempotency_keys add constraint fail check (false) not valid',
+    );
+    const failed = await change();
+    await server.database.pool.query('alter table idempotency_keys drop constraint fail');
+
+    expect(failed.answer).toBe('500 internal');
+    expect(await contentsOf(server.database)).toEqual(before);
+    expect((await change()).answer).toBe('204');
   });
 
   // One statement writes an order and its notification, so these reach inside the statements.

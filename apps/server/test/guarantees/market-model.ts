@@ -18,7 +18,7 @@ export interface ModelUser extends Profile {
   role: 'farmer' | 'wholesaler';
   deleted: boolean;
   inbox: Notice[];
-  keys: Map<string, { sent: string; created: ModelOffer | ModelOrder }>;
+  keys: Map<string, 'abandoned' | { sent: string; subject: ModelOffer | ModelOrder | null }>;
 }
 
 export interface Terms {
@@ -61,6 +61,7 @@ export interface OrderRequest {
   requestedKg: number;
   message: string | null;
   termsVersion?: number;
+  availableFrom?: string;
 }
 
 export type Action = 'accept' | 'reject' | 'cancel' | 'complete';
@@ -97,17 +98,38 @@ function close(offer: ModelOffer, rejectCode: string) {
   for (const order of pendingOn(offer)) decide(Object.assign(order, { rejectCode }), 'rejected');
 }
 
-function doorFor(user: ModelUser, role: string) {
-  if (user.deleted) return 'unauthenticated';
-  return user.role === role ? null : 'forbidden';
+export interface Attempt {
+  user: ModelUser;
+  /** The only role that may make it. */
+  role?: string;
+  key?: string;
+  /** What it does, if it gets past the door and is no repeat. */
+  predict(): Outcome;
 }
 
-function once(user: ModelUser, key: string, sent: string, create: () => string | ModelOffer | ModelOrder) {
+/** `sent` is the whole request, but for its key. */
+export function outcomeOf({ user, role = user.role, key, predict }: Attempt, sent: string): Outcome {
+  if (user.deleted) return 'unauthenticated';
+  if (user.role !== role) return 'forbidden';
+  if (key === undefined) return predict();
+
   const known = user.keys.get(key);
-  if (known) return known.sent === sent ? known.created : 'idempotency_key_reused';
-  const created = create();
-  if (typeof created !== 'string') user.keys.set(key, { sent, created });
-  return created;
+  if (known === 'abandoned') return 'request_abandoned';
+  if (known) return known.sent === sent ? known.subject : 'idempotency_key_reused';
+  const subject = predict();
+  if (typeof subject !== 'string') user.keys.set(key, { sent, subject });
+  return subject;
+}
+
+/** The body of the reply to settling a key. */
+export function settle(user: ModelUser, key: string) {
+  if (user.deleted) return { code: 'unauthenticated', accountDeleted: true };
+  const known = user.keys.get(key) ?? 'abandoned';
+  user.keys.set(key, known);
+  if (known === 'abandoned') return undefined;
+  const { subject } = known;
+  if (!subject) return { kind: 'account', id: user.id };
+  return { kind: 'buyer' in subject ? 'order' : 'offer', id: subject.id };
 }
 
 export class MarketModel {
@@ -122,19 +144,22 @@ export class MarketModel {
     return this.orders.filter(({ buyer, offer }) => buyer === user || offer.farmer === user);
   }
 
-  post(farmer: ModelUser, fields: OfferFields, key: string): Outcome {
-    const create = () => {
-      const offer = { ...fields, farmer, status: 'active', termsVersion: 1, orders: [] };
-      this.offers.push(offer);
-      return offer;
-    };
-    return doorFor(farmer, 'farmer') ?? once(farmer, key, JSON.stringify(fields), create);
+  post(farmer: ModelUser, fields: OfferFields): Outcome {
+    const offer = { ...fields, farmer, status: 'active', termsVersion: 1, orders: [] };
+    this.offers.push(offer);
+    return offer;
   }
 
-  edit(user: ModelUser, offer: ModelOffer, patch: Partial<OfferFields> & { status?: string }): Outcome {
-    const refusal = doorFor(user, 'farmer');
-    if (refusal) return refusal;
+  edit(
+    user: ModelUser,
+    offer: ModelOffer,
+    asked: Partial<OfferFields> & { status?: string; remainingKg?: number },
+  ): Outcome {
     if (offer.farmer !== user) return 'not_found';
+    const { remainingKg: left, ...patch } = asked;
+    if (left !== undefined) patch.totalKg = soldKg(offer) + left;
+    if (patch.totalKg !== undefined && (patch.totalKg < 50 || patch.totalKg > 100_000))
+      return 'invalid_input';
     if (offer.status === 'closed') return 'offer_closed';
 
     const edited = { ...offer, ...patch };
@@ -149,27 +174,27 @@ export class MarketModel {
     return offer;
   }
 
-  order(buyer: ModelUser, offer: ModelOffer, request: OrderRequest, key: string): Outcome {
-    const { termsVersion = offer.termsVersion, ...asked } = request;
-    const create = () => {
-      if (offer.status !== 'active') return 'offer_not_active';
-      if (termsVersion !== offer.termsVersion) return 'offer_changed';
-      if (pendingOn(offer).some((order) => order.buyer === buyer)) return 'already_pending';
-      if (asked.requestedKg > remainingKg(offer)) return 'not_enough_quantity';
+  order(buyer: ModelUser, offer: ModelOffer, request: OrderRequest): Outcome {
+    const { termsVersion = offer.termsVersion, availableFrom = offer.availableFrom, ...asked } = request;
+    if (offer.status !== 'active') return 'offer_not_active';
+    if (termsVersion !== offer.termsVersion || availableFrom !== offer.availableFrom) return 'offer_changed';
+    if (pendingOn(offer).some((order) => order.buyer === buyer)) return 'already_pending';
+    if (asked.requestedKg > remainingKg(offer)) return 'not_enough_quantity';
 
-      const undecided = { status: 'pending', history: ['placed'], rejectCode: null, rejectNote: null };
-      const order = { ...asked, ...undecided, offer, buyer, agreed: { ...offer } };
-      offer.orders.push(order);
-      this.orders.push(order);
-      tell(offer.farmer, 'order_created', order);
-      return order;
-    };
-    return doorFor(buyer, 'wholesaler') ?? once(buyer, key, JSON.stringify([offer.id, request]), create);
+    const undecided = { status: 'pending', history: ['placed'], rejectCode: null, rejectNote: null };
+    const order = { ...asked, ...undecided, offer, buyer, agreed: { ...offer } };
+    offer.orders.push(order);
+    this.orders.push(order);
+    tell(offer.farmer, 'order_created', order);
+    return order;
   }
 
-  act(user: ModelUser, order: ModelOrder, action: Action, reason: string | null): Outcome {
-    const refusal = doorFor(user, action === 'cancel' ? 'wholesaler' : 'farmer');
-    if (refusal) return refusal;
+  act(
+    user: ModelUser,
+    order: ModelOrder,
+    action: Action,
+    { reason = null, sellsOut }: { reason?: string | null; sellsOut?: boolean },
+  ): Outcome {
     if (user !== order.buyer && user !== order.offer.farmer) return 'not_found';
     if (order.status !== (action === 'complete' ? 'accepted' : 'pending')) return 'invalid_transition';
 
@@ -178,26 +203,24 @@ export class MarketModel {
     if (action === 'reject') decide(Object.assign(order, { rejectNote: reason }), 'rejected');
     if (action === 'accept') {
       if (order.requestedKg > remainingKg(order.offer)) return 'not_enough_quantity';
+      if (order.requestedKg === remainingKg(order.offer) && sellsOut === false) return 'stock_changed';
       decide(order, 'accepted');
       if (remainingKg(order.offer) === 0) close(order.offer, 'sold_out');
     }
     return order;
   }
 
-  editProfile(user: ModelUser, profile: Profile): Outcome {
-    if (user.deleted) return 'unauthenticated';
+  editProfile(user: ModelUser, profile: Partial<Profile>): Outcome {
     Object.assign(user, profile);
     return null;
   }
 
   markRead(user: ModelUser, isMeant: (notice: Notice) => boolean): Outcome {
-    if (user.deleted) return 'unauthenticated';
     for (const notice of user.inbox.filter(isMeant)) notice.read = true;
     return null;
   }
 
   deleteAccount(user: ModelUser): Outcome {
-    if (user.deleted) return 'unauthenticated';
     user.deleted = true;
     for (const order of this.ordersOf(user)) {
       if (order.status === 'accepted') tell(otherParty(user, order), 'party_left', order);

@@ -3,17 +3,36 @@ import { randomUUID } from 'node:crypto';
 import type { Notification } from '@poultry-market/domain';
 import { expect } from 'vitest';
 import type { StandIn } from '../support/stand-in';
-import { type Reply, withKey } from '../support/traders';
-import { MarketModel, type ModelOffer, type Notice, type Outcome, remainingKg, soldKg } from './market-model';
+import { type Method, withKey } from '../support/traders';
+import {
+  type Attempt,
+  MarketModel,
+  type ModelOffer,
+  type Notice,
+  type Outcome,
+  outcomeOf,
+  remainingKg,
+  settle,
+  soldKg,
+} from './market-model';
 import { catchUpAndCompare, compareNewPhone, type User } from './model-copy';
 import type { Step } from './model-steps';
 import { inboxOrder, noticeSeenBy, offerSeenBy, orderSeenBy, talliesOf } from './model-views';
 import { PhoneCopy } from './phone-copy';
 
-interface Request {
+interface Request extends Attempt {
   user: User;
-  send(): Promise<Reply>;
-  predict(): Outcome;
+  call: [method: Method, path: string, body?: object];
+}
+
+const send = ({ user, call: [method, path, body], key }: Request) =>
+  user.trader.send(method, path, body, key === undefined ? {} : withKey(key));
+const predict = (request: Request) => outcomeOf(request, JSON.stringify(request.call));
+
+async function settleAndCompare({ user, key }: Request) {
+  if (key === undefined) return;
+  const [{ body }, expected] = [await user.trader.settle(key), settle(user, key)];
+  expect(body).toEqual(expected && expect.objectContaining(expected));
 }
 
 const pick = <Item>(items: Item[], index: number): Item | undefined => items[index % items.length];
@@ -43,7 +62,7 @@ export class ModelRun {
     return this.users.filter(({ deleted }) => !deleted);
   }
 
-  private async readingFor({ who, what, reads }: Step): Promise<Request | undefined> {
+  private async readingFor({ who, what, reads }: Step, key?: string): Promise<Request | undefined> {
     const user = pick(this.living, who)!;
     const notice = pick(user.inbox.slice(-5), what);
     if (!notice) return undefined;
@@ -55,8 +74,12 @@ export class ModelRun {
       order: { path: '/read', body: { orderId }, isMeant: ({ order }: Notice) => order === notice.order },
       all: { path: '/read', body: undefined, isMeant: () => true },
     }[reads];
-    const send = () => user.trader.send('POST', `/notifications${path}`, body);
-    return { user, send, predict: () => this.model.markRead(user, isMeant) };
+    return {
+      user,
+      key: reads === 'one' ? undefined : key,
+      call: ['POST', `/notifications${path}`, body],
+      predict: () => this.model.markRead(user, isMeant),
+    };
   }
 
   private async requestFor(step: Step): Promise<Request | undefined> {
@@ -66,52 +89,75 @@ export class ModelRun {
       pick(isWild ? items : items.filter(fits), index);
     const actor = (fits: (user: User) => boolean) => among(this.users, step.who, fits)!;
     const living = (role: string) => actor((user) => user.role === role && !user.deleted);
-    const key = step.reusesKey ? 'reused' : randomUUID();
+    // What creates always has a key, or a double tap would make two.
+    const creationKey = step.key === 'reused' ? 'reused' : randomUUID();
+    const key = step.key === 'none' ? undefined : creationKey;
 
     if (kind === 'resend') return pick(this.sent.slice(-20), step.what);
     if (kind === 'leave') {
       const user = actor(({ deleted }) => !deleted);
-      return {
-        user,
-        send: () => user.trader.send('DELETE', '/me'),
-        predict: () => model.deleteAccount(user),
-      };
+      return { user, key, call: ['DELETE', '/me'], predict: () => model.deleteAccount(user) };
     }
-    if (kind === 'read') return this.readingFor(step);
+    if (kind === 'read') return this.readingFor(step, key);
     if (kind === 'profile') {
       const user = actor(({ deleted }) => !deleted);
-      const send = () => user.trader.send('PUT', '/me', step.profile);
-      return { user, send, predict: () => model.editProfile(user, step.profile) };
+      const profile = step.isPartial
+        ? Object.fromEntries([pick(Object.entries(step.profile), step.what)!])
+        : step.profile;
+      return {
+        user,
+        key,
+        call: [step.isPartial ? 'PATCH' : 'PUT', '/me', profile],
+        predict: () => model.editProfile(user, profile),
+      };
     }
     if (kind === 'post') {
       const user = living('farmer');
-      const send = () => user.trader.tryOffer(step.fields, withKey(key));
-      return { user, send, predict: () => model.post(user, step.fields, key) };
+      return {
+        user,
+        role: 'farmer',
+        key: creationKey,
+        call: ['POST', '/offers', step.fields],
+        predict: () => model.post(user, step.fields),
+      };
     }
 
     if (kind === 'order' || kind === 'edit' || kind === 'status' || kind === 'correct') {
       const fits = (offer: ModelOffer) =>
-        offer.status !== 'closed' && (kind !== 'correct' || soldKg(offer) >= 50);
+        offer.status !== 'closed' && (kind !== 'correct' || step.isPartial || soldKg(offer) >= 50);
       const offer = among(model.offers, step.what, fits);
       if (!offer) return undefined;
-      const target = { id: offer.id! };
       if (kind === 'order') {
         const user = living('wholesaler');
         const requestedKg = Math.min(Math.ceil(remainingKg(offer) * step.share) || 1, 100_000);
         const termsVersion = { none: undefined, current: offer.termsVersion, first: 1 }[step.termsSeen];
-        const request = { requestedKg, message: text, termsVersion };
-        const send = () => user.trader.tryOrder(target, requestedKg, request, withKey(key));
-        return { user, send, predict: () => model.order(user, offer, request, key) };
+        const availableFrom = {
+          none: undefined,
+          current: offer.availableFrom,
+          near: step.fields.availableFrom,
+        }[step.dateSeen];
+        const request = { requestedKg, message: text, termsVersion, availableFrom };
+        return {
+          user,
+          role: 'wholesaler',
+          key: creationKey,
+          call: ['POST', '/orders', { offerId: offer.id, ...request }],
+          predict: () => model.order(user, offer, request),
+        };
       }
       const user = actor((candidate) => candidate === offer.farmer);
       const patch = {
         edit: Object.fromEntries(step.edited.map((field) => [field, step.fields[field]])),
         status: { status: step.status },
-        correct: { totalKg: Math.min(Math.max(50, soldKg(offer) + (step.who % 3) - 1), 100_000) },
+        correct: step.isPartial
+          ? { remainingKg: pick([0, 20, 500, 100_000], step.who) }
+          : { totalKg: Math.min(Math.max(50, soldKg(offer) + (step.who % 3) - 1), 100_000) },
       }[kind];
       return {
         user,
-        send: () => user.trader.edit(target, patch),
+        role: 'farmer',
+        key,
+        call: ['PATCH', `/offers/${offer.id}`, patch],
         predict: () => model.edit(user, offer, patch),
       };
     }
@@ -120,9 +166,16 @@ export class ModelRun {
     const order = among(model.orders, step.what, ({ status }) => status === from);
     if (!order) return undefined;
     const user = actor((candidate) => candidate === (kind === 'cancel' ? order.buyer : order.offer.farmer));
-    const send = () =>
-      user.trader.act({ id: order.id! }, kind, kind === 'reject' ? { reason: text } : undefined);
-    return { user, send, predict: () => model.act(user, order, kind, text) };
+    const body = { accept: { sellsOut: step.sellsOut }, reject: { reason: text }, cancel: {}, complete: {} }[
+      kind
+    ];
+    return {
+      user,
+      role: kind === 'cancel' ? 'wholesaler' : 'farmer',
+      key,
+      call: ['POST', `/orders/${order.id}/${kind}`, body],
+      predict: () => model.act(user, order, kind, body),
+    };
   }
 
   /** False when the market has nothing that the step could act on. */
@@ -132,13 +185,14 @@ export class ModelRun {
     this.sent.push(request);
     const { user } = request;
     const wasDeleted = user.deleted;
+    if (step.settles === 'before') await settleAndCompare(request);
     if (step.delivery === 'dropped') {
-      await request.send();
-      request.predict();
+      await send(request);
+      predict(request);
     }
     const taps = Array.from({ length: step.delivery === 'double tap' ? 2 : 1 });
-    const replies = await Promise.all(taps.map(() => request.send()));
-    const outcomes = taps.map(() => request.predict());
+    const replies = await Promise.all(taps.map(() => send(request)));
+    const outcomes = taps.map(() => predict(request));
 
     const codes = replies.map(({ status, body }) => (status < 300 ? 'done' : body.code));
     expect(codes.sort()).toEqual(outcomes.map(codeOf).sort());
@@ -152,6 +206,7 @@ export class ModelRun {
         'buyer' in subject ? orderSeenBy(user.role, subject) : offerSeenBy(user.role, subject),
       );
     }
+    if (step.settles === 'after') await settleAndCompare(request);
     if (user.deleted && !wasDeleted) await this.join(user.role);
     for (const asker of step.askers) await catchUpAndCompare(pick(this.living, asker)!, this.model);
     return true;

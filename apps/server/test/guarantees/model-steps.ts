@@ -50,6 +50,10 @@ const step = fc.record({
   /** Of the kilos left. More than all of them must be refused. */
   share: fc.constantFrom(0.01, 0.2, 0.5, 0.6, 1, 1, 1.01),
   termsSeen: weighted({ none: 2, current: 3, first: 1 }),
+  dateSeen: weighted({ none: 3, current: 6, near: 1 }),
+  sellsOut: fc.constantFrom(undefined, true, true, false),
+  /** Whether a correction gives the kilos left in place of the total, and a profile only one of its fields. */
+  isPartial: fc.boolean(),
   /** Often the same as before in all but one field, or in all. */
   profile: fc.record({
     displayName: fc.constantFrom('Ferme Atlas', 'دواجن سوس'),
@@ -59,7 +63,9 @@ const step = fc.record({
   reads: weighted({ one: 3, order: 3, all: 1 }),
   /** Whose phones ask what has changed after the step. The others fall further behind. */
   askers: fc.array(fc.nat(99), { maxLength: 2 }),
-  reusesKey: oneIn(10),
+  key: weighted({ fresh: 7, none: 2, reused: 1 }),
+  /** When the phone asks what became of the key: before its request arrives, or after. */
+  settles: weighted({ never: 15, before: 1, after: 4 }),
   text,
 });
 

@@ -13,7 +13,9 @@ const RUNS_PER_SEED = 3;
 
 const OUTCOMES = `done unauthenticated forbidden not_found idempotency_key_reused
   offer_not_active offer_changed already_pending not_enough_quantity invalid_transition
-  offer_closed offer_has_pending_orders total_below_sold`.split(/\s+/);
+  offer_closed offer_has_pending_orders total_below_sold invalid_input stock_changed request_abandoned`.split(
+  /\s+/,
+);
 
 const TOLD = ['order_created', 'order_accepted', 'order_rejected', 'order_cancelled', 'party_left'];
 

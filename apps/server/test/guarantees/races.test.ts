@@ -1,15 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Order, Role } from '@poultry-market/domain';
+import type { Order, Role, Session } from '@poultry-market/domain';
 import pg from 'pg';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { auditDatabase } from '../../src/audit/audit-database';
 import type { Database } from '../../src/db/database';
 import { openPostgres } from '../../src/db/postgres';
+import { KEYED_WRITES, REPEATABLE_WRITES } from '../guards/keyed-writes';
 import { createTestDatabase } from '../support/postgres';
 import { type ServerProcess, startServer } from '../support/server-process';
 import { seedTrader, TEST_SECRET } from '../support/stand-in';
-import { Client, newEmail, ok, overHttp, type Reply, type Trader, withKey } from '../support/traders';
+import {
+  Client,
+  newEmail,
+  ok,
+  overHttp,
+  PASSWORD,
+  type Reply,
+  type Trader,
+  withKey,
+} from '../support/traders';
 
 const ROUNDS = Number(process.env.RACE_ROUNDS ?? 6);
 
@@ -141,6 +151,11 @@ const RIVALS_OF_ACCEPT: [string, (staged: Stage) => Runner, string[]][] = [
     ['200, 200, accepted, 500', '200, 409 offer_has_pending_orders, accepted, 2000'],
   ],
   [
+    'a new remainder',
+    ({ farmer, offer }) => [farmer, (who) => who.edit(offer, { remainingKg: 1000 })],
+    ['200, 200, accepted, 1000', '200, 409 offer_has_pending_orders, accepted, 2000'],
+  ],
+  [
     "the farmer's deletion",
     ({ farmer }) => [farmer, leave],
     ['200, 204, accepted, 2000', '401 unauthenticated, 204, rejected, 3000'],
@@ -224,6 +239,60 @@ eachRound('simultaneous repeats of one key create one offer and one order', asyn
   expect(placings).toMatchObject(times(6, () => ({ status: 201, body: { id: order!.id } })));
 });
 
+const joining = { farmer: () => join('farmer'), wholesaler: () => join('wholesaler') };
+const settling = (user: Trader): Runner => [user, (who) => who.settle('k')];
+
+for (const { name, stage: stageWrite } of REPEATABLE_WRITES) {
+  eachRound(`simultaneous repeats of ${name} all get one answer`, async () => {
+    const { user, send } = await stageWrite(joining);
+    const replies = await race(times(4, () => [user, (who) => send(who, 'k')]));
+
+    expect(replies[0]!.status).toBeLessThan(300);
+    expect(new Set(replies.map(({ answer, text }) => answer + text)).size).toBe(1);
+  });
+}
+
+for (const { name, stage: stageWrite } of KEYED_WRITES) {
+  eachRound(`${name} against the settling of its key has happened or never will`, async () => {
+    const { user, send } = await stageWrite(joining);
+    const [written, ...settled] = await race([
+      [user, (who) => send(who, 'k')],
+      settling(user),
+      settling(user),
+    ]);
+    settled.push(await user.settle('k'));
+
+    const happened = name === 'DELETE /me' ? '401 unauthenticated' : '200';
+    expect(answersOf(settled)).toEqual(times(3, () => (written!.status < 300 ? happened : '204')));
+    if (written!.status >= 300) expect(written!.answer).toBe('409 request_abandoned');
+  });
+}
+
+eachRound('a key given up as its user leaves is erased with the rest', async () => {
+  const user = await join('farmer');
+  const [settled, left] = await race([settling(user), [user, leave]]);
+
+  expect(['204', '401 unauthenticated']).toContain(settled!.answer);
+  expect(left!.answer).toBe('204');
+});
+
+eachRound('two accepts that were each shown stock left do not sell out', async () => {
+  const { farmer, orders } = await stage(2000, 1000, 1000);
+  const replies = await race(
+    orders.map((order) => [farmer, (who) => who.act(order, 'accept', { sellsOut: false })]),
+  );
+
+  expect(answersOf(replies)).toEqual(['200', '409 stock_changed']);
+});
+
+eachRound('two phones that edit different parts of a profile both hold', async () => {
+  const user = await join('farmer');
+  const edits = [{ displayName: 'Atlas' }, { phone: '+212611223344' }];
+  await race(edits.map((edit) => [user, (who) => who.send('PATCH', '/me', edit)]));
+
+  expect(await user.read('/me')).toMatchObject({ ...edits[0], ...edits[1] });
+});
+
 eachRound('one key sent with different bodies at once is honoured for one of them', async () => {
   const farmer = await join('farmer');
   const replies = await race(
@@ -267,6 +336,17 @@ it('gives one identifier to one of those who ask for it at once', async () => {
   const replies = await Promise.all(times(6, (index) => new Client(transportTo(index)).register(identifier)));
 
   expect(answersOf(replies)).toEqual(['201', ...times(5, () => '409 identifier_taken')]);
+});
+
+it('signs every simultaneous repeat of a sign-up in to one account', async () => {
+  const credentials = { identifier: newEmail(), password: PASSWORD };
+  const sessions = await Promise.all(
+    times(6, (index) =>
+      ok(new Client(transportTo(index)).send<Session>('POST', '/auth/register', credentials, withKey('k'))),
+    ),
+  );
+
+  expect(new Set(sessions.map(({ user }) => user.id)).size).toBe(1);
 });
 
 eachRound('an account that picks both roles at once gets one', async () => {

@@ -1,7 +1,7 @@
-import { ORDER_STATUSES } from '@poultry-market/domain';
+import { ORDER_STATUSES, type Session } from '@poultry-market/domain';
 import { expect, it } from 'vitest';
 import { contentsOf } from '../operations/contents';
-import { newPhone, ok, orderIn, overHttp, PASSWORD, signUp, type Trader, withKey } from '../support/traders';
+import { newPhone, ok, orderIn, overHttp, PASSWORD, signUp, Trader, withKey } from '../support/traders';
 import { callRoute } from './call-route';
 import { ROUTES, setScene, sharedServer } from './routes';
 
@@ -95,6 +95,7 @@ it.each(['farmer', 'wholesaler'] as const)(
       if (action) await ok((action === 'cancel' ? buyer : farmer).act(order, action, reason));
     }
     await ok(leaver.send('PUT', '/me/device-token', { token: mark, platform: 'web' }));
+    await ok(leaver.settle(`${mark}, and given up`));
     const guesses = async () => (await contentsOf(server.database)).password_attempts;
     const guessesBefore = await guesses();
     await leaver.login(leaver.me.identifier, 'not the password');
@@ -104,11 +105,29 @@ it.each(['farmer', 'wholesaler'] as const)(
     expect(foundIn(await stored(), [...personal, PASSWORD, leaver.session.refreshToken])).toEqual(personal);
     expect(await guesses()).not.toEqual(guessesBefore);
 
-    await ok(leaver.send('DELETE', '/me'));
+    await ok(leaver.send('DELETE', '/me', {}, withKey(`${mark} on leaving`)));
     expect(foundIn(await stored(), [...personal, 'kept'])).toEqual(['kept']);
     expect(await guesses()).toEqual(guessesBefore);
   },
 );
+
+it('stores the same fingerprint of a request whatever its passwords are', async () => {
+  const [signUpKey, changeKey] = ['secret sign-up', 'secret change'];
+  for (const password of ['three hens', 'four geese']) {
+    const credentials = { identifier: newPhone(), password };
+    const session = await ok(
+      server.anyone.send<Session>('POST', '/auth/register', credentials, withKey(signUpKey)),
+    );
+    const change = { currentPassword: password, newPassword: `${password} more` };
+    await ok(new Trader(server.transport, session).send('PUT', '/me/password', change, withKey(changeKey)));
+  }
+
+  const { rows } = await server.database.pool.query(
+    'select count(*)::int as keys from idempotency_keys where key = any($1) group by fingerprint',
+    [[signUpKey, changeKey]],
+  );
+  expect(rows).toEqual([{ keys: 2 }, { keys: 2 }]);
+});
 
 it('logs no phone, identifier, password or token, even when the database refuses a row that holds them', async () => {
   const scene = await setScene(server);

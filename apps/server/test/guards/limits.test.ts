@@ -85,6 +85,10 @@ describe('calls per minute', () => {
     ],
     ['false refresh tokens', (transport, index) => new Client(transport).refresh(`false-${index}`)],
     [
+      'false refresh tokens with a true bearer each',
+      async (transport) => (await server.farmer()).on(transport).refresh('false'),
+    ],
+    [
       'refreshes that are not JSON',
       (transport) => new Client(transport).sendRaw('POST', '/auth/refresh', '{'),
     ],

@@ -94,6 +94,11 @@ const cursor = fc.oneof(
   ),
 );
 
+export const notADate = fc.oneof(
+  choice,
+  fc.constantFrom('2027-02-30', 'infinity', 'today', new Date(0).toISOString()),
+);
+
 export const MALFORMED: Record<string, Values> = {
   identifier: contact,
   phone: contact,
@@ -111,22 +116,15 @@ export const MALFORMED: Record<string, Values> = {
   minKg: decimal(0, 100),
   maxKg: decimal(0, 100),
   totalKg: whole(50, 100_000),
+  remainingKg: whole(50, 100_000),
   requestedKg: whole(1, 100_000),
   termsVersion: fc.oneof(nonsense, structures, fc.constantFrom(-1, 1.5, 1e308)),
   limit: fc.oneof(whole(1, 100), fc.constant('')),
   availableFrom: fc.oneof(
-    choice,
-    fc.constantFrom(
-      '2027-02-30',
-      '0000-01-01',
-      '9999-12-31',
-      'infinity',
-      'today',
-      dayFromNow(400),
-      dayFromNow(-400),
-      new Date(0).toISOString(),
-    ),
+    notADate,
+    fc.constantFrom('0000-01-01', '9999-12-31', dayFromNow(400), dayFromNow(-400)),
   ),
+  sellsOut: fc.oneof(nonsense, numbers, fc.constantFrom('false', null, [false], {})),
   offerId: fc.oneof(structures, numbers),
   cursor,
   ...Object.fromEntries(
@@ -142,7 +140,7 @@ export const unknownField = fc.oneof(
     'id',
     'farmerId',
     'buyerId',
-    'remainingKg',
+    'pendingKg',
     'totalMad',
     'unitPriceMad',
     'toString',

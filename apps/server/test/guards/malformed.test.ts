@@ -3,7 +3,8 @@ import type { OpenAPIV3_1 } from 'openapi-types';
 import { afterEach, beforeAll, expect, it } from 'vitest';
 import { contentsOf } from '../operations/contents';
 import { answerOf, Client, dayFromNow, type Reply, UNKNOWN_ID, withKey } from '../support/traders';
-import { MALFORMED, malformedId, notAnObject, unknownField } from './malformed-values';
+import { KEYED_WRITES } from './keyed-writes';
+import { MALFORMED, malformedId, notADate, notAnObject, unknownField } from './malformed-values';
 import { type Route, ROUTES, type Scene, setScene, sharedServer } from './routes';
 
 const RUNS = Number(process.env.MALFORMED_RUNS ?? 30);
@@ -22,6 +23,12 @@ afterEach(async () => expect(await contentsOf(server.database)).toEqual(untouche
 const isAnyText = (route: Route, field: string) =>
   route.name !== 'POST /orders' && ['offerId', 'orderId', 'since'].includes(field);
 const notText = fc.constantFrom<unknown>(1, true, null, {}, ['a', 'b']);
+
+function malformedIn(route: Route, field: string) {
+  if (isAnyText(route, field)) return notText;
+  // In an order, any real date is only a claim about the offer.
+  return route.name === 'POST /orders' && field === 'availableFrom' ? notADate : MALFORMED[field]!;
+}
 
 const callerOf = (route: Route) => scene[route.roles[0]!];
 const sampleOf = (route: Route) => route.sample(scene, route.roles[0]!);
@@ -45,7 +52,7 @@ function alwaysRefused<Value>(
 it('has a sample value for every field and parameter that a route declares', async () => {
   const { paths } = await server.anyone.read<OpenAPIV3_1.Document>('/openapi.json');
   for (const route of ROUTES) {
-    const path = route.pathOf({ id: '{id}' });
+    const path = route.pathOf({ id: '{id}', key: '{key}' });
     const { parameters = [], requestBody } = Reflect.get(paths![path]!, route.method.toLowerCase());
     const inQuery = (parameters as OpenAPIV3_1.ParameterObject[]).filter(
       (parameter) => parameter.in === 'query',
@@ -67,12 +74,13 @@ it.each(TAKING_INPUT)('$name refuses whatever is malformed, and changes nothing'
   const numRuns = route.name === 'PUT /me/password' ? Math.ceil(RUNS / 4) : RUNS;
   const withBody = (fields: object) => caller.send(method, pathOf(sample), { ...body, ...fields });
   const withQuery = (fields: object) =>
-    caller.send(method, pathOf({ id, query: { ...query, ...fields } }), body);
+    caller.send(method, pathOf({ ...sample, query: { ...query, ...fields } }), body);
 
   for (const field of Object.keys(body ?? {})) {
     await alwaysRefused(
-      isAnyText(route, field) ? notText : MALFORMED[field]!,
-      (value) => withBody({ [field]: value }),
+      malformedIn(route, field),
+      // Beside a total, any remainder would be refused.
+      (value) => withBody({ [field]: value, ...(field === 'remainingKg' && { totalKg: undefined }) }),
       INVALID,
       {
         field,
@@ -152,14 +160,20 @@ it('answers a real cursor with any one character changed with a page or a 400', 
   }
 });
 
-it('refuses malformed headers', async () => {
-  const { farmer, wholesaler, offer } = scene;
-  const keys = fc.constantFrom('', 'k'.repeat(256), 'k'.repeat(8000));
-  await alwaysRefused(keys, (key) => farmer.tryOffer({}, withKey(key)), '400 invalid_input', { numRuns: 10 });
-  await alwaysRefused(keys, (key) => wholesaler.tryOrder(offer, 10, {}, withKey(key)), '400 invalid_input', {
-    numRuns: 10,
-  });
+it('refuses a malformed idempotency key, wherever one is taken', async () => {
+  const keyed = ['POST /auth/register', ...KEYED_WRITES.map(({ name }) => name)];
+  for (const key of ['', 'k'.repeat(256), 'k'.repeat(8000), 'k\0k']) {
+    expect(await answerOf(scene.farmer.settle(key))).toBe('400 invalid_input');
+    for (const route of ROUTES.filter(({ name }) => keyed.includes(name))) {
+      const sample = sampleOf(route);
+      const reply = callerOf(route).send(route.method, route.pathOf(sample), sample.body, withKey(key));
+      expect(await answerOf(reply), route.name).toBe('400 invalid_input');
+    }
+  }
+});
 
+it('refuses malformed headers', async () => {
+  const { farmer } = scene;
   const types = fc.oneof(
     fc.constantFrom('text/plain', 'application/x-www-form-urlencoded', 'multipart/form-data', ';'),
     fc.string(),

@@ -19,7 +19,7 @@ export function sharedServer(settings?: Partial<AppSettings>) {
 }
 
 /** Two traders with a pending order and a deal between them, and an offer that nobody has ordered on. */
-export async function setScene(server: StandIn) {
+export async function setScene(server: Pick<StandIn, Role>) {
   const [farmer, wholesaler] = await Promise.all([server.farmer(), server.wholesaler()]);
   const [pending, accepted, offer] = await Promise.all([
     orderIn('pending', farmer, wholesaler),
@@ -41,6 +41,7 @@ type Fields = Record<string, unknown>;
 interface Sample {
   /** Something of the scene's traders, which no stranger may reach. */
   id?: string;
+  key?: string;
   body?: Fields;
   query?: Fields;
 }
@@ -54,7 +55,6 @@ type Row = [
 const paged =
   (query: Fields = {}) =>
   () => ({ query: { limit: 5, cursor: undefined, ...query } });
-const onPending = ({ pending }: Scene) => ({ id: pending.id });
 
 const ROWS: Row[] = [
   ['POST /auth/register', 'anyone', () => ({ body: { identifier: newEmail(), password: PASSWORD } })],
@@ -74,6 +74,12 @@ const ROWS: Row[] = [
     'signed in',
     (_, role) => ({ body: { displayName: 'New', role, region: 'MA-01', phone: '0612345678' } }),
   ],
+  [
+    'PATCH /me',
+    'either role',
+    (_, role) => ({ body: { displayName: 'New', role, region: 'MA-01', phone: '0612345678' } }),
+  ],
+  ['DELETE /requests/:key', 'signed in', () => ({ key: 'lost' })],
   [
     'PUT /me/password',
     'signed in',
@@ -95,22 +101,33 @@ const ROWS: Row[] = [
   [
     'PATCH /offers/:id',
     'farmer',
-    ({ offer }) => ({ id: offer.id, body: offerTerms({ note: 'Later', status: 'paused' }) }),
+    ({ offer }) => ({
+      id: offer.id,
+      body: offerTerms({ note: 'Later', status: 'paused', remainingKg: undefined }),
+    }),
   ],
   ['GET /orders', 'either role', paged({ status: 'pending,accepted', offerId: undefined })],
   [
     'POST /orders',
     'wholesaler',
-    ({ offer }) => ({ body: { offerId: offer.id, requestedKg: 10, message: 'Hello', termsVersion: 1 } }),
+    ({ offer }) => ({
+      body: {
+        offerId: offer.id,
+        requestedKg: 10,
+        message: 'Hello',
+        termsVersion: 1,
+        availableFrom: offer.availableFrom,
+      },
+    }),
   ],
   ['GET /orders/:id', 'either role', ({ accepted }) => ({ id: accepted.id })],
-  ['POST /orders/:id/accept', 'farmer', onPending],
+  ['POST /orders/:id/accept', 'farmer', ({ pending }) => ({ id: pending.id, body: { sellsOut: false } })],
   [
     'POST /orders/:id/reject',
     'farmer',
     ({ pending }) => ({ id: pending.id, body: { reason: 'No', reasonCode: 'price_moved' } }),
   ],
-  ['POST /orders/:id/cancel', 'wholesaler', onPending],
+  ['POST /orders/:id/cancel', 'wholesaler', ({ pending }) => ({ id: pending.id })],
   ['POST /orders/:id/complete', 'farmer', ({ accepted }) => ({ id: accepted.id })],
   ['GET /notifications', 'either role', paged()],
   ['POST /notifications/:id/read', 'either role', ({ noticeOf }, role) => ({ id: noticeOf[role].id })],
@@ -129,11 +146,14 @@ export const ROUTES = ROWS.map(([name, openTo, sample = (): Sample => ({})]) => 
     openTo,
     roles,
     sample,
-    pathOf({ id = '', query = {} }: Sample) {
+    pathOf({ id = '', key = '', query = {} }: Sample) {
       const pairs = Object.entries(query).flatMap(([field, value]) =>
         [value ?? []].flat().map((each): [string, string] => [field, String(each)]),
       );
-      return pattern.replace(':id', () => id) + (pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '');
+      return (
+        pattern.replace(':id', () => id).replace(':key', () => key) +
+        (pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '')
+      );
     },
   };
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Order } from '@poultry-market/domain';
+import type { Offer, Order } from '@poultry-market/domain';
 import { describe, expect, it } from 'vitest';
 
 import { auditDatabase } from '../../src/audit/audit-database';
@@ -11,7 +11,7 @@ import { applyMigrations } from '../../src/db/migrate';
 import { inTransaction, READ_COMMITTED } from '../../src/db/transaction';
 import { DEMO_PASSWORD } from '../../src/demo/traders';
 import { readRecording, type RecordedUser } from '../samples/recording';
-import { Client, ok, PASSWORD, Trader } from '../support/traders';
+import { Client, ok, PASSWORD, Trader, type Transport, withKey } from '../support/traders';
 import { serving, succeeds } from './commands';
 import { SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { envOf, newDataFolder, newPostgres, signIn, whileServing } from './places';
@@ -24,7 +24,9 @@ async function leaveAsReleased(sample: string, place: Place) {
       await applyMigrations(client, backup.migrations);
       await load(client, backup);
       // Or they would lapse as the sample ages.
-      await client.query('update sessions set refreshed_at = now()');
+      await client.query(
+        'update sessions set refreshed_at = now(); update idempotency_keys set created_at = now()',
+      );
     }),
   );
 }
@@ -45,6 +47,17 @@ async function expectWhole(trader: Trader, replies: RecordedUser['replies']) {
   for (const order of await trader.all<Order>('/orders')) expect(order.history).toEqual(historyOf(order));
 }
 
+/** The one farmer of a sample who signed up by e-mail posted an offer with this key. */
+async function expectKeyKnown(transport: Transport, users: RecordedUser[]) {
+  const { session } = users.find(
+    ({ session: { user } }) => user.role === 'farmer' && user.identifier.includes('@'),
+  )!;
+  const farmer = new Trader(transport, session);
+  const { id, availableFrom } = (await farmer.all<Offer>('/me/offers'))[0]!;
+  expect((await ok(farmer.tryOffer({ availableFrom }, withKey('sample')))).id).toBe(id);
+  expect(await ok(farmer.settle('sample'))).toEqual({ kind: 'offer', id });
+}
+
 describe.each(SAMPLE_NAMES)('the data of %s', (name) => {
   const sample = path.join(SAMPLES_DIR, name);
   const users = readRecording(sample);
@@ -57,6 +70,7 @@ describe.each(SAMPLE_NAMES)('the data of %s', (name) => {
         session.user,
       );
     }
+    await expectKeyKnown(transport, users);
     await stop();
     expect(await withDatabase(place, auditDatabase)).toEqual([]);
   }

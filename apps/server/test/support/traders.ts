@@ -11,6 +11,7 @@ import type {
   Page,
   Role,
   Session,
+  Settled,
 } from '@poultry-market/domain';
 import type { FastifyInstance } from 'fastify';
 
@@ -142,6 +143,10 @@ export class Client {
   refresh(refreshToken: unknown) {
     return this.send<Session>('POST', '/auth/refresh', { refreshToken });
   }
+
+  settle(key: string) {
+    return this.send<Settled | undefined>('DELETE', `/requests/${encodeURIComponent(key)}`);
+  }
 }
 
 export class Trader extends Client {
@@ -179,8 +184,8 @@ export class Trader extends Client {
     return ok(this.tryOffer(fields));
   }
 
-  edit(offer: { id: string }, patch?: Fields) {
-    return this.send<Offer>('PATCH', `/offers/${offer.id}`, patch);
+  edit(offer: { id: string }, patch?: Fields, headers?: Headers) {
+    return this.send<Offer>('PATCH', `/offers/${offer.id}`, patch, headers);
   }
 
   tryOrder(offer: { id: string }, requestedKg: unknown, fields?: Fields, headers?: Headers) {
@@ -191,8 +196,8 @@ export class Trader extends Client {
     return ok(this.tryOrder(offer, requestedKg, fields));
   }
 
-  act(order: { id: string }, action: OrderAction, body?: Fields) {
-    return this.send<Order>('POST', `/orders/${order.id}/${action}`, body);
+  act(order: { id: string }, action: OrderAction, body?: Fields, headers?: Headers) {
+    return this.send<Order>('POST', `/orders/${order.id}/${action}`, body, headers);
   }
 
   readOffer(offer: { id: string }) {

@@ -68,6 +68,10 @@ describeFields('a new offer', newOfferBody, offer, [
 describeFields('an edit', offerPatchBody, {}, [
   ['note', undefined, undefined],
   ['note', '', null],
+  ['remainingKg', -1, 'correction_too_low'],
+  ['remainingKg', 0, 0],
+  ['remainingKg', 0.5, 'kg_whole'],
+  ['remainingKg', 100_001, 'correction_too_high'],
 ]);
 
 describeFields('a new order', newOrderBody, { offerId: 'any', requestedKg: 1 }, [
@@ -132,17 +136,19 @@ it.each<[z.ZodType, object]>([
   [browseQuery, { limit: '101' }],
   [ordersQuery, { status: 'pending,' }],
   [rejectBody, { reasonCode: 'sold_out' }],
-  [offerPatchBody, { remainingKg: 10 }],
+  [offerPatchBody, { remainingKg: 100, totalKg: 100 }],
 ])('refuses input %# that no screen sends', (schema, input) => {
   expect(schema.safeParse(input).success).toBe(false);
 });
 
 describeFields(
   'the offer form',
-  offerForm('2027-01-06', '2020-01-01'),
+  offerForm('2027-01-06', { availableFrom: '2020-01-01', totalKg: 3000, remainingKg: 2000 }),
   { ...offer, totalKg: '3.000', note: '' },
   [
     ['totalKg', '3.000', 3000],
+    ['totalKg', '1000', 1000],
+    ['totalKg', '999', 'below_sold'],
     ['pricePerKgMad', '0', 'price_range'],
     ['pricePerKgMad', '', 'required'],
     ['scaleType', '', 'scale_invalid'],
@@ -170,6 +176,14 @@ describeFields('a correction with 20 kg sold', remainingForm({ totalKg: 3000, re
 
 describeFields('the weight filter', weightRangeForm, { minKg: '2,2', maxKg: '' }, [
   ['minKg', ' ', undefined],
+  ['minKg', '0', undefined],
+  ['minKg', '0,4', undefined],
+  ['minKg', '0,5', '0.50'],
+  ['minKg', '10', 'weight_range'],
+  ['maxKg', '0', undefined],
+  ['maxKg', '6', '6.00'],
+  ['maxKg', '10', undefined],
+  ['maxKg', '2200', 'weight_range'],
   ['maxKg', '2.2', '2.20'],
   ['maxKg', '2,1', 'weight_order'],
   ['minKg', 'heavy', 'weight_unreadable'],
