@@ -10,6 +10,7 @@ export const LIMITS = {
   requestedKg: { min: 1, max: 100_000 },
   pricePerKgMad: { min: 5, max: 100 },
   displayName: { min: 1, max: 60 },
+  label: { min: 0, max: 40 },
   freeText: { min: 0, max: 300 },
   password: { min: 8, max: 128 },
   pageSize: { min: 1, max: 100 },

@@ -4,13 +4,14 @@ import { formatNumber } from './number-format';
 export const READY_REASONS = ['not_enough_left', 'price_moved', 'birds_not_ready', 'sold_elsewhere'] as const;
 export type ReadyReason = (typeof READY_REASONS)[number];
 
-/** The first two are given by the rules, never by a farmer. */
-export const REJECT_CODES = ['sold_out', 'offer_closed', ...READY_REASONS] as const;
+/** The first three are given by the rules, never by a farmer. */
+export const REJECT_CODES = ['sold_out', 'offer_closed', 'terms_changed', ...READY_REASONS] as const;
 export type RejectCode = (typeof REJECT_CODES)[number];
 
 export const REJECT_REASON_TEXT = {
   sold_out: 'Sold out',
   offer_closed: 'Offer closed',
+  terms_changed: 'The terms have changed',
   not_enough_left: 'Only {{kg}} left',
   price_moved: 'The price has changed',
   birds_not_ready: 'The birds are not ready',

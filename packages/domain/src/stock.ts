@@ -5,11 +5,13 @@ import type { OfferStatus } from './vocabulary';
 export interface Stock {
   readonly totalKg: number;
   readonly remainingKg: number;
+  /** Where it is known. Only after a heavy load is it more than the total less what remains. */
+  readonly soldKg?: number | null;
 }
 
 /** Kilos of accepted and completed orders. A pending order reserves nothing. */
 export function soldKg(stock: Stock): number {
-  return stock.totalKg - stock.remainingKg;
+  return stock.soldKg ?? stock.totalKg - stock.remainingKg;
 }
 
 export function fitsStock(requestedKg: number, stock: Pick<Stock, 'remainingKg'>): boolean {
@@ -31,18 +33,6 @@ export function stockAfterSale(requestedKg: number, stock: Pick<Stock, 'remainin
 /** An offer with nothing left is closed, whatever else was asked. */
 export function statusWithStock(status: OfferStatus, remainingKg: number): OfferStatus {
   return remainingKg === 0 ? 'closed' : status;
-}
-
-export interface StockShares {
-  readonly soldKg: number;
-  readonly askedKg: number;
-  readonly freeKg: number;
-}
-
-/** Three parts that add up to the total. Pending orders may ask for more than remains. */
-export function stockShares(stock: Stock, pendingKg: number): StockShares {
-  const askedKg = Math.min(pendingKg, stock.remainingKg);
-  return { soldKg: soldKg(stock), askedKg, freeKg: stock.remainingKg - askedKg };
 }
 
 /** The total that leaves `remainingKg`: how a farmer records kilos sold elsewhere or lost. */

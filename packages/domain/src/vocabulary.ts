@@ -13,12 +13,15 @@ export type OfferSort = (typeof OFFER_SORTS)[number];
 export const ORDER_STATUSES = ['pending', 'accepted', 'rejected', 'cancelled', 'completed'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** `closed` is latest closed first, for orders that are no longer open. */
+export const ORDER_SORTS = ['newest', 'closed'] as const;
+
 /** These still wait on someone. The rest are history. */
 export const OPEN_ORDER_STATUSES = ['pending', 'accepted'] as const satisfies readonly OrderStatus[];
 export const OPEN_OFFER_STATUSES = ['active', 'paused'] as const satisfies readonly OfferStatus[];
 
 /** What an order's history records. */
-export const ORDER_EVENTS = ['placed', 'accepted', 'rejected', 'cancelled', 'completed'] as const;
+export const ORDER_EVENTS = ['placed', 'accepted', 'rejected', 'cancelled', 'completed', 'weighed'] as const;
 export type OrderEventType = (typeof ORDER_EVENTS)[number];
 
 export const NOTIFICATION_TYPES = [
@@ -27,6 +30,9 @@ export const NOTIFICATION_TYPES = [
   'order_rejected',
   'order_cancelled',
   'party_left',
+  'order_weighed',
+  'order_date_moved',
+  'offer_paused',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 

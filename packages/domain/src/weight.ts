@@ -21,6 +21,10 @@ export function weightClassOf(avgWeightKg: Decimal): WeightClass {
   return weight <= toHundredths(WEIGHT_CLASS_RANGES.standard.maxKg) ? 'standard' : 'heavy';
 }
 
+export function kilosOfBirds(birds: number, avgWeightKg: Decimal): number {
+  return Math.round((birds * toHundredths(avgWeightKg)) / 100);
+}
+
 /** Any kilos at all are at least one bird. */
 export function estimateBirds(kg: number, avgWeightKg: Decimal): number {
   return kg > 0 ? Math.max(1, Math.round((kg * 100) / toHundredths(avgWeightKg))) : 0;

@@ -63,6 +63,24 @@ export const freeText = writtenText
   .nullable()
   .describe('Blank means none');
 
+/** One line. Blank means none. */
+export const labelText = z
+  .string(problem('required'))
+  .transform((text) => text.replace(/\s+/g, ' '))
+  .pipe(trimmedText(LIMITS.label, 'label_too_long'))
+  .transform((text) => text || null);
+
+/** A query parameter that holds one or more values, with commas. */
+export function commaList<Value extends string>(
+  values: readonly [Value, ...Value[]],
+): z.ZodType<Value[], string> {
+  return z
+    .string()
+    .transform((list) => [...new Set(list.split(','))])
+    .pipe(z.array(z.enum(values)))
+    .meta({ description: `One or more of ${values.join(', ')}, with commas` });
+}
+
 export const regionField = z.enum(REGION_CODES, problem('region_invalid'));
 
 export const pageQuery = z.strictObject({

@@ -1,9 +1,20 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { toHundredths } from '../money';
+import { REGION_CODES } from '../regions';
 import { OFFER_SORTS, OFFER_STATUSES, SCALE_TYPES } from '../vocabulary';
 import type { WeightRange } from '../weight';
-import { decimalField, freeText, kilosField, pageQuery, problem, regionField } from './fields';
+import {
+  commaList,
+  decimalField,
+  freeText,
+  kilosField,
+  labelText,
+  lengthBounds,
+  pageQuery,
+  problem,
+  regionField,
+} from './fields';
 
 export const offerFields = {
   avgWeightKg: decimalField(LIMITS.avgWeightKg, 'kg per bird', 'weight_range', 'weight_decimals'),
@@ -13,9 +24,14 @@ export const offerFields = {
   region: regionField,
   availableFrom: z.iso.date(problem('date_invalid')),
   note: freeText,
+  label: labelText.meta(lengthBounds(LIMITS.label)).nullable().describe('Blank means none'),
 };
 
-export const newOfferBody = z.strictObject({ ...offerFields, note: freeText.default(null) });
+export const newOfferBody = z.strictObject({
+  ...offerFields,
+  note: freeText.default(null),
+  label: offerFields.label.default(null),
+});
 export const offerPatchBody = z
   .strictObject({
     ...offerFields,
@@ -25,6 +41,8 @@ export const offerPatchBody = z
       .max(LIMITS.totalKg.max, problem('correction_too_high'))
       .int(),
     status: z.enum(OFFER_STATUSES),
+    rejectPending: z.literal(true).describe('Rejects the pending orders if they lock this edit'),
+    rejectAtMost: z.int().nonnegative().describe('With rejectPending: refuses the edit if more are pending'),
   })
   .partial()
   .refine((patch) => patch.totalKg === undefined || patch.remainingKg === undefined, {
@@ -46,7 +64,13 @@ const weightBound = decimalField(
 
 export const browseQuery = pageQuery
   .extend({
-    region: regionField.optional(),
+    region: commaList(REGION_CODES).optional(),
+    minStockKg: z
+      .string()
+      .regex(/^\d{1,9}$/)
+      .transform(Number)
+      .optional(),
+    availableBy: offerFields.availableFrom.optional(),
     minKg: weightBound,
     maxKg: weightBound,
     scale: offerFields.scaleType.optional(),

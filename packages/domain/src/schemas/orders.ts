@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { mostLoadedKg } from '../load';
 import { READY_REASONS } from '../rejections';
-import { ORDER_STATUSES } from '../vocabulary';
-import { freeText, kilosField, pageQuery } from './fields';
+import { ORDER_SORTS, ORDER_STATUSES } from '../vocabulary';
+import { commaList, freeText, kilosField, pageQuery, problem } from './fields';
 import { offerFields } from './offers';
+
+export const pickupField = z.iso.datetime({ offset: true, ...problem('pickup_invalid') });
 
 export const newOrderBody = z.strictObject({
   /** Any string: an id that is malformed is "not found", like one that is absent. */
@@ -12,11 +15,16 @@ export const newOrderBody = z.strictObject({
   message: freeText.default(null),
   termsVersion: z.int().nonnegative().nullish(),
   availableFrom: offerFields.availableFrom.nullish(),
+  pickupAt: pickupField.nullish(),
 });
 
 export const acceptBody = z.strictObject({
   sellsOut: z.boolean().optional().describe('False refuses an acceptance that would take the last kilo'),
 });
+
+const loadedKg = kilosField({ min: 0, max: mostLoadedKg(LIMITS.requestedKg.max) }, 'loaded_range');
+export const completeBody = z.strictObject({ loadedKg: loadedKg.nullish() });
+export const weighBody = z.strictObject({ loadedKg });
 
 export const rejectBody = z.strictObject({
   reason: freeText.optional(),
@@ -24,12 +32,8 @@ export const rejectBody = z.strictObject({
 });
 
 export const ordersQuery = pageQuery.extend({
-  status: z
-    .string()
-    .transform((list) => [...new Set(list.split(','))])
-    .pipe(z.array(z.enum(ORDER_STATUSES)))
-    .optional()
-    .meta({ description: `One or more of ${ORDER_STATUSES.join(', ')}, with commas` }),
+  status: commaList(ORDER_STATUSES).optional(),
+  sort: z.enum(ORDER_SORTS).default('newest'),
   offerId: z.string().optional(),
 });
 
@@ -43,6 +47,8 @@ export const changesQuery = z.strictObject({
 
 export type NewOrder = z.output<typeof newOrderBody>;
 export type AcceptInput = z.output<typeof acceptBody>;
+export type CompleteInput = z.output<typeof completeBody>;
+export type WeighInput = z.output<typeof weighBody>;
 export type RejectInput = z.output<typeof rejectBody>;
 export type OrderActionInput = AcceptInput & RejectInput;
 export type OrdersQuery = z.output<typeof ordersQuery>;

@@ -54,11 +54,14 @@ export const offerShape = z.object({
   pricePerKgMad: decimal,
   region,
   availableFrom: plainDate,
+  label: z.string().nullable(),
   note: z.string().nullable(),
   status: offerStatus,
   termsVersion: z.int(),
   createdAt: instant,
   updatedAt: instant,
+  confirmedAt: instant.describe('When its farmer last showed that it is still for sale'),
+  soldKg: forItsFarmer,
   pendingOrders: forItsFarmer,
   pendingKg: forItsFarmer,
   myPendingOrderId: id
@@ -84,6 +87,8 @@ export const orderShape = z.object({
       availableFrom: plainDate,
       remainingKg: z.int(),
       status: offerStatus,
+      label: z.string().nullable(),
+      note: z.string().nullable(),
       pendingOrders: forItsFarmer,
     })
     .describe('Weight, scale and region as when ordered; the rest as they are now'),
@@ -91,17 +96,21 @@ export const orderShape = z.object({
   requestedKg: z.int(),
   unitPriceMad: decimal,
   totalMad: decimal,
+  loadedKg: z.int().nullable().describe('Null unless weighed. 0 means not collected'),
+  dueMad: decimal.nullable().describe('loadedKg at unitPriceMad'),
+  pickupAt: instant.nullable(),
   message: z.string().nullable(),
   status: orderStatus,
   rejectReason: z.string().nullable().describe('rejectNote, or else rejectCode in English'),
   rejectCode,
   rejectNote: z.string().nullable().describe("The farmer's own words"),
   rejectRemainingKg: z.int().nullable().describe('The kg left when it was rejected with not_enough_left'),
+  rejectPriceMad: decimal.nullable().describe('The new price, when an edit rejected it with price_moved'),
   createdAt: instant,
   decidedAt: instant.nullable(),
   completedAt: instant.nullable(),
   history: z
-    .array(z.object({ type: z.enum(ORDER_EVENTS), at: instant }))
+    .array(z.object({ type: z.enum(ORDER_EVENTS), at: instant, loadedKg: z.int().nullable() }))
     .describe('Oldest first. It is only added to'),
 });
 
@@ -118,6 +127,9 @@ export const notificationShape = z.object({
     .describe("The order's other party"),
   requestedKg: z.int().nullable(),
   totalMad: decimal.nullable(),
+  loadedKg: z.int().nullable().describe('With order_weighed'),
+  dueMad: decimal.nullable().describe('With order_weighed'),
+  availableFrom: plainDate.nullable().describe('With order_date_moved: the new date'),
 });
 
 export const groupShape = z.object({
@@ -134,7 +146,15 @@ const nextCursor = z.string().nullable();
 export const offerPageShape = z.object({ items: z.array(offerShape), nextCursor });
 export const orderPageShape = z.object({ items: z.array(orderShape), nextCursor });
 export const inboxPageShape = z.object({ items: z.array(notificationShape), nextCursor, unread: z.int() });
-export const groupsShape = z.object({ items: z.array(groupShape) });
+const typicalPriceShape = z.object({
+  region: region.nullable().describe('Null for the whole country'),
+  priceMad: decimal.describe("The median of each farmer's own median"),
+  farmers: z.int(),
+});
+export const groupsShape = z.object({
+  items: z.array(groupShape),
+  typicalPrices: z.array(typicalPriceShape),
+});
 export const countsShape = z.object({
   offers: z.record(offerStatus, z.int()),
   orders: z.record(orderStatus, z.int()),
@@ -179,6 +199,8 @@ export type Offer = z.infer<typeof offerShape>;
 export type Order = z.infer<typeof orderShape>;
 export type Notification = z.infer<typeof notificationShape>;
 export type Group = z.infer<typeof groupShape>;
+export type Groups = z.infer<typeof groupsShape>;
+export type TypicalPrice = z.infer<typeof typicalPriceShape>;
 export type InboxPage = z.infer<typeof inboxPageShape>;
 export type Counts = z.infer<typeof countsShape>;
 export type ChangesReply = z.infer<typeof changesShape>;

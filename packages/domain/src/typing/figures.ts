@@ -65,6 +65,15 @@ export function readBirdWeight(typed: string): Reading<string> {
   return twoPlaces(parts[1], parts[2]?.replace(/0+$/, ''), 'weight_decimals');
 }
 
+const IN_BIRDS = figureIn('(?:birds?|chickens?|poulets?|sujets?|t[eê]tes?|دجاج(?:ة|ات)?|ر[أا]س)');
+
+export function readBirds(typed: string): Reading<number> {
+  const text = clean(typed);
+  const reading = readKilos(IN_BIRDS.exec(text)?.[1] ?? '');
+  if ('value' in reading) return reading;
+  return { problem: text === '' ? 'required' : 'birds_unreadable' };
+}
+
 /** Kilos are whole, so a separator before three digits marks thousands: "3.000" is 3,000. */
 export function readKilos(typed: string): Reading<number> {
   const text = clean(typed);
