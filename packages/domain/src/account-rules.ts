@@ -12,7 +12,7 @@ export function decideDeparture(userId: string, role: Role | null): Outcome {
   if (role === null) return {};
   if (role === 'farmer') {
     const scope = { farmerId: userId };
-    return together(changeOffers(scope, { status: 'closed', note: null }), {
+    return together(changeOffers(scope, { status: 'closed', note: null, label: null }), {
       orders: [{ scope, change: { rejectNote: null } }, partyLeft(scope, 'wholesaler')],
     });
   }

@@ -14,6 +14,11 @@ export function offerAgeDays({ confirmedAt, availableFrom }: Aging, now: number)
   return Math.max(0, Math.floor((now - since) / DAY_MS));
 }
 
+/** An offer has reached the age of being paused if both its confirmation and its date are no later than this. */
+export function forgottenSince(now: number): string {
+  return new Date(now - PAUSE_AFTER_DAYS * DAY_MS).toISOString();
+}
+
 export function needsConfirming(offer: Aging & Pick<Offer, 'status'>, now: number): boolean {
   return offer.status === 'active' && offerAgeDays(offer, now) >= ASK_AFTER_DAYS;
 }

@@ -1,7 +1,10 @@
+import { pickupProblem } from './dates';
 import { allow, type Decision, refuse } from './errors';
+import { canCorrectWeight, dealKg, mostLoadedKg, remainingAfterWeighing } from './load';
 import { orderTotal } from './money';
 import {
   type Happening,
+  type Load,
   type OfferRecord,
   type OfferScope,
   type OfferState,
@@ -13,6 +16,7 @@ import {
 } from './outcomes';
 import type { RejectCode, Rejection } from './rejections';
 import type { NewOrder, OrderActionInput, RejectInput } from './schemas/orders';
+import type { Order } from './schemas/shapes';
 import { fitsStock, stockAfterSale } from './stock';
 import type { OrderEventType, OrderStatus, Role } from './vocabulary';
 
@@ -39,6 +43,7 @@ export const EVENT_NOTICES: Record<OrderEventType, Happening['notice']> = {
   rejected: { type: 'order_rejected', to: 'wholesaler' },
   cancelled: { type: 'order_cancelled', to: 'farmer' },
   completed: undefined,
+  weighed: { type: 'order_weighed', to: 'wholesaler' },
 };
 
 /** These orders hold stock, and their parties see each other's phone. */
@@ -73,20 +78,25 @@ export function transition(action: OrderAction, scope: OrderScope, details?: Ord
 export function changeOffers(
   scope: OfferScope,
   change: Partial<OfferState>,
-  rejectCode: RejectCode = 'offer_closed',
+  { rejectCode = 'offer_closed', confirms }: { rejectCode?: RejectCode; confirms?: boolean } = {},
 ): Outcome {
   const rejections = change.status === 'closed' ? [transition('reject', scope, { rejectCode })] : [];
-  return { offers: [{ scope, change }], orders: rejections };
+  return { offers: [{ scope, change, confirms }], orders: rejections };
 }
 
 export function decidePlacement(
-  offer: Omit<OfferRecord, 'totalKg' | 'note'>,
+  offer: Omit<OfferRecord, 'totalKg' | 'excessKg' | 'note' | 'label'>,
   request: Omit<NewOrder, 'offerId'> & Pick<PlacedOrder, 'id' | 'buyerId'>,
   buyerHasPending: boolean,
+  now: number,
 ): Decision<Outcome> {
+  // Against the date that the buyer saw: if that has moved, they must hear of the move instead.
+  const seenDate = request.availableFrom ?? offer.availableFrom;
+  const fault = request.pickupAt && pickupProblem(request.pickupAt, seenDate, now);
+  if (fault) return refuse('invalid_input', { pickupAt: fault });
   if (offer.status !== 'active') return refuse('offer_not_active');
   if ((request.termsVersion ?? offer.termsVersion) !== offer.termsVersion) return refuse('offer_changed');
-  if ((request.availableFrom ?? offer.availableFrom) !== offer.availableFrom) return refuse('offer_changed');
+  if (seenDate !== offer.availableFrom) return refuse('offer_changed');
   if (buyerHasPending) return refuse('already_pending');
   if (!fitsStock(request.requestedKg, offer)) return refuse('not_enough_quantity');
   const order: PlacedOrder = {
@@ -103,6 +113,7 @@ export function decidePlacement(
     region: offer.region,
     orderedAvailableFrom: offer.availableFrom,
     message: request.message,
+    pickupAt: request.pickupAt ? new Date(request.pickupAt).toISOString() : null,
   };
   return allow({ placed: { order, ...happening('placed') } });
 }
@@ -115,24 +126,63 @@ export function rejectionFor(input: RejectInput, offer: Pick<OfferState, 'remain
   };
 }
 
+export type OrderState = Pick<
+  Order,
+  'id' | 'offerId' | 'status' | 'requestedKg' | 'unitPriceMad' | 'loadedKg' | 'completedAt'
+>;
+export type OfferStock = Pick<OfferState, 'totalKg' | 'remainingKg'> & { readonly soldKg: number };
+
+function changeStock(offerId: string, stock: Partial<OfferState>, confirms?: boolean): Outcome {
+  const change: Partial<OfferState> = stock.remainingKg === 0 ? { ...stock, status: 'closed' } : stock;
+  return changeOffers({ offerId }, change, { rejectCode: 'sold_out', confirms });
+}
+
+/** `step` with the figure on it, and the stock that follows. A closed offer stays closed. */
+function weigh(step: OrderStep, order: OrderState, offer: OfferStock, loadedKg: number): Outcome {
+  const load: Load = { loadedKg, dueMad: orderTotal(loadedKg, order.unitPriceMad) };
+  const weighed = { ...step, change: { ...step.change, ...load }, notice: EVENT_NOTICES.weighed, news: load };
+  const stock = {
+    remainingKg: remainingAfterWeighing(order, offer, loadedKg),
+    excessKg: Math.max(0, offer.soldKg - dealKg(order) + loadedKg - offer.totalKg),
+  };
+  return together({ orders: [weighed] }, changeStock(order.offerId, stock));
+}
+
+const TOO_HEAVY = refuse('invalid_input', { loadedKg: 'loaded_range' });
+
 export function decideOrderAction(
   action: OrderAction,
   role: Role,
-  order: Pick<PlacedOrder, 'id' | 'offerId' | 'status' | 'requestedKg'>,
-  offer: Pick<OfferState, 'remainingKg'>,
+  order: OrderState,
+  offer: OfferStock,
   input: OrderActionInput = {},
 ): Decision<Outcome> {
   const { from, by } = ORDER_TRANSITIONS[action];
+  const loadedKg = action === 'complete' ? (input.loadedKg ?? null) : null;
   if (role !== by) return refuse('forbidden');
+  if (loadedKg !== null && loadedKg > mostLoadedKg(order.requestedKg)) return TOO_HEAVY;
   if (order.status !== from) return refuse('invalid_transition');
 
   const details = action === 'reject' ? rejectionFor(input, offer) : undefined;
-  const moved = { orders: [transition(action, { orderId: order.id }, details)] };
-  if (action !== 'accept') return allow(moved);
+  const step = transition(action, { orderId: order.id }, details);
+  if (loadedKg !== null) return allow(weigh(step, order, offer, loadedKg));
+  if (action !== 'accept') return allow({ orders: [step] });
 
   if (!fitsStock(order.requestedKg, offer)) return refuse('not_enough_quantity');
   const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, offer);
   if (sellsOut && input.sellsOut === false) return refuse('stock_changed');
-  const stock: Partial<OfferState> = sellsOut ? { remainingKg, status: 'closed' } : { remainingKg };
-  return allow(together(moved, changeOffers({ offerId: order.offerId }, stock, 'sold_out')));
+  return allow(together({ orders: [step] }, changeStock(order.offerId, { remainingKg }, true)));
+}
+
+/** The farmer corrects the weighed kilos of a completed order, or gives them late. */
+export function decideWeighing(
+  order: OrderState,
+  offer: OfferStock,
+  loadedKg: number,
+  now: number,
+): Decision<Outcome> {
+  if (loadedKg > mostLoadedKg(order.requestedKg)) return TOO_HEAVY;
+  if (!canCorrectWeight(order, now)) return refuse('invalid_transition');
+  if (loadedKg === order.loadedKg) return allow({});
+  return allow(weigh({ scope: { orderId: order.id }, event: 'weighed' }, order, offer, loadedKg));
 }

@@ -7,6 +7,8 @@ import type { NotificationType, OfferStatus, OrderEventType, OrderStatus, Role }
 
 export interface OfferState extends NewOffer {
   readonly remainingKg: number;
+  /** How far heavy loads have taken what is sold past the total. */
+  readonly excessKg: number;
   readonly status: OfferStatus;
   readonly termsVersion: number;
 }
@@ -28,6 +30,12 @@ export interface PlacedOrder extends Pick<NewOffer, 'avgWeightKg' | 'scaleType' 
   readonly totalMad: Decimal;
   readonly orderedAvailableFrom: PlainDate;
   readonly message: string | null;
+  readonly pickupAt: string | null;
+}
+
+export interface Load {
+  readonly loadedKg: number;
+  readonly dueMad: Decimal;
 }
 
 /** A step names its rows by what they share, so a rule can settle a thousand orders without loading one. */
@@ -37,6 +45,10 @@ export type OrderScope = OfferScope | { readonly orderId: string } | { readonly 
 export interface OfferStep {
   readonly scope: OfferScope;
   readonly change: Partial<OfferState>;
+  /** Its farmer has shown that it is still for sale, so its age starts again. */
+  readonly confirms?: boolean;
+  /** Put in its farmer's inbox. */
+  readonly notice?: NotificationType;
 }
 
 export interface Happening {
@@ -50,7 +62,11 @@ export interface OrderStep extends Happening {
   readonly scope: OrderScope;
   /** Only the orders in this status. */
   readonly from?: OrderStatus;
-  readonly change?: Partial<Rejection & Pick<PlacedOrder, 'status' | 'message'>>;
+  readonly change?: Partial<
+    Rejection & Load & Pick<PlacedOrder, 'status' | 'message'> & { rejectPriceMad: Decimal }
+  >;
+  /** What its notice shows, besides the order. */
+  readonly news?: Load | Pick<NewOffer, 'availableFrom'>;
 }
 
 /** The steps apply in this order. One with a `change` passes over the rows that already have it. */

@@ -18,6 +18,11 @@ export const ORDER_SORTS = ['newest', 'closed'] as const;
 
 /** These still wait on someone. The rest are history. */
 export const OPEN_ORDER_STATUSES = ['pending', 'accepted'] as const satisfies readonly OrderStatus[];
+export const CLOSED_ORDER_STATUSES = [
+  'rejected',
+  'cancelled',
+  'completed',
+] as const satisfies readonly OrderStatus[];
 export const OPEN_OFFER_STATUSES = ['active', 'paused'] as const satisfies readonly OfferStatus[];
 
 /** What an order's history records. */

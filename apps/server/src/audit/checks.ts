@@ -1,5 +1,5 @@
 // Each check reads the stored rows afresh and trusts no constraint: a restored or hand-mended database may lack one.
-import { DEAL_STATUSES, EVENT_NOTICES, LIMITS, type Range } from '@poultry-market/domain';
+import { CORRECTION_HOURS, DEAL_STATUSES, EVENT_NOTICES, LIMITS, type Range } from '@poultry-market/domain';
 
 export interface Check {
   readonly rule: string;
@@ -26,14 +26,21 @@ const STOCK = [
   check(
     'stock',
     'Offer %s has %s kg left, but its total is %s kg and its deals hold %s kg',
-    'id, remaining_kg, total_kg, coalesce(sold_kg, 0)',
+    'id, remaining_kg - excess_kg, total_kg, coalesce(sold_kg, 0)',
     `offers left join (
-       select offer_id, sum(requested_kg) as sold_kg from orders
+       select offer_id, sum(coalesce(loaded_kg, requested_kg)) as sold_kg from orders
        where status in ${list(DEAL_STATUSES)} group by offer_id
      ) deals on offer_id = id
-     where remaining_kg <> total_kg - coalesce(sold_kg, 0)`,
+     where remaining_kg - excess_kg <> total_kg - coalesce(sold_kg, 0)
+       or excess_kg < 0 or (excess_kg > 0 and remaining_kg > 0)`,
   ),
-  check('oversold', 'Offer %s has %s kg left', 'id, remaining_kg', 'offers where remaining_kg < 0'),
+  check(
+    'oversold',
+    'Offer %s has %s kg left',
+    'id, remaining_kg - excess_kg',
+    `offers f where remaining_kg < 0 or (excess_kg > 0 and not exists (
+       select from orders where offer_id = f.id and loaded_kg is not null))`,
+  ),
   check(
     'empty offer open',
     'Offer %s has nothing left but is %s',
@@ -97,16 +104,51 @@ const ORDERS = [
     `orders left join (
        select order_id, array_agg(type order by position) as story from order_events group by order_id
      ) stories on order_id = id
-     where story is distinct from case status when 'pending' then array['placed']
-       when 'completed' then array['placed', 'accepted', status] else array['placed', status] end`,
+     where coalesce(array_to_string(story, ' '), '') !~ format('^%s$', case status when 'pending' then 'placed'
+       when 'completed' then 'placed accepted completed( weighed)*' else 'placed ' || status end)`,
   ),
   check(
     'rejection reason',
     'Order %s is %s on an offer that is %s with %s kg left, which its rejection reason does not fit',
     'o.id, o.status, f.status, f.remaining_kg',
     `${WITH_OFFER} where (o.status <> 'rejected' and num_nonnulls(reject_code, reject_note) > 0)
-       or (reject_code = 'sold_out' and f.remaining_kg <> 0)
+       or (reject_price_mad is not null and (reject_code is distinct from 'price_moved' or reject_price_mad = unit_price_mad))
+       or (reject_code = 'sold_out' and f.remaining_kg <> 0 and (f.status <> 'closed'
+         or not exists (select from orders where offer_id = f.id and loaded_kg is not null)))
        or (reject_code = 'offer_closed' and f.status <> 'closed')`,
+  ),
+];
+
+const LOADS = [
+  check(
+    'weighed load',
+    'Order %s is %s, with %s MAD due for %s kg weighed of %s kg ordered at %s MAD',
+    'id, status, due_mad, loaded_kg, requested_kg, unit_price_mad',
+    `orders where due_mad is distinct from loaded_kg * unit_price_mad
+       or (loaded_kg is not null and (status <> 'completed' or loaded_kg not between 0 and 2 * requested_kg + 100))`,
+  ),
+  check(
+    'weighing history',
+    'Order %s weighs %s kg, but its history ends on %s kg',
+    'id, o.loaded_kg, latest.loaded_kg',
+    `orders o join (
+       select distinct on (order_id) order_id, loaded_kg from order_events order by order_id, position desc
+     ) latest on order_id = id
+     where o.loaded_kg is distinct from latest.loaded_kg`,
+  ),
+  check(
+    'late weighing',
+    'Order %s was completed at %s, and its weight corrected at %s',
+    'id, completed_at, e.created_at',
+    // A server's clock decides, and the database's stamps, so the two are given an hour to differ.
+    `orders join order_events e on order_id = id
+     where type = 'weighed' and e.created_at > completed_at + interval '${CORRECTION_HOURS + 1} hours'`,
+  ),
+  check(
+    'pickup',
+    'Order %s is to be collected at %s, before its birds were to be ready on %s',
+    'id, pickup_at, ordered_available_from',
+    'orders where pickup_at < ordered_available_from',
   ),
 ];
 
@@ -144,11 +186,12 @@ const NOTICES = Object.entries(EVENT_NOTICES).flatMap(([event, notice]) =>
   notice ? [list([event, notice.type, notice.to])] : [],
 );
 
-/** Each order's history says who must have been told what, and how often. A deleted user has no inbox. */
+/** Each order's history says who must have been told what, and how often: any figure is a weighing. A deleted user has no inbox. */
 const OWED = `(
   select e.order_id, notice.type, u.id as user_id, count(*) as owed
   from order_events e join orders o on o.id = e.order_id
-    join (values ${NOTICES.join(', ')}) notice (event, type, recipient) on event = e.type
+    join (values ${NOTICES.join(', ')}) notice (event, type, recipient)
+      on event = case when e.loaded_kg is null then e.type else 'weighed' end
     join users u on u.id = case recipient when 'farmer' then farmer_id else buyer_id end
   where u.deleted_at is null group by 1, 2, 3)`;
 
@@ -159,7 +202,8 @@ const MAY_BE_TOLD = `(
   where status in ${list(DEAL_STATUSES)} and num_nonnulls(buyer.deleted_at, farmer.deleted_at) = 1)`;
 
 const TOLD = `(
-  select order_id, type, user_id, count(*) as told from notifications where order_id is not null group by 1, 2, 3
+  select order_id, type, user_id, count(*) as told from notifications
+  where order_id is not null and type <> 'order_date_moved' group by 1, 2, 3
 ) sent left join (${OWED} union all ${MAY_BE_TOLD}) due using (order_id, type, user_id)`;
 
 const NOTIFICATIONS = [
@@ -167,13 +211,22 @@ const NOTIFICATIONS = [
     'missing notification',
     'User %s has no %s notification for order %s',
     'user_id, type, order_id',
-    `${OWED} due left join notifications n using (order_id, type, user_id) where n.id is null`,
+    `${OWED} due left join notifications n using (order_id, type, user_id)
+     group by user_id, type, order_id, owed having count(n.id) < owed`,
   ),
   check(
     'stray notification',
     'User %s has a notification, %s, that order %s does not call for',
     'user_id, type, order_id',
     `${TOLD} where owed is null`,
+  ),
+  check(
+    'stray notification',
+    'User %s has a notification, %s, about an offer or order that is not theirs',
+    'user_id, type',
+    `notifications n left join offers f on f.id = n.offer_id left join orders o on o.id = n.order_id
+     where case type when 'offer_paused' then user_id <> f.farmer_id or order_id is not null
+       when 'order_date_moved' then user_id is distinct from buyer_id else order_id is null end`,
   ),
   check(
     'repeated notification',
@@ -188,6 +241,16 @@ const NOTIFICATIONS = [
     `notifications n join orders o on o.id = n.order_id
      where (n.offer_id, n.from_id, n.requested_kg, n.total_mad) is distinct from
        (o.offer_id, case n.user_id when buyer_id then farmer_id else buyer_id end, o.requested_kg, o.total_mad)`,
+  ),
+  check(
+    'notification contents',
+    'Notification %s does not show a weight or date that order %s has had',
+    'n.id, o.id',
+    `notifications n join orders o on o.id = n.order_id
+     where (type = 'order_date_moved') <> (available_from is not null)
+       or n.due_mad is distinct from n.loaded_kg * unit_price_mad
+       or (type = 'order_weighed' and not exists (
+         select from order_events e where e.order_id = o.id and e.loaded_kg = n.loaded_kg))`,
   ),
   check(
     'notification contents',
@@ -210,6 +273,7 @@ const DELETION = [
   leftBehind('deleted user trading', 'the open offer', 'offers', 'farmer_id', "t.status <> 'closed'"),
   leftBehind('deleted user trading', 'the pending order', 'orders', 'buyer_id', "t.status = 'pending'"),
   leftBehind('erasure', 'a note on offer', 'offers', 'farmer_id', 't.note is not null'),
+  leftBehind('erasure', 'a label on offer', 'offers', 'farmer_id', 't.label is not null'),
   leftBehind('erasure', 'a message on order', 'orders', 'buyer_id', 't.message is not null'),
   leftBehind('erasure', 'a written reason on order', 'orders', 'farmer_id', 't.reject_note is not null'),
   leftBehind('erasure', 'the notification', 'notifications', 'user_id'),
@@ -229,4 +293,11 @@ const DELETION = [
   ),
 ];
 
-export const CHECKS: readonly Check[] = [...STOCK, ...ORDERS, ...PARTIES, ...NOTIFICATIONS, ...DELETION];
+export const CHECKS: readonly Check[] = [
+  ...STOCK,
+  ...ORDERS,
+  ...LOADS,
+  ...PARTIES,
+  ...NOTIFICATIONS,
+  ...DELETION,
+];

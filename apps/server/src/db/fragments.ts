@@ -80,18 +80,20 @@ export interface StatusPage extends Position {
   readonly statuses: readonly string[];
 }
 
-/** The ids of the newest rows in any of the statuses: a short index scan for each, however long the history. */
+/** The ids of the latest rows by `time` in any of the statuses: a short index scan for each, however long the history. */
 export function newestInStatuses(
   table: typeof offers | typeof orders,
   belongs: SQL | undefined,
   page: Slots<StatusPage>,
   size: number,
+  time: SQLWrapper = table.createdAt,
 ): Subquery & { id: PgColumn } {
+  const place = { createdAt: time, id: table.id };
   const newest = db
-    .select({ id: table.id, createdAt: table.createdAt })
+    .select({ id: table.id, createdAt: sql`${time}`.as('listed_at') })
     .from(table)
-    .where(and(belongs, eq(table.status, sql`wanted.status`), isOlder(table, page)))
-    .orderBy(...newestFirst(table))
+    .where(and(belongs, eq(table.status, sql`wanted.status`), isOlder(place, page)))
+    .orderBy(...newestFirst(place))
     .limit(size)
     .as('newest');
   return db

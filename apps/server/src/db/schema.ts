@@ -1,4 +1,5 @@
 import {
+  CLOSED_ORDER_STATUSES,
   LIMITS,
   NOTIFICATION_TYPES,
   OFFER_STATUSES,
@@ -57,6 +58,16 @@ function within(value: SQLWrapper, { min, max }: Range): SQL {
 
 function lengthWithin(value: SQLWrapper, range: Range): SQL {
   return within(sql`char_length(${value})`, range);
+}
+
+type Closing = Record<'status' | 'decidedAt' | 'completedAt', SQLWrapper>;
+
+export function isClosedOrder(order: Closing): SQL {
+  return oneOf(order.status, CLOSED_ORDER_STATUSES);
+}
+
+export function closedAtOf(order: Closing): SQL<string> {
+  return sql<string>`coalesce(${order.completedAt}, ${order.decidedAt})`;
 }
 
 export function weightClassIn(avgWeightKg: SQLWrapper): SQL<WeightClass> {
@@ -153,44 +164,25 @@ export const offers = pgTable(
     termsVersion: integer('terms_version').notNull().default(1),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
     updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
+    label: text('label'),
+    /** How far heavy loads have taken what is sold past the total. */
+    excessKg: integer('excess_kg').notNull().default(0),
+    confirmedAt: timestamp('confirmed_at', INSTANT).notNull().default(NOW),
   },
   (t) => {
     const active = sql`${t.status} = 'active'`;
     // Lists read their indexes backwards, so cheapest first is by the negated price.
     const cheapness = sql`(-${t.pricePerKgMad})`;
-    // The columns after the id let Browse filter without visiting the table.
-    const newest = [t.createdAt, t.id, t.avgWeightKg] as const;
-    const cheapest = [cheapness, ...newest, t.pricePerKgMad] as const;
+    // Browse tests these within the index. What an acceptance writes is in none, so that it rewrites no index.
+    const filters = [t.availableFrom, t.totalKg, t.avgWeightKg, t.scaleType] as const;
     return [
       unique('offers_id_farmer').on(t.id, t.farmerId),
       index('offers_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
       index('offers_newest')
-        .on(...newest, t.scaleType)
-        .where(active),
-      index('offers_newest_in_region')
-        .on(t.region, ...newest)
-        .where(active),
-      index('offers_newest_in_region_scale')
-        .on(t.region, t.scaleType, ...newest)
+        .on(t.region, t.createdAt, t.id, ...filters)
         .where(active),
       index('offers_cheapest')
-        .on(...cheapest, t.scaleType)
-        .where(active),
-      index('offers_cheapest_in_region')
-        .on(t.region, ...cheapest)
-        .where(active),
-      index('offers_cheapest_in_region_scale')
-        .on(t.region, t.scaleType, ...cheapest)
-        .where(active),
-      // Price goes with weight, so the cheapest of one class may lie far down the cheapest of all.
-      index('offers_cheapest_in_class')
-        .on(weightClassIn(t.avgWeightKg), ...cheapest, t.scaleType)
-        .where(active),
-      index('offers_cheapest_in_region_class')
-        .on(t.region, weightClassIn(t.avgWeightKg), ...cheapest, t.scaleType)
-        .where(active),
-      index('offers_by_weight')
-        .on(t.region, t.scaleType, t.avgWeightKg, t.pricePerKgMad, t.createdAt, t.id)
+        .on(t.region, cheapness, t.createdAt, t.id, ...filters)
         .where(active),
       check('offers_status', oneOf(t.status, OFFER_STATUSES)),
       check('offers_scale_type', oneOf(t.scaleType, SCALE_TYPES)),
@@ -198,6 +190,11 @@ export const offers = pgTable(
       check('offers_total_range', within(t.totalKg, LIMITS.totalKg)),
       check('offers_price_range', within(t.pricePerKgMad, LIMITS.pricePerKgMad)),
       check('offers_note_length', lengthWithin(t.note, LIMITS.freeText)),
+      check('offers_label_length', lengthWithin(t.label, LIMITS.label)),
+      check(
+        'offers_excess_when_empty',
+        sql`${t.excessKg} = 0 or (${t.excessKg} > 0 and ${t.remainingKg} = 0)`,
+      ),
       check('offers_remaining_range', sql`${t.remainingKg} between 0 and ${t.totalKg}`),
       check('offers_closed_when_empty', sql`${t.remainingKg} > 0 or ${t.status} = 'closed'`),
     ];
@@ -229,6 +226,10 @@ export const orders = pgTable(
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
     decidedAt: timestamp('decided_at', INSTANT),
     completedAt: timestamp('completed_at', INSTANT),
+    pickupAt: timestamp('pickup_at', INSTANT),
+    loadedKg: integer('loaded_kg'),
+    dueMad: numeric('due_mad', TOTAL),
+    rejectPriceMad: numeric('reject_price_mad', PRICE),
   },
   (t) => [
     foreignKey({
@@ -242,11 +243,24 @@ export const orders = pgTable(
     index('orders_of_offer').on(t.offerId, t.status, t.createdAt, t.id),
     index('orders_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
     index('orders_of_buyer').on(t.buyerId, t.status, t.createdAt, t.id),
+    // Placing and accepting write to neither. The last column lets deals be counted without visiting the table.
+    index('orders_closed_of_farmer')
+      .on(t.farmerId, t.status, closedAtOf(t), t.id, t.loadedKg)
+      .where(isClosedOrder(t)),
+    index('orders_closed_of_buyer')
+      .on(t.buyerId, t.status, closedAtOf(t), t.id, t.loadedKg)
+      .where(isClosedOrder(t)),
     check('orders_status', oneOf(t.status, ORDER_STATUSES)),
     check('orders_scale_type', oneOf(t.scaleType, SCALE_TYPES)),
     check('orders_reject_code', oneOf(t.rejectCode, REJECT_CODES)),
     check('orders_requested_range', within(t.requestedKg, LIMITS.requestedKg)),
     check('orders_total_exact', sql`${t.totalMad} = ${t.requestedKg} * ${t.unitPriceMad}`),
+    check(
+      'orders_load',
+      sql`case when ${t.loadedKg} is null then ${t.dueMad} is null
+        else ${t.status} = 'completed' and ${t.loadedKg} >= 0
+          and ${t.dueMad} is not distinct from ${t.loadedKg} * ${t.unitPriceMad} end`,
+    ),
     check('orders_message_length', lengthWithin(t.message, LIMITS.freeText)),
     check('orders_reject_note_length', lengthWithin(t.rejectNote, LIMITS.freeText)),
     check('orders_decided_at', sql`(${t.status} = 'pending') = (${t.decidedAt} is null)`),
@@ -269,6 +283,7 @@ export const orderEvents = pgTable(
     position: integer('position').notNull(),
     type: text('type', { enum: ORDER_EVENTS }).notNull(),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+    loadedKg: integer('loaded_kg'),
   },
   (t) => [
     primaryKey({ columns: [t.orderId, t.position] }),
@@ -293,6 +308,9 @@ export const notifications = pgTable(
     fromId: uuid('from_id'),
     requestedKg: integer('requested_kg'),
     totalMad: numeric('total_mad', TOTAL),
+    loadedKg: integer('loaded_kg'),
+    dueMad: numeric('due_mad', TOTAL),
+    availableFrom: date('available_from'),
   },
   (t) => [
     index('notifications_of_user').on(t.userId, t.createdAt, t.id),

@@ -21,7 +21,7 @@ export const db = drizzle.mock();
 export type Slots<Values> = { readonly [Name in keyof Values]-?: SQL<Values[Name]> };
 export type Statement<Values, Result> = (on: Runner, values: Values) => Promise<Result>;
 
-interface Selection<Row> extends SQLWrapper {
+export interface Selection<Row> extends SQLWrapper {
   readonly _: { readonly config: { readonly fields: object }; readonly result: Row[] };
 }
 

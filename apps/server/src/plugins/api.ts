@@ -13,6 +13,7 @@ import { eventRoutes } from '../modules/events/routes';
 import { createStreams } from '../modules/events/streams';
 import { notificationRoutes } from '../modules/notifications/routes';
 import { offerRoutes } from '../modules/offers/routes';
+import { pauseForgottenOffers } from '../modules/offers/service';
 import { orderRoutes } from '../modules/orders/routes';
 import { profileRoutes } from '../modules/profiles/routes';
 import { systemRoutes } from '../modules/system/routes';
@@ -37,7 +38,7 @@ export interface ApiSettings {
   readonly minAppVersion?: string;
 }
 
-const CLEARING_INTERVAL_MS = 60 * 60 * 1000;
+const UPKEEP_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Everything under /api. */
 export async function api(
@@ -55,11 +56,16 @@ export async function api(
   await database.listen(CHANNEL, streams.hear, streams.resync);
   app.addHook('preClose', async () => streams.endAll());
 
-  const clearingFailed = warn('Could not clear expired rows');
-  await clearExpired(store).catch(clearingFailed);
-  const stopClearing = repeat(() => clearExpired(store), CLEARING_INTERVAL_MS, clearingFailed);
+  const keepUp = async (): Promise<void> => {
+    await clearExpired(store).catch(warn('Could not clear expired rows'));
+    await pauseForgottenOffers(market);
+  };
+  const pausingFailed = warn('Could not pause forgotten offers');
+  await keepUp().catch(pausingFailed);
+  const stopUpkeep = repeat(keepUp, UPKEEP_INTERVAL_MS, pausingFailed);
   app.addHook('onClose', async () => {
-    await Promise.all([stopClearing(), announcer.drain()]);
+    await stopUpkeep();
+    await announcer.drain();
   });
 
   await app.register(apiHeaders);

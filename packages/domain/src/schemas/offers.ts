@@ -70,7 +70,10 @@ export const browseQuery = pageQuery
       .regex(/^\d{1,9}$/)
       .transform(Number)
       .optional(),
-    availableBy: offerFields.availableFrom.optional(),
+    // The calendar has no year 0.
+    availableBy: offerFields.availableFrom
+      .refine((date) => date >= '0001', problem('date_invalid'))
+      .optional(),
     minKg: weightBound,
     maxKg: weightBound,
     scale: offerFields.scaleType.optional(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { mostLoadedKg } from '../load';
 import { READY_REASONS } from '../rejections';
-import { ORDER_SORTS, ORDER_STATUSES } from '../vocabulary';
+import { CLOSED_ORDER_STATUSES, isOneOf, ORDER_SORTS, ORDER_STATUSES } from '../vocabulary';
 import { commaList, freeText, kilosField, pageQuery, problem } from './fields';
 import { offerFields } from './offers';
 
@@ -31,11 +31,19 @@ export const rejectBody = z.strictObject({
   reasonCode: z.enum(READY_REASONS).nullish(),
 });
 
-export const ordersQuery = pageQuery.extend({
-  status: commaList(ORDER_STATUSES).optional(),
-  sort: z.enum(ORDER_SORTS).default('newest'),
-  offerId: z.string().optional(),
-});
+export const ordersQuery = pageQuery
+  .extend({
+    status: commaList(ORDER_STATUSES).optional(),
+    sort: z.enum(ORDER_SORTS).default('newest'),
+    offerId: z.string().optional(),
+  })
+  .refine(
+    ({ sort, status }) => sort !== 'closed' || status?.every((each) => isOneOf(CLOSED_ORDER_STATUSES, each)),
+    {
+      error: `With sort=closed, ask for one or more of ${CLOSED_ORDER_STATUSES.join(', ')}`,
+      path: ['status'],
+    },
+  );
 
 export const readNotificationsBody = z.strictObject({
   orderId: z.string().optional().describe('Only the notifications about this order'),
@@ -50,5 +58,5 @@ export type AcceptInput = z.output<typeof acceptBody>;
 export type CompleteInput = z.output<typeof completeBody>;
 export type WeighInput = z.output<typeof weighBody>;
 export type RejectInput = z.output<typeof rejectBody>;
-export type OrderActionInput = AcceptInput & RejectInput;
+export type OrderActionInput = AcceptInput & RejectInput & CompleteInput;
 export type OrdersQuery = z.output<typeof ordersQuery>;

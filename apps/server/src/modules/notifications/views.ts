@@ -14,5 +14,8 @@ export function notificationView(row: NotificationRow): Notification {
     from: row.fromId === null ? null : { id: row.fromId, ...nameView(row.fromName) },
     requestedKg: row.requestedKg,
     totalMad: row.totalMad,
+    loadedKg: row.loadedKg,
+    dueMad: row.dueMad,
+    availableFrom: row.availableFrom,
   };
 }

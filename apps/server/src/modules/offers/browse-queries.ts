@@ -1,40 +1,35 @@
-import {
-  type Decimal,
-  type OfferSort,
-  REGION_CODES,
-  SCALE_TYPES,
-  type WeightClass,
-} from '@poultry-market/domain';
-import { and, between, desc, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Decimal, OfferSort, PlainDate } from '@poultry-market/domain';
+import { and, desc, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isOlder, newestFirst, type Position } from '../../db/fragments';
-import { offers, users, weightClassIn } from '../../db/schema';
+import { offers, users } from '../../db/schema';
 import { db, rows, type Slots, variants } from '../../db/statement';
 import { isActive, itsFarmer, offerFields } from './queries';
 
-/** How many pages' worth of offers the in-order walk reads before it gives up. */
-const WALK_PAGES = 40;
-
-export interface BrowsePlan {
-  readonly sort: OfferSort;
-  readonly byRegion: boolean;
-  readonly byScale: boolean;
-  /** The weights asked for lie within one class, and the order is one that has an index by class. */
-  readonly byClass: boolean;
-  readonly size: number;
-  /**
-   * `walk` reads offers in the order asked for, and may stop short of a full page when few of them match.
-   * `gather` reads only those that match, by weight, and sorts them: complete, and quick when they are few.
-   */
-  readonly method: 'walk' | 'gather';
-}
-
 interface BrowseValues extends Position {
   readonly pricePerKgMad: Decimal;
-  readonly region: string | undefined;
-  readonly scale: string | undefined;
-  readonly weightClass: WeightClass;
-  readonly minKg: Decimal;
-  readonly maxKg: Decimal;
+  readonly regions: readonly string[];
+  readonly scale?: string;
+  readonly minKg?: Decimal;
+  readonly maxKg?: Decimal;
+  readonly minStockKg?: number;
+  readonly availableBy?: PlainDate;
+}
+
+const FILTERS = {
+  scale: (v) => eq(offers.scaleType, v.scale),
+  minKg: (v) => gte(offers.avgWeightKg, v.minKg),
+  maxKg: (v) => lte(offers.avgWeightKg, v.maxKg),
+  // What remains is in no index. The total is, and rules out most offers without a visit to the table.
+  minStockKg: (v) => and(gte(offers.totalKg, v.minStockKg), gte(offers.remainingKg, v.minStockKg)),
+  availableBy: (v) => lte(offers.availableFrom, v.availableBy),
+} satisfies Record<string, (v: Slots<BrowseValues>) => SQL | undefined>;
+
+export const BROWSE_FILTERS = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
+
+interface BrowsePlan {
+  readonly sort: OfferSort;
+  readonly filters: typeof BROWSE_FILTERS;
+  readonly size: number;
 }
 
 const cheapness = sql`(-${offers.pricePerKgMad})`;
@@ -49,42 +44,29 @@ function ordering(sort: OfferSort, row: Record<keyof Position | 'cheapness', SQL
   return [...(sort === 'price' ? [desc(row.cheapness)] : []), ...newestFirst(row)];
 }
 
-export const browseOffers = variants(({ sort, byRegion, byScale, byClass, size, method }: BrowsePlan) =>
+/** Reads each region's index in order until it has a page, and takes the first of all those. */
+export const browseOffers = variants(({ sort, filters, size }: BrowsePlan) =>
   rows((v: Slots<BrowseValues>) => {
     const inOrder = ordering(sort, { cheapness, createdAt: offers.createdAt, id: offers.id });
-    const ofRegion = byRegion ? eq(offers.region, v.region) : undefined;
-    const ofScale = byScale ? eq(offers.scaleType, v.scale) : undefined;
-    const ofClass = byClass ? eq(weightClassIn(offers.avgWeightKg), v.weightClass) : undefined;
-    const walk = and(ofRegion, ofClass ?? (ofRegion && ofScale));
-    // Naming every region and scale lets the index jump to the weights within each.
-    const gather = and(
-      ofRegion ?? inArray(offers.region, REGION_CODES),
-      ofScale ?? inArray(offers.scaleType, [...SCALE_TYPES]),
-      between(offers.avgWeightKg, v.minKg, v.maxKg),
-    );
-
-    // Only columns that the indexes hold are read until the page is known.
-    const candidates = db
-      .select({
-        id: offers.id,
-        createdAt: offers.createdAt,
-        cheapness: cheapness.as('cheapness'),
-        avgWeightKg: offers.avgWeightKg,
-        scaleType: offers.scaleType,
-      })
+    const ofRegion = db
+      .select({ id: offers.id, createdAt: offers.createdAt, cheapness: cheapness.as('cheapness') })
       .from(offers)
-      .where(and(isActive, isAfter(sort, v), method === 'walk' ? walk : gather))
-      .orderBy(...(method === 'walk' ? inOrder : []))
-      // Even a limit that is never reached keeps the planner from turning a gather back into a walk.
-      .limit(method === 'walk' ? size * WALK_PAGES : Number.MAX_SAFE_INTEGER)
-      .as('candidates');
-    const page = db
-      .select({ id: candidates.id })
-      .from(candidates)
       .where(
-        and(between(candidates.avgWeightKg, v.minKg, v.maxKg), ofScale && eq(candidates.scaleType, v.scale)),
+        and(
+          isActive,
+          eq(offers.region, sql`wanted.region`),
+          isAfter(sort, v),
+          ...filters.map((filter) => FILTERS[filter](v)),
+        ),
       )
-      .orderBy(...ordering(sort, candidates))
+      .orderBy(...inOrder)
+      .limit(size)
+      .as('of_region');
+    const page = db
+      .select({ id: ofRegion.id })
+      .from(sql`unnest(${v.regions}::region[]) wanted(region)`)
+      .crossJoinLateral(ofRegion)
+      .orderBy(...ordering(sort, ofRegion))
       .limit(size)
       .as('page');
     return db

@@ -1,6 +1,6 @@
-import type { Group } from '@poultry-market/domain';
+import type { Groups } from '@poultry-market/domain';
 import type { Store } from '../../db/store';
-import { groupActiveOffers } from './queries';
+import { findTypicalPrices, groupActiveOffers } from './queries';
 
 /** Counted from when the count began. The contract allows 10 s. */
 const OLDEST_MS = 8000;
@@ -9,17 +9,20 @@ const OLDEST_MS = 8000;
 const REUSE_FACTOR = 50;
 
 /** A small market's groups are all but live, and a large market's cost a bounded share of the database's time. */
-export function createGroupReader(store: Store): () => Promise<Group[]> {
-  let groups: Promise<Group[]> | undefined;
+export function createGroupReader(store: Store): () => Promise<Groups> {
+  let groups: Promise<Groups> | undefined;
   let staleAt = 0;
 
-  async function count(): Promise<Group[]> {
+  async function count(): Promise<Groups> {
     const began = performance.now();
     staleAt = began + OLDEST_MS;
     try {
-      const counted = await groupActiveOffers(store, {});
+      const [items, typicalPrices] = await Promise.all([
+        groupActiveOffers(store, {}),
+        findTypicalPrices(store, {}),
+      ]);
       staleAt = began + Math.min((performance.now() - began) * REUSE_FACTOR, OLDEST_MS);
-      return counted;
+      return { items, typicalPrices };
     } catch (error) {
       staleAt = 0;
       throw error;

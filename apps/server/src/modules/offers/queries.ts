@@ -1,10 +1,11 @@
-import { OPEN_ORDER_STATUSES, type Role, SCALE_TYPES } from '@poultry-market/domain';
+import { OPEN_ORDER_STATUSES, type RegionCode, type Role, SCALE_TYPES } from '@poultry-market/domain';
 import {
   and,
   eq,
   getTableColumns,
   inArray,
   isNotNull,
+  lte,
   or,
   type SQL,
   sql,
@@ -20,7 +21,7 @@ import {
   unindexed,
 } from '../../db/fragments';
 import { offers, orders, users, weightClassIn } from '../../db/schema';
-import { command, db, row, rows, type Slots, variants } from '../../db/statement';
+import { command, db, row, rows, type Selection, type Slots, variants } from '../../db/statement';
 import { completedDealsOf, hasOrdered, pendingKgOn, pendingOrderOf, pendingOrdersOn } from './tally-queries';
 
 interface OfUser {
@@ -39,7 +40,8 @@ export const offerFields = {
   farmerRegion: users.region,
 };
 
-const pendingFields = { pendingOrders: pendingOrdersOn(offers.id), pendingKg: pendingKgOn(offers.id) };
+const soldKg = sql<number>`${offers.totalKg} - ${offers.remainingKg} + ${offers.excessKg}`;
+const farmerFields = { soldKg, pendingOrders: pendingOrdersOn(offers.id), pendingKg: pendingKgOn(offers.id) };
 const standingFields = {
   farmerSince: users.createdAt,
   farmerDeals: completedDealsOf('farmer', offers.farmerId),
@@ -47,7 +49,7 @@ const standingFields = {
 
 export const findOwnOffer = row((v: Slots<OfOffer & OfUser>) =>
   db
-    .select({ ...offerFields, ...pendingFields, ...standingFields })
+    .select({ ...offerFields, ...farmerFields, ...standingFields })
     .from(offers)
     .innerJoin(users, itsFarmer)
     .where(and(eq(offers.id, v.offerId), unindexed(eq(offers.farmerId, v.userId)))),
@@ -65,7 +67,7 @@ export const listOwnOffers = variants(({ size }: { size: number }) =>
   rows((v: Slots<OfUser & StatusPage>) => {
     const page = newestInStatuses(offers, eq(offers.farmerId, v.userId), v, size);
     return db
-      .select({ ...offerFields, ...pendingFields })
+      .select({ ...offerFields, ...farmerFields })
       .from(page)
       .innerJoin(offers, eq(offers.id, page.id))
       .innerJoin(users, itsFarmer)
@@ -78,7 +80,7 @@ export const findOffers = variants(({ role }: { role: Role }) =>
   rows((v: Slots<{ offerIds: string[]; orderIds: string[] }>) => {
     const ofOrders = db.select({ id: orders.offerId }).from(orders).where(isAmong(orders.id, v.orderIds));
     return db
-      .select({ ...offerFields, ...(role === 'farmer' && pendingFields) })
+      .select({ ...offerFields, ...(role === 'farmer' && farmerFields) })
       .from(offers)
       .innerJoin(users, itsFarmer)
       .where(isAmong(offers.id, sql`${v.offerIds}::uuid[] || array${ofOrders}`))
@@ -115,6 +117,32 @@ export const groupActiveOffers = rows((_: Slots<object>) =>
     .orderBy(offers.region, scaleRank, sql`min(${offers.avgWeightKg})`),
 );
 
+function median(value: SQLWrapper): SQL {
+  return sql`percentile_cont(0.5) within group (order by ${value})`;
+}
+
+/** Each farmer has one voice, in each region and in the country. A float holds halves of a centime exactly. */
+export const findTypicalPrices = rows((_: Slots<object>) => {
+  const voices = db
+    .select({
+      region: offers.region,
+      centimes: median(sql`(${offers.pricePerKgMad} * 100)::int`).as('centimes'),
+    })
+    .from(offers)
+    .where(isActive)
+    .groupBy(offers.farmerId, sql`rollup (${offers.region})`)
+    .as('voices');
+  return db
+    .select({
+      region: sql<RegionCode | null>`${voices.region}`,
+      priceMad: sql<string>`round(${median(voices.centimes)}::numeric / 100, 2)`,
+      farmers: COUNT,
+    })
+    .from(voices)
+    .groupBy(voices.region)
+    .orderBy(voices.region);
+});
+
 // Each change to an offer, or to an order on it, is made under the offer's lock.
 
 export const lockOffer = row((v: Slots<OfOffer>) =>
@@ -143,18 +171,29 @@ export const lockOfferOfOrder = variants(({ role }: { role: Role }) =>
       .from(orders)
       .where(and(eq(orders.id, v.orderId), unindexed(eq(orders[PARTY[role]], v.userId))));
     return db
-      .select({ remainingKg: offers.remainingKg })
+      .select({ totalKg: offers.totalKg, remainingKg: offers.remainingKg, soldKg })
       .from(offers)
       .where(eq(offers.id, itsOffer))
       .for('no key update');
   }),
 );
 
-function lockingAll(which: SQL): SQLWrapper {
+function lockingAll(which: SQL | undefined): Selection<{ id: string }> {
   return db.select({ id: offers.id }).from(offers).where(which).orderBy(offers.id).for('no key update');
 }
 
 export const lockOffersOfFarmer = command((v: Slots<OfUser>) => lockingAll(eq(offers.farmerId, v.userId)));
+
+/** An offer that was confirmed or paused while this waited for its lock is left out. */
+export const lockForgottenOffers = rows((v: Slots<{ since: string; most: number }>) => {
+  const isForgotten = and(
+    isActive,
+    lte(offers.confirmedAt, v.since),
+    lte(offers.availableFrom, sql`${v.since}::timestamptz::date`),
+  );
+  const some = sql<string[]>`array(select ${offers.id} from ${offers} where ${isForgotten} limit ${v.most})`;
+  return lockingAll(and(isAmong(offers.id, some), unindexed(sql`${isForgotten}`)));
+});
 
 /** Those under the orders that the buyer's deletion will cancel, give notice of or erase a message from. */
 export const lockOffersTouchedByBuyer = command((v: Slots<OfUser>) => {

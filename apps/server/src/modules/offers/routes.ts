@@ -5,7 +5,7 @@ import type { Market } from '../context';
 import { creationKeyOf, keyHeader, keyOf } from '../idempotency/keys';
 import { idParams } from '../wire';
 import { createGroupReader } from './groups';
-import { browse, changeOffer, createOffer, getOffer, listMyOffers } from './service';
+import { browse, changeOffer, confirmOffer, createOffer, getOffer, listMyOffers } from './service';
 
 export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
   const { store } = market;
@@ -28,11 +28,11 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
     '/offers/groups',
     {
       schema: {
-        summary: 'Active offers by region, scale type and weight class',
+        summary: 'Active offers by region, scale type and weight class, and typical prices',
         response: { 200: groupsShape },
       },
     },
-    async () => ({ items: await readGroups() }),
+    () => readGroups(),
   );
 
   app.get(
@@ -80,5 +80,19 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       },
     },
     (request) => changeOffer(market, request.caller.userId, request.params.id, request.body, keyOf(request)),
+  );
+
+  app.post(
+    '/offers/:id/confirm',
+    {
+      config: { access: 'farmer' },
+      schema: {
+        summary: 'Say that my offer is still for sale',
+        params: idParams,
+        headers: keyHeader,
+        response: { 200: offerShape },
+      },
+    },
+    (request) => confirmOffer(market, request.caller.userId, request.params.id, keyOf(request)),
   );
 };

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
   type BrowseQuery,
+  decideConfirmation,
+  decideForgotten,
   decideNewOffer,
   decideOfferChange,
+  type Decision,
+  forgottenSince,
   isAvailableDateAllowed,
-  LIMITS,
   type MyOffersQuery,
   type NewOffer,
   type Offer,
   OFFER_STATUSES,
   type OfferPatch,
+  type Outcome,
   type Page,
-  weightClassOf,
+  REGION_CODES,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
@@ -25,28 +29,16 @@ import { writeOnce } from '../idempotency/service';
 import { storeOutcome } from '../outcomes/service';
 import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
-import { browseOffers } from './browse-queries';
-import { findOfferForBuyer, findOwnOffer, listOwnOffers, lockOffer } from './queries';
+import { BROWSE_FILTERS, browseOffers } from './browse-queries';
+import { findOfferForBuyer, findOwnOffer, listOwnOffers, lockForgottenOffers, lockOffer } from './queries';
 import { offerView } from './views';
 
 export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
-  const { sort, region, scale, limit } = query;
-  const { minKg = String(LIMITS.avgWeightKg.min), maxKg = String(LIMITS.avgWeightKg.max) } = query;
+  const { sort, region: regions = REGION_CODES, limit } = query;
   const byPrice = sort === 'price';
-  const weightClass = weightClassOf(minKg);
-  const plan = {
-    sort,
-    byRegion: region !== undefined,
-    byScale: scale !== undefined,
-    byClass: byPrice && weightClass === weightClassOf(maxKg),
-    size: fetchSize(limit),
-  };
-  const values = { region, scale, weightClass, minKg, maxKg, ...positionOf(query.cursor, { byPrice }) };
-  const walked = await browseOffers({ method: 'walk', ...plan })(store, values);
-  const mayHaveStoppedShort = walked.length <= limit && (scale ?? query.minKg ?? query.maxKg) !== undefined;
-  const rows = mayHaveStoppedShort
-    ? await browseOffers({ method: 'gather', ...plan })(store, values)
-    : walked;
+  const filters = BROWSE_FILTERS.filter((filter) => query[filter] !== undefined);
+  const list = browseOffers({ sort, filters, size: fetchSize(limit) });
+  const rows = await list(store, { ...query, regions, ...positionOf(query.cursor, { byPrice }) });
   return pageOf(rows, limit, offerView, byPrice ? pricedCursorOf : cursorOf);
 }
 
@@ -93,12 +85,12 @@ export async function createOffer(
   return offerView(present(row));
 }
 
-export async function changeOffer(
+async function writeOffer(
   { store, announce }: Market,
   userId: string,
   offerId: string,
-  patch: OfferPatch,
-  key?: RequestKey,
+  key: RequestKey | undefined,
+  decide: (offer: Awaited<ReturnType<typeof findOwnOffer>>) => Decision<Outcome>,
 ): Promise<Offer> {
   const own = { offerId, userId };
   const row = await writeOnce(store, {
@@ -112,12 +104,7 @@ export async function changeOffer(
           lockOffer(tx, own),
           findOwnOffer(tx, own),
         ]);
-        if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
-          // Bad input is answered before a missing offer.
-          throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
-        }
-        const current = found(loaded);
-        const outcome = allowed(decideOfferChange(current, current.pendingOrders, patch, today()));
+        const outcome = allowed(decide(loaded));
         const [, marks, changed] = await tx.commitWith([
           useKey(tx, offerId),
           storeOutcome(tx, outcome),
@@ -128,4 +115,46 @@ export async function changeOffer(
       }),
   });
   return offerView(present(row));
+}
+
+export function changeOffer(
+  market: Market,
+  userId: string,
+  offerId: string,
+  patch: OfferPatch,
+  key?: RequestKey,
+): Promise<Offer> {
+  return writeOffer(market, userId, offerId, key, (loaded) => {
+    if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
+      // Bad input is answered before a missing offer.
+      throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
+    }
+    const offer = found(loaded);
+    return decideOfferChange(offer, offer.pendingOrders, patch, today());
+  });
+}
+
+export function confirmOffer(
+  market: Market,
+  userId: string,
+  offerId: string,
+  key?: RequestKey,
+): Promise<Offer> {
+  return writeOffer(market, userId, offerId, key, (loaded) => decideConfirmation(found(loaded)));
+}
+
+const PAUSED_AT_A_TIME = 100;
+
+/** Several servers may run it at once: whichever has an offer's lock first pauses it. */
+export async function pauseForgottenOffers({ store, announce }: Market): Promise<void> {
+  const batch = { since: forgottenSince(Date.now()), most: PAUSED_AT_A_TIME };
+  let paused: number;
+  do {
+    paused = await store.transaction(async (tx) => {
+      const forgotten = await lockForgottenOffers(tx, batch);
+      const [marks] = await tx.commitWith([storeOutcome(tx, decideForgotten(forgotten.map(({ id }) => id)))]);
+      announce(marks);
+      return forgotten.length;
+    });
+  } while (paused > 0);
 }

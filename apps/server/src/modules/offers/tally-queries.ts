@@ -44,6 +44,12 @@ export function hasOrdered(buyerId: SQLWrapper, offerId: SQLWrapper): SQL {
   return sql`${over(COUNT, eq(other.offerId, offerId), eq(other.buyerId, buyerId))} > 0`;
 }
 
+/** Birds that were not collected are no deal. */
 export function completedDealsOf(role: Role, userId: SQLWrapper): SQL<number> {
-  return over(COUNT, eq(other[PARTY[role]], userId), eq(other.status, 'completed'));
+  return over(
+    COUNT,
+    eq(other[PARTY[role]], userId),
+    eq(other.status, 'completed'),
+    sql`${other.loadedKg} is distinct from 0`,
+  );
 }

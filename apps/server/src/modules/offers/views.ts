@@ -7,6 +7,7 @@ type OfferRow = typeof offers.$inferSelect & {
   farmerName: string | null;
   farmerRegion: RegionCode | null;
   /** Loaded for the offer's farmer only. */
+  soldKg?: number;
   pendingOrders?: number;
   pendingKg?: number;
 };
@@ -22,11 +23,14 @@ export function offerView(row: OfferRow): Offer {
     pricePerKgMad: row.pricePerKgMad,
     region: row.region,
     availableFrom: row.availableFrom,
+    label: row.label,
     note: row.note,
     status: row.status,
     termsVersion: row.termsVersion,
     createdAt: instant(row.createdAt),
     updatedAt: instant(row.updatedAt),
+    confirmedAt: instant(row.confirmedAt),
+    soldKg: row.soldKg ?? null,
     pendingOrders: row.pendingOrders ?? null,
     pendingKg: row.pendingKg ?? null,
   };

@@ -11,7 +11,7 @@ import {
   type StatusPage,
   unindexed,
 } from '../../db/fragments';
-import { offers, orderEvents, orders, users } from '../../db/schema';
+import { closedAtOf, isClosedOrder, offers, orderEvents, orders, users } from '../../db/schema';
 import { db, row, rows, type Slots, variants } from '../../db/statement';
 import { completedDealsOf, pendingOrdersOn } from '../offers/tally-queries';
 
@@ -27,11 +27,15 @@ const buyer = alias(users, 'buyer');
 const farmer = alias(users, 'farmer');
 
 const itsEvents = db
-  .select({ event: sql`array[${orderEvents.type}, ${orderEvents.createdAt}::text]` })
+  .select({
+    event: sql`array[${orderEvents.type}, ${orderEvents.createdAt}::text, ${orderEvents.loadedKg}::text]`,
+  })
   .from(orderEvents)
   .where(eq(orderEvents.orderId, orders.id))
   .orderBy(orderEvents.position);
-const history = scalar<[type: OrderEventType, at: string][]>(sql`to_json(array${itsEvents})`);
+const history = scalar<[type: OrderEventType, at: string, loadedKg: string | null][]>(
+  sql`to_json(array${itsEvents})`,
+);
 
 const orderFields = {
   ...getTableColumns(orders),
@@ -44,6 +48,8 @@ const orderFields = {
   availableFrom: offers.availableFrom,
   remainingKg: offers.remainingKg,
   offerStatus: offers.status,
+  label: offers.label,
+  note: offers.note,
   history,
 };
 
@@ -104,14 +110,21 @@ export const findStandings = row((v: Slots<OfOrder>) =>
 );
 
 export const listOrders = variants(
-  ({ role, byOffer, size }: { role: Role; byOffer: boolean; size: number }) =>
+  ({ role, byOffer, byClosing, size }: { role: Role; byOffer: boolean; byClosing: boolean; size: number }) =>
     rows((v: Slots<OfUser & StatusPage & { offerId: string | undefined }>) => {
       const party = orders[PARTY[role]];
       // The offer's index is much the shorter.
       const belongs = byOffer
         ? and(eq(orders.offerId, v.offerId), unindexed(eq(party, v.userId)))
         : eq(party, v.userId);
-      const page = newestInStatuses(orders, belongs, v, size);
+      const time = byClosing ? closedAtOf(orders) : orders.createdAt;
+      const page = newestInStatuses(
+        orders,
+        and(belongs, byClosing ? isClosedOrder(orders) : undefined),
+        v,
+        size,
+        time,
+      );
       return db
         .select({ ...orderFields, pendingOrders: pendingOrdersFor(role) })
         .from(page)
@@ -119,7 +132,7 @@ export const listOrders = variants(
         .innerJoin(offers, itsOffer)
         .innerJoin(buyer, itsBuyer)
         .innerJoin(farmer, itsFarmer)
-        .orderBy(...newestFirst(orders));
+        .orderBy(...newestFirst({ createdAt: time, id: orders.id }));
     }),
 );
 
@@ -147,6 +160,9 @@ export const findOrderState = row((v: Slots<OfOrder>) =>
       offerId: orders.offerId,
       status: orders.status,
       requestedKg: orders.requestedKg,
+      unitPriceMad: orders.unitPriceMad,
+      loadedKg: orders.loadedKg,
+      completedAt: orders.completedAt,
     })
     .from(orders)
     .where(eq(orders.id, v.orderId)),

@@ -1,5 +1,6 @@
 import {
   acceptBody,
+  completeBody,
   newOrderBody,
   ORDER_ACTIONS,
   ORDER_TRANSITIONS,
@@ -7,6 +8,7 @@ import {
   type OrderActionInput,
   ordersQuery,
   rejectBody,
+  weighBody,
 } from '@poultry-market/domain';
 import { countsShape, orderPageShape, orderShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -14,13 +16,14 @@ import type { z } from 'zod';
 import type { Market } from '../context';
 import { creationKeyOf, keyHeader, keyOf } from '../idempotency/keys';
 import { idOf, idParams } from '../wire';
-import { actOnOrder, countMine, getOrder, listMyOrders, placeOrder } from './service';
+import { actOnOrder, countMine, getOrder, listMyOrders, placeOrder, weighOrder } from './service';
 
 const oneOrder = { params: idParams, response: { 200: orderShape } };
 
 const ACTION_BODIES: Partial<Record<OrderAction, z.ZodType<OrderActionInput>>> = {
   accept: acceptBody,
   reject: rejectBody,
+  complete: completeBody,
 };
 
 export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
@@ -86,4 +89,18 @@ export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
         ),
     );
   }
+
+  app.put(
+    '/orders/:id/loaded-kg',
+    {
+      config: { access: 'farmer' },
+      schema: {
+        summary: 'Correct the weighed kilos of a completed order',
+        headers: keyHeader,
+        body: weighBody,
+        ...oneOrder,
+      },
+    },
+    (request) => weighOrder(market, request.trader, request.params.id, request.body.loadedKg, keyOf(request)),
+  );
 };

@@ -1,30 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import {
+  closedAt,
   type Counts,
   decideOrderAction,
   decidePlacement,
+  decideWeighing,
+  type Decision,
   type NewOrder,
   OFFER_STATUSES,
+  type OfferStock,
   type Order,
   ORDER_STATUSES,
   type OrderAction,
   type OrderActionInput,
   type OrdersQuery,
+  type OrderState,
+  type Outcome,
   type Page,
+  pickupProblem,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
 import type { Runner, Store } from '../../db/store';
 import { holdUser } from '../accounts/locks';
 import { standingView } from '../accounts/views';
-import { allowed, found } from '../api-error';
+import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
 import type { RequestKey } from '../idempotency/keys';
 import { writeOnce } from '../idempotency/service';
 import { countOffersOf, lockOffer, lockOfferOfOrder } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
-import { pageOf, positionOf } from '../paging';
-import { idOf } from '../wire';
+import { cursorOf, pageOf, positionOf } from '../paging';
+import { idOf, instant, today } from '../wire';
 import {
   countOrdersOf,
   findOrder,
@@ -53,9 +60,12 @@ export async function placeOrder(
           lockOffer(tx, { offerId }),
           findPendingOrder(tx, { offerId, userId }),
         ]);
+        // Bad input is answered before a missing offer.
+        const fault = !locked && body.pickupAt && pickupProblem(body.pickupAt, today(), Date.now());
+        if (fault) throw new ApiError('invalid_input', { fields: { pickupAt: fault } });
         const orderId = randomUUID();
         const request = { ...body, id: orderId, buyerId: userId };
-        const outcome = allowed(decidePlacement(found(locked), request, pending !== undefined));
+        const outcome = allowed(decidePlacement(found(locked), request, pending !== undefined, Date.now()));
         const [, marks, placed] = await tx.commitWith([
           useKey(tx, orderId),
           storeOutcome(tx, outcome),
@@ -68,13 +78,12 @@ export async function placeOrder(
   return orderView(present(row));
 }
 
-export async function actOnOrder(
+async function writeOrder(
   { store, announce }: Market,
   { userId, role }: Trader,
   orderId: string,
-  action: OrderAction,
-  input: OrderActionInput,
-  key?: RequestKey,
+  key: RequestKey | undefined,
+  decide: (order: OrderState, offer: OfferStock) => Decision<Outcome>,
 ): Promise<Order> {
   const own = { orderId, userId };
   const row = await writeOnce(store, {
@@ -83,13 +92,15 @@ export async function actOnOrder(
     repeat: () => findOrder({ role })(store, own),
     write: (useKey) =>
       store.transaction(async (tx) => {
-        const [, locked, order] = await Promise.all([
+        const [, locked, stored] = await Promise.all([
           holdUser(tx, userId),
           lockOfferOfOrder({ role })(tx, own),
           findOrderState(tx, own),
         ]);
         const offer = found(locked);
-        const outcome = allowed(decideOrderAction(action, role, present(order), offer, input));
+        const order = present(stored);
+        const completedAt = order.completedAt && instant(order.completedAt);
+        const outcome = allowed(decide({ ...order, completedAt }, offer));
         const [, marks, moved] = await tx.commitWith([
           useKey(tx, orderId),
           storeOutcome(tx, outcome),
@@ -100,6 +111,31 @@ export async function actOnOrder(
       }),
   });
   return orderView(present(row));
+}
+
+export function actOnOrder(
+  market: Market,
+  trader: Trader,
+  orderId: string,
+  action: OrderAction,
+  input: OrderActionInput,
+  key?: RequestKey,
+): Promise<Order> {
+  return writeOrder(market, trader, orderId, key, (order, offer) =>
+    decideOrderAction(action, trader.role, order, offer, input),
+  );
+}
+
+export function weighOrder(
+  market: Market,
+  farmer: Trader,
+  orderId: string,
+  loadedKg: number,
+  key?: RequestKey,
+): Promise<Order> {
+  return writeOrder(market, farmer, orderId, key, (order, offer) =>
+    decideWeighing(order, offer, loadedKg, Date.now()),
+  );
 }
 
 export async function getOrder(store: Store, { userId, role }: Trader, orderId: string): Promise<Order> {
@@ -118,12 +154,14 @@ export async function listMyOrders(
   query: OrdersQuery,
 ): Promise<Page<Order>> {
   const offerId = query.offerId === undefined ? undefined : idOf(query.offerId);
-  const list = listOrders({ role, byOffer: offerId !== undefined, size: fetchSize(query.limit) });
+  const byClosing = query.sort === 'closed';
+  const list = listOrders({ role, byOffer: offerId !== undefined, byClosing, size: fetchSize(query.limit) });
   const statuses = query.status ?? ORDER_STATUSES;
   return pageOf(
     await list(store, { ...positionOf(query.cursor), userId, statuses, offerId }),
     query.limit,
     orderView,
+    byClosing ? (row) => cursorOf({ id: row.id, createdAt: closedAt(row) }) : cursorOf,
   );
 }
 

@@ -1,5 +1,11 @@
 // Each step of an outcome is one statement, be its rows one or a thousand. Its text depends on the step's shape.
-import type { Happening, OrderEventType, OrderStatus } from '@poultry-market/domain';
+import type {
+  Happening,
+  NotificationType,
+  OfferStep,
+  OrderEventType,
+  OrderStatus,
+} from '@poultry-market/domain';
 import { and, eq, getTableColumns, or, type SQL, sql, type SQLWrapper, type WithSubquery } from 'drizzle-orm';
 import { COUNT, insertEach, isNotDeleted, OTHER_PARTY, PARTY, unindexed } from '../../db/fragments';
 import { notifications, NOW, offers, orderEvents, orders } from '../../db/schema';
@@ -27,20 +33,41 @@ function isDue(columns: object, { scope, change }: Shape, v: Slots<Values>): SQL
   );
 }
 
+/** One notification for each row of `from`. A deleted user has no inbox. */
+function notifying(
+  values: Parameters<typeof insertEach<typeof notifications>>[1] & { userId: SQLWrapper },
+  from: WithSubquery,
+): MarkedWrite {
+  const living = sql`${from} where ${isNotDeleted(values.userId)}`;
+  const notified = db
+    .$with('notified', { id: notifications.id, userId: notifications.userId })
+    .as(sql`${insertEach(notifications, values, living)} returning id, user_id`);
+  return { steps: [notified], marks: [markEach('notification', notified.id, notified.userId, notified)] };
+}
+
+const NOTHING: MarkedWrite = { steps: [], marks: [] };
+
 const offerFields = { id: offers.id, farmerId: offers.farmerId };
 
 /** An offer is seen by its farmer and by whoever has ordered on it. */
-function offersWritten(written: WithSubquery & Record<keyof typeof offerFields, SQLWrapper>): MarkedWrite {
+function offersWritten(
+  written: WithSubquery & Record<keyof typeof offerFields, SQLWrapper>,
+  type?: NotificationType,
+): MarkedWrite {
+  const notified = type
+    ? notifying({ userId: written.farmerId, type, offerId: written.id }, written)
+    : NOTHING;
   const buyers = db
     .selectDistinct({ id: orders.buyerId })
     .from(orders)
     .where(eq(orders.offerId, written.id))
     .as('buyers');
   return {
-    steps: [written],
+    steps: [written, ...notified.steps],
     marks: [
       markEach('offer', written.id, written.farmerId, written),
       markEach('offer', written.id, buyers.id, sql`${written}, lateral ${buyers}`),
+      ...notified.marks,
     ],
   };
 }
@@ -52,13 +79,17 @@ export const insertOffer = variants(({ fields }: { fields: readonly string[] }) 
   }),
 );
 
-export const updateOffers = variants((shape: Shape) =>
+export const updateOffers = variants((shape: Shape & Pick<OfferStep, 'confirms' | 'notice'>) =>
   marking((v: Slots<Values>) => {
     const updating = db
       .update(offers)
-      .set({ ...slotsFor<object>(shape.change, v), updatedAt: NOW })
+      .set({
+        ...slotsFor<object>(shape.change, v),
+        updatedAt: NOW,
+        ...(shape.confirms && { confirmedAt: NOW }),
+      })
       .where(isDue({ ...getTableColumns(offers), offerId: offers.id }, shape, v));
-    return offersWritten(db.$with('written').as(updating.returning(offerFields)));
+    return offersWritten(db.$with('written').as(updating.returning(offerFields)), shape.notice);
   }),
 );
 
@@ -69,6 +100,7 @@ const orderFields = {
   farmerId: orders.farmerId,
   requestedKg: orders.requestedKg,
   totalMad: orders.totalMad,
+  loadedKg: orders.loadedKg,
 };
 
 type Orders = WithSubquery & Record<keyof typeof orderFields, SQLWrapper>;
@@ -77,30 +109,31 @@ function recording(concerned: Orders, type: OrderEventType): WithSubquery {
   const position = db.select({ count: COUNT }).from(orderEvents).where(eq(orderEvents.orderId, concerned.id));
   return db
     .$with('recorded', {})
-    .as(insertEach(orderEvents, { orderId: concerned.id, position, type }, concerned));
+    .as(
+      insertEach(
+        orderEvents,
+        { orderId: concerned.id, position, type, loadedKg: concerned.loadedKg },
+        concerned,
+      ),
+    );
 }
 
-function notifying(concerned: Orders, { type, to }: NonNullable<Happening['notice']>): MarkedWrite {
+function notifyingParty(
+  concerned: Orders,
+  { type, to }: NonNullable<Happening['notice']>,
+  news: object,
+): MarkedWrite {
   const { id: orderId, offerId, requestedKg, totalMad } = concerned;
   const [userId, fromId] = [concerned[PARTY[to]], concerned[OTHER_PARTY[to]]];
-  const inserting = insertEach(
-    notifications,
-    { userId, type, orderId, offerId, fromId, requestedKg, totalMad },
-    // A deleted user has no inbox.
-    sql`${concerned} where ${isNotDeleted(userId)}`,
-  );
-  const notified = db
-    .$with('notified', { id: notifications.id, userId: notifications.userId })
-    .as(sql`${inserting} returning id, user_id`);
-  return { steps: [notified], marks: [markEach('notification', notified.id, notified.userId, notified)] };
+  return notifying({ userId, type, orderId, offerId, fromId, requestedKg, totalMad, ...news }, concerned);
 }
 
 function happeningTo(
   concerned: Orders,
   { event, notice }: Happening,
-  { areWritten = true } = {},
+  { areWritten = true, news = {} } = {},
 ): MarkedWrite {
-  const notified = notice ? notifying(concerned, notice) : { steps: [], marks: [] };
+  const notified = notice ? notifyingParty(concerned, notice, news) : NOTHING;
   const parties = areWritten || event ? [concerned.buyerId, concerned.farmerId] : [];
   return {
     steps: [concerned, ...(event ? [recording(concerned, event)] : []), ...notified.steps],
@@ -123,22 +156,24 @@ const TIME_OF: Partial<Record<OrderEventType, { decidedAt: SQL } | { completedAt
   completed: { completedAt: NOW },
 };
 
-export const updateOrders = variants((step: Shape & Happening & { from?: OrderStatus }) =>
-  marking((v: Slots<Values>) => {
-    const { scope, change, from, event } = step;
-    const inStatus = from && eq(orders.status, from);
-    const due = and(
-      isDue({ ...getTableColumns(orders), orderId: orders.id }, step, v),
-      inStatus && scope.includes('orderId') ? unindexed(inStatus) : inStatus,
-    );
-    if (change.length === 0) {
-      const unchanged = db.$with('concerned').as(db.select(orderFields).from(orders).where(due));
-      return happeningTo(unchanged, step, { areWritten: false });
-    }
-    const updating = db
-      .update(orders)
-      .set({ ...slotsFor<object>(change, v), ...(event && TIME_OF[event]) })
-      .where(due);
-    return happeningTo(db.$with('concerned').as(updating.returning(orderFields)), step);
-  }),
+export const updateOrders = variants(
+  (step: Shape & Happening & { from?: OrderStatus; news: readonly string[] }) =>
+    marking((v: Slots<Values>) => {
+      const { scope, change, from, event } = step;
+      const inStatus = from && eq(orders.status, from);
+      const news = slotsFor<object>(step.news, v);
+      const due = and(
+        isDue({ ...getTableColumns(orders), orderId: orders.id }, step, v),
+        inStatus && scope.includes('orderId') ? unindexed(inStatus) : inStatus,
+      );
+      if (change.length === 0) {
+        const unchanged = db.$with('concerned').as(db.select(orderFields).from(orders).where(due));
+        return happeningTo(unchanged, step, { areWritten: false, news });
+      }
+      const updating = db
+        .update(orders)
+        .set({ ...slotsFor<object>(change, v), ...(event && TIME_OF[event]) })
+        .where(due);
+      return happeningTo(db.$with('concerned').as(updating.returning(orderFields)), step, { news });
+    }),
 );

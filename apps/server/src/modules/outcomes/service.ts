@@ -18,11 +18,15 @@ export async function storeOutcome(tx: Transaction, outcome: Outcome): Promise<M
           ...placed.order,
         })
       : [],
-    ...offers.map(({ scope, change }) =>
-      updateOffers({ scope: keys(scope), change: keys(change) })(tx, { ...scope, ...change }),
+    ...offers.map(({ scope, change, ...rest }) =>
+      updateOffers({ scope: keys(scope), change: keys(change), ...rest })(tx, { ...scope, ...change }),
     ),
-    ...orders.map(({ scope, change = {}, ...rest }) =>
-      updateOrders({ scope: keys(scope), change: keys(change), ...rest })(tx, { ...scope, ...change }),
+    ...orders.map(({ scope, change = {}, news = {}, ...rest }) =>
+      updateOrders({ scope: keys(scope), change: keys(change), news: keys(news), ...rest })(tx, {
+        ...scope,
+        ...change,
+        ...news,
+      }),
     ),
   ]);
   return marks.flat();
