@@ -10,9 +10,9 @@ import {
 } from 'react';
 import { Platform } from 'react-native';
 import { today } from '@/lib/device/plain-date';
-import { onForeground } from '@/lib/device/visibility';
 import { currentLanguage, i18n } from '@/lib/i18n';
 import { Wording } from '@/lib/i18n/wording';
+import { onTick } from './clock';
 
 const WordingContext = createContext(new Wording(currentLanguage()));
 
@@ -21,21 +21,9 @@ function onLanguageChange(listener: (language: Language) => void): () => void {
   return () => i18n.off('languageChanged', listener);
 }
 
-const DAY_CHECK_MS = 20_000;
-
-/** Not one timer until midnight: timers stand still while a phone sleeps, and its clock can be set. */
-function onDayChange(listener: () => void): () => void {
-  const timer = setInterval(listener, DAY_CHECK_MS);
-  const stopWatching = onForeground(listener);
-  return () => {
-    clearInterval(timer);
-    stopWatching();
-  };
-}
-
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
   const language = useSyncExternalStore(onLanguageChange, currentLanguage);
-  const day = useSyncExternalStore(onDayChange, today);
+  const day = useSyncExternalStore(onTick, today);
   const words = useMemo(() => new Wording(language, day), [language, day]);
 
   useEffect(() => {

@@ -11,7 +11,9 @@ export interface Stock {
 
 /** Kilos of accepted and completed orders. A pending order reserves nothing. */
 export function soldKg(stock: Stock): number {
-  return stock.soldKg ?? stock.totalKg - stock.remainingKg;
+  return stock.remainingKg > 0
+    ? stock.totalKg - stock.remainingKg
+    : Math.max(stock.totalKg, stock.soldKg ?? 0);
 }
 
 export function fitsStock(requestedKg: number, stock: Pick<Stock, 'remainingKg'>): boolean {

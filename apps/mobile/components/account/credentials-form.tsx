@@ -13,6 +13,7 @@ import { ForgotPassword } from './forgot-password';
 export function CredentialsForm({ startNew }: { startNew: boolean }): ReactElement {
   // Switched in place, so that what was typed stays.
   const [newAccount, setNewAccount] = useState(startNew);
+  const [byEmail, setByEmail] = useState(false);
   const { t } = useWords();
   const { signIn, register } = useSession();
   const attempt = useAttempt(newAccount ? register : signIn);
@@ -34,9 +35,10 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
         <TextField
           control={form.control}
           name="identifier"
-          kind="identifier"
-          label={t('auth.identifier')}
-          hint={t('auth.identifierHint')}
+          kind={byEmail ? 'identifier' : 'phoneIdentifier'}
+          label={t(byEmail ? 'auth.email' : 'auth.phone')}
+          hint={byEmail ? null : t('auth.identifierHint')}
+          problemTexts={{ identifier_invalid: t(byEmail ? 'auth.emailInvalid' : 'problems.phone_invalid') }}
           onSubmit={() => form.setFocus('password')}
         />
         <TextField
@@ -46,6 +48,16 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
           label={t('auth.password')}
           hint={newAccount ? t('auth.passwordHint') : null}
           onSubmit={form.submit}
+        />
+        <Button
+          variant="link"
+          label={t(byEmail ? 'auth.usePhone' : 'auth.useEmail')}
+          disabled={form.locked}
+          onPress={() => {
+            form.clear();
+            setByEmail(!byEmail);
+            form.setFocus('identifier');
+          }}
         />
         {!newAccount && <ForgotPassword />}
         <Button

@@ -11,6 +11,7 @@ import { useWords } from '@/context/language';
 import { useProfileRefresh } from '@/hooks/account/use-account';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
+import { LanguagePicker } from './preference-pickers';
 import { regionChoices } from './region-choices';
 import { SignOutButton } from './sign-out-button';
 
@@ -53,6 +54,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
   return (
     <Screen title={t(onboarding ? 'onboarding.title' : 'profile.edit')} back={!onboarding}>
       <FormBody footer={footer}>
+        {onboarding && <LanguagePicker />}
         <TextField
           {...field}
           name="displayName"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Share2 } from '@/components/ui/icons';
 import { FailureNotice } from '@/components/ui/notice';
 import { useToast } from '@/components/ui/toast';
@@ -7,7 +7,8 @@ import { useWords } from '@/context/language';
 import { useAttempt } from '@/hooks/writes/use-attempt';
 import { shareText } from '@/lib/device/share';
 
-export function ShareButton({ text }: { text: () => string }): ReactElement {
+/** With `iconLabel` it is an icon alone. */
+export function ShareButton({ text, iconLabel }: { text: () => string; iconLabel?: string }): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const sharing = useAttempt(async () => {
@@ -15,7 +16,11 @@ export function ShareButton({ text }: { text: () => string }): ReactElement {
   });
   return (
     <>
-      <Button variant="outline" icon={Share2} label={t('share.action')} onPress={sharing.submit} />
+      {iconLabel ? (
+        <IconButton icon={Share2} color="primary" label={iconLabel} onPress={sharing.submit} />
+      ) : (
+        <Button variant="outline" icon={Share2} label={t('share.action')} onPress={sharing.submit} />
+      )}
       <FailureNotice error={sharing.error} />
     </>
   );

@@ -42,8 +42,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 ? `${t(tab.label)}, ${t('offer.pendingBadge', { figure: String(count) })}`
                 : t(tab.label)
             }
-            onPress={() => navigation.navigate(route.name, route.params)}
-            className="min-h-14 flex-1 flex-col-reverse items-center justify-end px-0.5 py-1.5 active:bg-muted"
+            onPress={() => {
+              // A list that is already in front hears this, and returns to its top.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (!current) navigation.navigate(route.name, route.params);
+            }}
+            className="min-h-14 flex-1 flex-col-reverse items-center justify-end px-0.5 py-1 active:bg-muted"
           >
             <Text variant="caption" color={color} centered className="max-w-full">
               {t(tab.label)}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { ORDER_LOOKS } from '@/components/orders/order-badge';
 import { type BadgeLook, lookOf } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon';
-import { TriangleAlert } from '@/components/ui/icons';
+import { Calendar, Pause, Scale, TriangleAlert } from '@/components/ui/icons';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { openNotification } from '@/hooks/notifications/use-notifications';
@@ -17,6 +17,9 @@ const LOOKS: Record<NotificationType, BadgeLook> = {
   order_rejected: ORDER_LOOKS.rejected,
   order_cancelled: ORDER_LOOKS.cancelled,
   party_left: { tone: 'warning', icon: TriangleAlert },
+  order_weighed: { tone: 'info', icon: Scale },
+  order_date_moved: { tone: 'warning', icon: Calendar },
+  offer_paused: { tone: 'warning', icon: Pause },
 };
 
 export const NotificationRow = memo(function NotificationRow({ item }: { item: Notification }): ReactElement {

@@ -22,8 +22,8 @@ export function Browse(): ReactElement {
     />
   );
   return (
-    <ListScreen title={t('browse.title')} list={list}>
-      <PagedList list={list} row={BrowseCard} header={<FilterBar {...controls} />} empty={empty} />
+    <ListScreen title={t('browse.title')} list={list} controls={<FilterBar {...controls} />}>
+      <PagedList key={JSON.stringify(controls.filters)} list={list} row={BrowseCard} empty={empty} />
     </ListScreen>
   );
 }

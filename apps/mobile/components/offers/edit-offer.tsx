@@ -4,8 +4,8 @@ import {
   type Offer,
   offerForm,
   patchBetween,
+  readQuantity,
   soldKg,
-  typedKilos,
 } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -31,8 +31,12 @@ export function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
     progress: write,
     save: (wanted) => write.submit(patchBetween(offer, wanted)),
   });
-  const closes =
-    typedKilos.safeParse(useWatch({ control: form.control, name: 'totalKg' })).data === sold && sold > 0;
+  const [totalKg, unit, avgWeightKg] = useWatch({
+    control: form.control,
+    name: ['totalKg', 'unit', 'avgWeightKg'],
+  });
+  const typed = readQuantity({ totalKg, unit, avgWeightKg });
+  const closes = 'value' in typed && typed.value === sold && sold > 0;
   const held = isLockedByOrders(offer.pendingOrders ?? 0);
   // An order that arrives mid-edit locks nothing already typed, which could then be neither saved nor undone.
   const [heldWhenClean, setHeldWhenClean] = useState(held);

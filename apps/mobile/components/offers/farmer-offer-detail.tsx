@@ -1,21 +1,24 @@
-import { isLockedByOrders, isUnderstood, type Offer, OPEN_ORDER_STATUSES } from '@poultry-market/domain';
+import { isUnderstood, needsConfirming, type Offer } from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ShareButton } from '@/components/navigation/share-button';
 import { OrderGroups } from '@/components/orders/order-groups';
+import { OrderSheetHost } from '@/components/orders/order-sheet-host';
 import { ActionBar, UpdateBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { Banknote, CopyPlus, Lock, Pause, Pencil, Play, Weight } from '@/components/ui/icons';
+import { CopyPlus, Pause, Pencil, Play } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
+import { Notice, ProgressNotice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
+import { useNow } from '@/context/clock';
 import { useWords } from '@/context/language';
 import { useWrite } from '@/hooks/writes/use-write';
 import { offerText } from '@/lib/i18n/shared-text';
 import { OfferFacts } from './offer-facts';
 import { OfferHeadline } from './offer-headline';
-import { OfferSheet, type OfferSheetName } from './offer-sheets';
+import { OfferSheetHost, useOfferSheet } from './offer-sheet-host';
+import { StillForSale } from './still-for-sale';
 import { StockBar } from './stock-bar';
 
 function PostAgain({ offer, variant }: { offer: Offer; variant: 'primary' | 'outline' }): ReactElement {
@@ -31,99 +34,89 @@ function PostAgain({ offer, variant }: { offer: Offer; variant: 'primary' | 'out
   );
 }
 
-/** While orders lock them, these only explain why, so they step back. */
-function QuickEdits({
-  offer,
-  onOpen,
-}: {
-  offer: Offer;
-  onOpen: (sheet: OfferSheetName) => void;
-}): ReactElement {
+function ManageRow({ offer }: { offer: Offer }): ReactElement {
   const { t } = useWords();
-  const locked = isLockedByOrders(offer.pendingOrders ?? 0) && ({ variant: 'outline', icon: Lock } as const);
-  return (
-    <Row>
-      <Button
-        writes
-        icon={Banknote}
-        {...locked}
-        label={t('offer.changePrice')}
-        onPress={() => onOpen('price')}
-      />
-      <Button
-        writes
-        variant="tinted"
-        icon={Weight}
-        {...locked}
-        label={t('offer.correctRemaining')}
-        onPress={() => onOpen('remaining')}
-      />
-    </Row>
-  );
-}
-
-function ManageBar({ offer, onCloseOffer }: { offer: Offer; onCloseOffer: () => void }): ReactElement {
-  const { t } = useWords();
+  const openSheet = useOfferSheet();
   const paused = offer.status === 'paused';
   const toggle = useWrite('pauseOrResume', offer.id);
   return (
-    <ActionBar writes progress={toggle}>
-      <SubmitButton
-        // A new status is a new button, so a second tap cannot undo the change.
-        key={offer.status}
-        variant="outline"
-        icon={paused ? Play : Pause}
-        label={t(paused ? 'offer.resume' : 'offer.pause')}
-        submission={{
-          ...toggle,
-          canRetry: false,
-          submit: () => toggle.submit({ status: paused ? 'active' : 'paused' }),
-        }}
-      />
-      <Button
-        writes
-        variant="outline"
-        icon={Pencil}
-        label={t('offer.edit')}
-        onPress={() => router.navigate(`/offer/${offer.id}/edit`)}
-      />
-      <Button writes variant="caution" label={t('offer.close')} onPress={onCloseOffer} />
+    <>
+      <Row>
+        <SubmitButton
+          // A new status is a new button, so a second tap cannot undo the change.
+          key={offer.status}
+          variant={paused ? 'tinted' : 'outline'}
+          icon={paused ? Play : Pause}
+          label={t(paused ? 'offer.resume' : 'offer.pause')}
+          submission={{
+            ...toggle,
+            canRetry: false,
+            submit: () => toggle.submit({ status: paused ? 'active' : 'paused' }),
+          }}
+        />
+        <Button
+          writes
+          variant="outline"
+          label={t('offer.edit')}
+          onPress={() => router.navigate(`/offer/${offer.id}/edit`)}
+        />
+        <Button
+          writes
+          variant="caution"
+          label={t('offer.close')}
+          onPress={() => openSheet('close', offer.id)}
+        />
+      </Row>
+      <ProgressNotice progress={toggle} />
+    </>
+  );
+}
+
+/** What is done every day. */
+function DailyBar({ offer }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const openSheet = useOfferSheet();
+  if (!isUnderstood(offer)) return <UpdateBar />;
+  return (
+    <ActionBar writes>
+      {offer.status === 'active' && <ShareButton text={() => offerText(offer, words)} />}
+      {offer.status === 'closed' ? (
+        <PostAgain offer={offer} variant="primary" />
+      ) : (
+        <Button
+          writes
+          icon={Pencil}
+          label={words.t('offer.update')}
+          onPress={() => openSheet('update', offer.id)}
+        />
+      )}
     </ActionBar>
   );
 }
 
 export function FarmerOfferDetail({ offer }: { offer: Offer }): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const [sheet, setSheet] = useState<OfferSheetName | null>(null);
-  const understood = isUnderstood(offer);
-  const open = understood && offer.status !== 'closed';
-  const footer = !open ? (
-    <ActionBar writes>
-      <PostAgain offer={offer} variant="primary" />
-    </ActionBar>
-  ) : (
-    <ManageBar offer={offer} onCloseOffer={() => setSheet('close')} />
-  );
+  const { t } = useWords();
+  const now = useNow();
+  const open = isUnderstood(offer) && offer.status !== 'closed';
   return (
-    <ScrollBody footer={understood ? footer : <UpdateBar />}>
-      <OfferHeadline offer={offer}>
-        <StockBar offer={offer} />
-        {offer.status === 'paused' && (
-          <Notice tone="warning" icon={Pause} text={t('offer.pausedExplained')} />
-        )}
-      </OfferHeadline>
-      <OrderGroups offerId={offer.id} statuses={OPEN_ORDER_STATUSES} />
-      {open && <QuickEdits offer={offer} onOpen={setSheet} />}
-      <OfferFacts offer={offer} />
-      {open && (
-        <Row>
-          <PostAgain offer={offer} variant="outline" />
-          <ShareButton text={() => offerText(offer, words)} />
-        </Row>
-      )}
-      <OrderGroups offerId={offer.id} statuses={['completed', 'rejected', 'cancelled']} />
-      {sheet && <OfferSheet name={sheet} offer={offer} onClose={() => setSheet(null)} />}
-    </ScrollBody>
+    <OfferSheetHost>
+      <OrderSheetHost>
+        <ScrollBody footer={<DailyBar offer={offer} />}>
+          <OfferHeadline offer={offer}>
+            <StockBar offer={offer} />
+            {offer.status === 'paused' && (
+              <Notice tone="warning" icon={Pause} text={t('offer.pausedExplained')} />
+            )}
+            {needsConfirming(offer, now) && <StillForSale offer={offer} />}
+          </OfferHeadline>
+          {open && <ManageRow offer={offer} />}
+          <OrderGroups offerId={offer.id} statuses={['pending', 'accepted']} />
+          <OfferFacts offer={offer} />
+          {open && <PostAgain offer={offer} variant="outline" />}
+          <OrderGroups offerId={offer.id} statuses={['completed']} />
+          <OrderGroups offerId={offer.id} statuses={['rejected', 'cancelled']} />
+        </ScrollBody>
+      </OrderSheetHost>
+    </OfferSheetHost>
   );
 }

@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { ArrowUpDown, ChevronDown, X } from '@/components/ui/icons';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { ArrowUpDown, X } from '@/components/ui/icons';
 import { useWords } from '@/context/language';
 import type { BrowseControls } from '@/hooks/offers/use-browse-filters';
-import { RegionFilter, ScaleFilter, WeightFilter } from './filter-sheets';
+import { NeedsFilter, RegionFilter, ScaleFilter, WeightFilter } from './filter-sheets';
 
-const SHEETS = { region: RegionFilter, weight: WeightFilter, scale: ScaleFilter };
+const SHEETS = { region: RegionFilter, weight: WeightFilter, scale: ScaleFilter, needs: NeedsFilter };
 type Facet = keyof typeof SHEETS;
 
 export function FilterBar({ filters, change, narrowed, clear }: BrowseControls): ReactElement {
@@ -13,33 +15,43 @@ export function FilterBar({ filters, change, narrowed, clear }: BrowseControls):
   const { t } = words;
   const [open, setOpen] = useState<Facet | null>(null);
   const OpenSheet = open && SHEETS[open];
+  const [firstRegion, ...moreRegions] = filters.region ?? [];
   const chosen: Record<Facet, string | null | undefined> = {
-    region: filters.region && words.region(filters.region),
+    region:
+      moreRegions.length > 0
+        ? t('browse.regions', { count: moreRegions.length + 1 })
+        : firstRegion && words.region(firstRegion),
     weight: words.weightRange(filters),
-    scale: filters.scale && t(`scales.${filters.scale}`),
+    scale: filters.scale && words.scale(filters.scale),
+    needs: words.list(
+      filters.minStockKg !== undefined && t('ranges.atLeast', { low: words.kg(filters.minStockKg) }),
+      filters.availableBy && t('browse.byDate', { date: words.shortDate(filters.availableBy) }),
+    ),
   };
+  const chip = (facet: Facet): ReactElement => (
+    <Chip
+      subject={t(`browse.${facet}`)}
+      label={chosen[facet] || t(`browse.${facet}`)}
+      selected={Boolean(chosen[facet])}
+      onPress={() => setOpen(facet)}
+    />
+  );
   return (
-    <>
-      <ChipRow>
-        {(Object.keys(SHEETS) as Facet[]).map((facet) => (
-          <Chip
-            key={facet}
-            subject={t(`browse.${facet}`)}
-            label={chosen[facet] ?? t(`browse.${facet}`)}
-            selected={Boolean(chosen[facet])}
-            icon={ChevronDown}
-            onPress={() => setOpen(facet)}
-          />
-        ))}
+    <View className="flex-row items-center">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow gap-1.5">
+        {chip('region')}
+        {chip('weight')}
+        {chip('scale')}
         <Chip
           subject={t('browse.sort')}
           label={t(`browse.sorts.${filters.sort}`)}
           icon={ArrowUpDown}
           onPress={() => change({ sort: filters.sort === 'newest' ? 'price' : 'newest' })}
         />
-        {narrowed && <Chip label={t('browse.clear')} icon={X} onPress={clear} />}
-      </ChipRow>
+        {chip('needs')}
+      </ScrollView>
+      {narrowed && <IconButton label={t('browse.clear')} icon={X} onPress={clear} />}
       {OpenSheet && <OpenSheet filters={filters} change={change} onClose={() => setOpen(null)} />}
-    </>
+    </View>
   );
 }

@@ -1,12 +1,16 @@
-import { REGION_CODES, summariseGroups } from '@poultry-market/domain';
+import { isOneOf, REGION_CODES, typicalPriceIn } from '@poultry-market/domain';
 import { useWords } from '@/context/language';
 import { useGroups } from '@/hooks/offers/use-groups';
 
-/** Today's asking prices in a region, and how many offers stand behind them. */
-export function useMarketHint(chosen: string): string | null {
+/** What other farmers are asking, and how many stand behind the figure. */
+export function useMarketHint(region: string): string | null {
   const words = useWords();
-  const groups = useGroups();
-  const region = REGION_CODES.find((code) => code === chosen);
-  if (groups === undefined || region === undefined) return null;
-  return `${words.t('market.today', { region: words.region(region) })}\n${words.market(summariseGroups(groups, { region }))}`;
+  const prices = useGroups()?.typicalPrices;
+  const typical = prices && isOneOf(REGION_CODES, region) && typicalPriceIn(prices, region);
+  if (!typical) return null;
+  return words.t('market.typical', {
+    place: typical.region ? words.region(typical.region) : words.t('market.country'),
+    price: words.price(typical.priceMad),
+    count: typical.farmers,
+  });
 }

@@ -1,6 +1,7 @@
 import { OFFER_STATUSES } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ListScreen } from '@/components/navigation/list-screen';
 import { ConnectHint } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -14,6 +15,7 @@ import { useList } from '@/hooks/copy/use-list';
 import { useTabParam } from '@/hooks/navigation/use-tab-param';
 import { ownOffersList } from '@/lib/copy/lists';
 import { MyOfferCard } from './offer-card';
+import { OfferSheetHost } from './offer-sheet-host';
 
 export function MyOffers(): ReactElement {
   const { t } = useWords();
@@ -23,21 +25,23 @@ export function MyOffers(): ReactElement {
   const hasPosted = OFFER_STATUSES.some((each) => counts?.[each]);
 
   const header = (
-    <>
+    <View className="gap-2 pb-1">
       <Button writes icon={Plus} label={t('myOffers.new')} onPress={() => router.navigate('/offer/new')} />
       <ConnectHint />
-      <Segments
-        as="tab"
-        label={t('tabs.myOffers')}
-        segments={OFFER_STATUSES.map((value) => ({
-          value,
-          label: t(`offerStatuses.${value}`),
-          count: counts?.[value],
-        }))}
-        selected={status}
-        onSelect={setStatus}
-      />
-    </>
+    </View>
+  );
+  const controls = (
+    <Segments
+      as="tab"
+      label={t('tabs.myOffers')}
+      segments={OFFER_STATUSES.map((value) => ({
+        value,
+        label: t(`offerStatuses.${value}`),
+        count: counts?.[value],
+      }))}
+      selected={status}
+      onSelect={setStatus}
+    />
   );
   const empty = hasPosted ? (
     <EmptyState icon={Package} title={t(`myOffers.none.${status}`)} />
@@ -45,8 +49,10 @@ export function MyOffers(): ReactElement {
     <EmptyState icon={Package} title={t('myOffers.empty')} hint={t('myOffers.emptyHint')} />
   );
   return (
-    <ListScreen title={t('tabs.myOffers')} list={list}>
-      <PagedList list={list} row={MyOfferCard} header={header} empty={empty} />
+    <ListScreen title={t('tabs.myOffers')} list={list} controls={controls}>
+      <OfferSheetHost>
+        <PagedList key={status} list={list} row={MyOfferCard} header={header} empty={empty} />
+      </OfferSheetHost>
     </ListScreen>
   );
 }

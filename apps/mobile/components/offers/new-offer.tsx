@@ -1,4 +1,4 @@
-import { type FormText, type NewOffer, type Offer, offerForm } from '@poultry-market/domain';
+import { type Offer, offerForm, type OfferFormText } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/notice';
@@ -18,7 +18,7 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
     wasUnknown ? router.replace(`/offer/${resultId}`) : router.dismissTo('/my-offers?tab=active'),
   );
 
-  function initial(): FormText<NewOffer> {
+  function initial(): OfferFormText {
     const availableFrom = earlier && earlier.availableFrom > today() ? earlier.availableFrom : today();
     if (earlier) return offerAsTyped({ ...earlier, availableFrom }, words);
     return {
@@ -28,7 +28,9 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
       scaleType: '',
       region: homeRegion ?? '',
       availableFrom,
+      label: '',
       note: '',
+      unit: 'kg',
     };
   }
 
@@ -46,5 +48,5 @@ export function NewOfferForm({ earlier }: { earlier?: Offer }): ReactElement {
       text={t('offerForm.firstStaysAdvice')}
     />
   );
-  return <OfferForm form={form} warning={warning} />;
+  return <OfferForm form={form} warning={warning} saveLabel={t('offerForm.post')} />;
 }

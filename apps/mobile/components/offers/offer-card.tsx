@@ -1,16 +1,26 @@
-import type { Offer } from '@poultry-market/domain';
+import {
+  ASK_AFTER_DAYS,
+  isUnderstood,
+  needsConfirming,
+  type Offer,
+  offerAgeDays,
+} from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { OrderBadge } from '@/components/orders/order-badge';
 import { Badge } from '@/components/ui/badge';
-import { Icon } from '@/components/ui/icon';
-import { Calendar, Clock, MapPin, Scale, Warehouse } from '@/components/ui/icons';
-import { IconLine, PressableCard, Spread } from '@/components/ui/layout';
+import { Button } from '@/components/ui/button';
+import { Clock, Pencil } from '@/components/ui/icons';
+import { CardFooter, ListCard, Spread } from '@/components/ui/layout';
 import { Metric, MetricStrip } from '@/components/ui/metrics';
 import { Text } from '@/components/ui/text';
+import { useNow } from '@/context/clock';
 import { useWords } from '@/context/language';
+import { useView } from '@/hooks/copy/use-view';
+import { ordersList } from '@/lib/copy/lists';
 import { OfferBadge } from './offer-badge';
-import { StockBar } from './stock-bar';
+import { useOfferSheet } from './offer-sheet-host';
+import { StillForSale } from './still-for-sale';
 
 /** The same three figures in the same places on every card, to compare by running the eye down. */
 export function OfferMetrics({ offer }: { offer: Offer }): ReactElement {
@@ -18,86 +28,99 @@ export function OfferMetrics({ offer }: { offer: Offer }): ReactElement {
   const { t } = words;
   return (
     <MetricStrip>
-      <Metric
-        fill="muted"
-        label={t('metrics.weight')}
-        figure={words.weightFigure(offer.avgWeightKg)}
-        unit={t('units.kg')}
-      />
-      <Metric
-        fill="tinted"
-        label={t('metrics.remaining')}
-        figure={words.number(offer.remainingKg)}
-        unit={t('units.kg')}
-      />
+      <Metric fill="muted" figure={words.weightFigure(offer.avgWeightKg)} caption={t('metrics.weight')} />
+      <Metric fill="tinted" figure={words.number(offer.remainingKg)} caption={t('metrics.remaining')} />
       <Metric
         fill="solid"
-        label={t('metrics.price')}
         figure={words.number(offer.pricePerKgMad)}
-        unit={t('units.madPerKg')}
+        caption={t('units.madPerKg')}
+        deciding
       />
     </MetricStrip>
   );
 }
 
-export function RegionTitle({ offer }: { offer: Offer }): ReactElement {
+export function OfferTitle({ offer, aside }: { offer: Offer; aside?: ReactNode }): ReactElement {
   return (
-    <View className="max-w-full flex-row items-center gap-1.5">
-      <Icon glyph={MapPin} color="primary" size={18} />
-      <Text variant="strong" className="shrink">
-        {useWords().region(offer.region)}
+    <Spread>
+      <Text variant="strong" className="max-w-full">
+        {useWords().offerTitle(offer)}
       </Text>
-    </View>
+      {aside}
+    </Spread>
   );
 }
 
-function OfferCard({
-  offer,
-  badge,
-  children,
-}: PropsWithChildren<{ offer: Offer; badge?: ReactNode }>): ReactElement {
+function OfferAge({ offer }: { offer: Offer }): ReactElement {
+  const words = useWords();
+  const days = offerAgeDays(offer, useNow());
   return (
-    <PressableCard onPress={() => router.navigate(`/offer/${offer.id}`)}>
-      <Spread>
-        <RegionTitle offer={offer} />
-        {badge}
-      </Spread>
-      <OfferMetrics offer={offer} />
-      {children}
-    </PressableCard>
+    <Text variant="secondary" color={days >= ASK_AFTER_DAYS ? 'warning' : undefined}>
+      {words.age(days)}
+    </Text>
   );
 }
+
+const open = (offer: Offer) => (): void => router.navigate(`/offer/${offer.id}`);
 
 export const BrowseCard = memo(function BrowseCard({ item: offer }: { item: Offer }): ReactElement {
   const words = useWords();
+  const ownOrders = ordersList({ offerId: offer.id, statuses: ['pending', 'accepted'] });
+  const ordered = useView((view) => ownOrders.select(view)[0]?.status);
   return (
-    <OfferCard offer={offer}>
-      <View className="gap-0.5">
-        <IconLine icon={Scale} text={words.scale(offer.scaleType)} />
-        <IconLine icon={Calendar} text={words.availability(offer.availableFrom)} />
-        <IconLine icon={Warehouse} text={words.name(offer.farmer)} />
-      </View>
-    </OfferCard>
+    <ListCard onPress={open(offer)}>
+      <OfferTitle
+        offer={offer}
+        aside={ordered ? <OrderBadge status={ordered} own /> : <OfferAge offer={offer} />}
+      />
+      <OfferMetrics offer={offer} />
+      <Text variant="secondary">
+        {words.list(offer.label && words.region(offer.region), words.name(offer.farmer))}
+        {'\n'}
+        {words.list(words.availability(offer.availableFrom), words.scale(offer.scaleType))}
+      </Text>
+    </ListCard>
   );
 });
 
 export const MyOfferCard = memo(function MyOfferCard({ item: offer }: { item: Offer }): ReactElement {
   const words = useWords();
   const { t } = words;
+  const openSheet = useOfferSheet();
+  const now = useNow();
   const count = offer.pendingOrders ?? 0;
   const badge =
-    offer.status === 'closed' ? (
+    offer.remainingKg === 0 ? (
       <OfferBadge offer={offer} />
     ) : (
-      <Badge
-        tone={count > 0 ? 'warning' : 'muted'}
-        icon={Clock}
-        label={t('offer.pendingBadge', { figure: words.number(count) })}
-      />
+      count > 0 && (
+        <Badge tone="warning" icon={Clock} label={t('offer.pendingBadge', { figure: words.number(count) })} />
+      )
     );
+  const facts = [
+    count > 0 && t('stock.askedFor', { kg: words.kg(offer.pendingKg ?? 0) }),
+    offer.label && words.region(offer.region),
+  ].filter(Boolean);
+  const update = offer.status !== 'closed' && isUnderstood(offer) && (
+    <Button
+      writes
+      compact
+      variant="tinted"
+      icon={Pencil}
+      label={t('offer.update')}
+      onPress={() => openSheet('update', offer.id)}
+    />
+  );
+  const footer = (
+    <>
+      <CardFooter text={facts.join('\n') || words.availability(offer.availableFrom)}>{update}</CardFooter>
+      {needsConfirming(offer, now) && <StillForSale offer={offer} />}
+    </>
+  );
   return (
-    <OfferCard offer={offer} badge={badge}>
-      <StockBar offer={offer} />
-    </OfferCard>
+    <ListCard onPress={open(offer)} footer={footer}>
+      <OfferTitle offer={offer} aside={badge} />
+      <OfferMetrics offer={offer} />
+    </ListCard>
   );
 });

@@ -1,12 +1,12 @@
 import {
-  type FormText,
   type NewOffer,
+  type OfferFormText,
+  readQuantity,
   SCALE_TYPES,
   typedBirdWeight,
-  typedKilos,
 } from '@poultry-market/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { regionChoices } from '@/components/account/region-choices';
 import { ActionBar } from '@/components/ui/action-bar';
 import { ChoiceField, PickerField } from '@/components/ui/choice-field';
@@ -14,6 +14,7 @@ import { DateField } from '@/components/ui/date-field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
 import { FormBody } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
@@ -22,7 +23,7 @@ import type { SchemaForm } from '@/hooks/writes/use-schema-form';
 import type { Wording } from '@/lib/i18n/wording';
 import { useMarketHint } from './market-hint';
 
-export function offerAsTyped(offer: NewOffer, words: Wording): FormText<NewOffer> {
+export function offerAsTyped(offer: NewOffer, words: Wording): OfferFormText {
   return {
     avgWeightKg: words.editable(Number(offer.avgWeightKg)),
     totalKg: words.editable(offer.totalKg),
@@ -30,20 +31,29 @@ export function offerAsTyped(offer: NewOffer, words: Wording): FormText<NewOffer
     scaleType: offer.scaleType,
     region: offer.region,
     availableFrom: offer.availableFrom,
+    label: offer.label ?? '',
     note: offer.note ?? '',
+    unit: 'kg',
   };
 }
 
 interface WatchingFieldProps {
-  control: Control<FormText<NewOffer>, unknown, NewOffer>;
+  control: Control<OfferFormText, unknown, NewOffer>;
   locked: boolean;
 }
 
 function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: number }): ReactElement {
   const words = useWords();
-  const [typedKg, typedWeight] = useWatch({ control: field.control, name: ['totalKg', 'avgWeightKg'] });
-  const kg = typedKilos.safeParse(typedKg).data;
-  const weight = typedBirdWeight.safeParse(typedWeight).data;
+  const { t } = words;
+  const [totalKg, avgWeightKg] = useWatch({ control: field.control, name: ['totalKg', 'avgWeightKg'] });
+  const { field: unit } = useController({ control: field.control, name: 'unit' });
+  const reading = readQuantity({ totalKg, avgWeightKg, unit: unit.value });
+  const kg = 'value' in reading ? reading.value : undefined;
+  const weight = typedBirdWeight.safeParse(avgWeightKg).data;
+  const units = [
+    { value: 'kg', label: t('units.kg') },
+    { value: 'birds', label: t('units.inBirds') },
+  ];
   const sold = words.kg(soldKg);
   const hint = [
     kg && weight && words.kgInBirds(kg, weight),
@@ -55,7 +65,15 @@ function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: numb
       name="totalKg"
       kind="whole"
       label={words.t('offer.total')}
-      unit={words.t('units.kg')}
+      trailing={
+        <Segments
+          as="radio"
+          label={t('offerForm.unit')}
+          segments={units}
+          selected={unit.value}
+          onSelect={field.locked ? () => undefined : unit.onChange}
+        />
+      }
       hint={hint.filter(Boolean).join('\n')}
       problemTexts={{ below_sold: words.t('offerForm.belowSold', { sold }) }}
     />
@@ -78,7 +96,7 @@ function PriceField(field: WatchingFieldProps): ReactElement {
 }
 
 interface OfferFormProps extends PropsWithChildren {
-  form: SchemaForm<FormText<NewOffer>, NewOffer>;
+  form: SchemaForm<OfferFormText, NewOffer>;
   /** Pending orders hold everything but the date and the note. */
   termsLocked?: boolean;
   /** Why nothing can be edited. */
@@ -131,7 +149,20 @@ export function OfferForm(props: OfferFormProps): ReactElement {
         choices={regionChoices(words, homeRegion)}
       />
       <DateField {...free} name="availableFrom" label={t('offer.availableFrom')} />
-      <TextField {...free} name="note" kind="message" label={t('offerForm.note')} />
+      <TextField
+        {...term}
+        name="label"
+        kind="title"
+        label={t('offerForm.label')}
+        hint={t('offerForm.labelHint')}
+      />
+      <TextField
+        {...free}
+        name="note"
+        kind="message"
+        label={t('offerForm.note')}
+        hint={t('offerForm.noteHint')}
+      />
       <LeaveGuard form={{ dirty: form.dirty, locked }} />
     </FormBody>
   );

@@ -1,20 +1,17 @@
 import type { Offer } from '@poultry-market/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Card, Spread } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { BigFigure, TotalsPanel } from '@/components/ui/metrics';
 import { useWords } from '@/context/language';
 import { OfferBadge } from './offer-badge';
-import { RegionTitle } from './offer-card';
+import { OfferTitle } from './offer-card';
 
 export function OfferHeadline({ offer, children }: PropsWithChildren<{ offer: Offer }>): ReactElement {
   const words = useWords();
   const { t } = words;
   return (
     <Card>
-      <Spread>
-        <RegionTitle offer={offer} />
-        <OfferBadge offer={offer} />
-      </Spread>
+      <OfferTitle offer={offer} aside={<OfferBadge offer={offer} />} />
       <TotalsPanel>
         <BigFigure
           label={t('offer.remaining')}

@@ -7,13 +7,20 @@ import { useDetail } from '@/hooks/copy/use-detail';
 interface OfferScreenProps {
   id: string;
   title: string;
+  form?: boolean;
   children: (offer: Offer) => ReactNode;
 }
 
-export function OfferScreen({ id, title, children }: OfferScreenProps): ReactElement {
+export function OfferScreen({ id, title, form, children }: OfferScreenProps): ReactElement {
   const { t } = useWords();
   return (
-    <DetailScreen key={id} title={title} detail={useDetail('offers', id)} missing={t('offer.missing')}>
+    <DetailScreen
+      key={id}
+      title={title}
+      form={form}
+      detail={useDetail('offers', id)}
+      missing={t('offer.missing')}
+    >
       {children}
     </DetailScreen>
   );

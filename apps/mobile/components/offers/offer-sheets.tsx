@@ -1,28 +1,26 @@
 import {
   isLockedByOrders,
   type Offer,
-  priceForm,
-  remainingForm,
+  patchBetween,
   soldKg,
   typedKilos,
+  updateForm,
 } from '@poultry-market/domain';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PendingLines } from '@/components/orders/pending-lines';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/confirm-sheet';
-import { Banknote, Lock, Weight } from '@/components/ui/icons';
+import { Lock, Pencil } from '@/components/ui/icons';
+import { Half, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
 import { useMarketHint } from './market-hint';
-import { PendingLock } from './pending-lock';
-
-export type OfferSheetName = 'price' | 'remaining' | 'close';
 
 interface OfferSheetProps {
   offer: Offer;
@@ -45,7 +43,7 @@ function useCloseSheet({ offer, onClose }: OfferSheetProps): ConfirmSheetProps {
     children: (
       <>
         <Text variant="strong">
-          {t('closeOffer.left', { kg: words.kg(offer.remainingKg), price: words.price(offer.pricePerKgMad) })}
+          {`${words.offerTitle(offer)}\n${t('closeOffer.left', { kg: words.kg(offer.remainingKg), price: words.price(offer.pricePerKgMad) })}`}
         </Text>
         {count > 0 && (
           <Notice tone="warning" title={t('closeOffer.rejects', { count })}>
@@ -58,84 +56,99 @@ function useCloseSheet({ offer, onClose }: OfferSheetProps): ConfirmSheetProps {
   };
 }
 
-function PriceSheet({ offer, onClose }: OfferSheetProps): ReactElement {
+export function CloseSheet(props: OfferSheetProps): ReactElement {
+  return <ConfirmSheet {...useCloseSheet(props)} />;
+}
+
+/** The morning's figures in one place, and a way past the orders that hold them. */
+export function UpdateSheet(props: OfferSheetProps): ReactElement {
+  const { offer, onClose } = props;
   const words = useWords();
   const { t } = words;
-  const write = useWrite('changePrice', offer.id, onClose);
+  const write = useWrite('updateOffer', offer.id, onClose);
+  const count = offer.pendingOrders ?? 0;
+  const schema = updateForm(offer);
   const form = useSchemaForm({
-    schema: priceForm,
-    initial: { pricePerKgMad: words.editable(offer.pricePerKgMad) },
+    schema,
+    initial: {
+      pricePerKgMad: words.editable(offer.pricePerKgMad),
+      avgWeightKg: words.editable(Number(offer.avgWeightKg)),
+      remainingKg: words.editable(offer.remainingKg),
+    },
     follows: true,
-    save: write.submit,
+    checkedAgainst: soldKg(offer),
     progress: write,
+    save: (wanted) =>
+      write.submit({
+        ...patchBetween(offer, wanted),
+        ...(isLockedByOrders(count) && { rejectPending: true, rejectAtMost: count }),
+      }),
   });
+  const typed = useWatch({ control: form.control });
+  const reading = schema.safeParse(typed);
+  const kg = typedKilos.safeParse(typed.remainingKg).data;
+  const mustClose = reading.error?.issues.some(({ message }) => message === 'correction_too_low');
+  const closes = kg === 0 && !mustClose;
+  const changes = !reading.success || Object.keys(patchBetween(offer, reading.data)).length > 0;
+  const rejects = isLockedByOrders(count) && changes;
   const hint = useMarketHint(offer.region);
+  const [closing, setClosing] = useState(false);
+  const closeSheet = useCloseSheet(props);
+
+  function answerFirst(): void {
+    onClose();
+    router.navigate(`/offer/${offer.id}/pending`);
+  }
+
+  // The same window with other contents: iOS will not present one while another is leaving.
+  if (closing) return <ConfirmSheet {...closeSheet} />;
+  const field = {
+    control: form.control,
+    locked: form.locked,
+    onSubmit: rejects || closes ? undefined : form.submit,
+  };
   return (
     <ConfirmSheet
-      title={t('offer.changePrice')}
-      icon={Banknote}
-      confirmLabel={t('common.save')}
-      submission={form}
+      title={words.offerTitle(offer)}
+      icon={Pencil}
+      tone={rejects ? 'danger' : 'primary'}
+      confirmLabel={
+        rejects ? t('offer.rejectAndSave', { count }) : t(closes ? 'offerForm.saveAndClose' : 'common.save')
+      }
+      submission={{ ...form, canRetry: form.canRetry && !rejects }}
       dirty={form.dirty}
       onClose={onClose}
     >
       <TextField
-        control={form.control}
+        {...field}
         name="pricePerKgMad"
         kind="decimal"
         label={t('offer.price')}
         unit={t('units.mad')}
         hint={hint}
-        locked={form.locked}
-        onSubmit={form.submit}
       />
-    </ConfirmSheet>
-  );
-}
-
-function RemainingSheet(props: OfferSheetProps): ReactElement {
-  const { offer, onClose } = props;
-  const words = useWords();
-  const { t } = words;
-  const write = useWrite('correctRemaining', offer.id, onClose);
-  const schema = remainingForm(offer);
-  const form = useSchemaForm({
-    schema,
-    initial: { remainingKg: words.editable(offer.remainingKg) },
-    follows: true,
-    checkedAgainst: soldKg(offer),
-    save: write.submit,
-    progress: write,
-  });
-  const typed = useWatch({ control: form.control, name: 'remainingKg' });
-  const kg = typedKilos.safeParse(typed).data;
-  const mustClose =
-    schema.safeParse({ remainingKg: typed }).error?.issues[0]?.message === 'correction_too_low';
-  const [closing, setClosing] = useState(false);
-  const closeSheet = useCloseSheet(props);
-  // The same window with other contents: iOS will not present one while another is leaving.
-  if (closing) return <ConfirmSheet {...closeSheet} />;
-  return (
-    <ConfirmSheet
-      title={t('offer.correctRemaining')}
-      icon={Weight}
-      confirmLabel={t(kg === 0 && !mustClose ? 'offerForm.saveAndClose' : 'common.save')}
-      submission={form}
-      dirty={form.dirty}
-      onClose={onClose}
-    >
-      <Text variant="secondary">{t('offer.correctExplained', { kg: words.kg(soldKg(offer)) })}</Text>
-      <TextField
-        control={form.control}
-        name="remainingKg"
-        kind="whole"
-        label={t('offer.remaining')}
-        unit={t('units.kg')}
-        hint={kg === undefined ? null : words.kgInBirds(kg, offer.avgWeightKg)}
-        locked={form.locked}
-        onSubmit={form.submit}
-      />
-      {kg === 0 && !mustClose && <Notice tone="warning" text={t('offer.zeroCloses')} />}
+      <Row>
+        <Half>
+          <TextField
+            {...field}
+            name="avgWeightKg"
+            kind="decimal"
+            label={t('offer.avgWeight')}
+            unit={t('units.kg')}
+          />
+        </Half>
+        <Half>
+          <TextField
+            {...field}
+            name="remainingKg"
+            kind="whole"
+            label={t('offer.remaining')}
+            unit={t('units.kg')}
+            hint={kg === undefined ? null : words.birds(kg, reading.data?.avgWeightKg ?? offer.avgWeightKg)}
+          />
+        </Half>
+      </Row>
+      {closes && <Notice tone="warning" title={t('offer.zeroCloses')} urgent />}
       {mustClose && (
         <Button
           variant="caution"
@@ -144,26 +157,17 @@ function RemainingSheet(props: OfferSheetProps): ReactElement {
           onPress={() => setClosing(true)}
         />
       )}
+      {isLockedByOrders(count) && (
+        <Notice tone="warning" title={t('offer.pendingOrders', { count })} text={t('offer.changeRejects')}>
+          <PendingLines offerId={offer.id} />
+          <Button
+            variant="outline"
+            label={t('offer.answerFirst')}
+            disabled={form.locked}
+            onPress={answerFirst}
+          />
+        </Notice>
+      )}
     </ConfirmSheet>
-  );
-}
-
-function CloseSheet(props: OfferSheetProps): ReactElement {
-  return <ConfirmSheet {...useCloseSheet(props)} />;
-}
-
-export function OfferSheet({ name, ...props }: OfferSheetProps & { name: OfferSheetName }): ReactElement {
-  const { t } = useWords();
-  // An order that arrives while a figure is being typed takes nothing away: saving then says why it cannot.
-  const [locked] = useState(() => isLockedByOrders(props.offer.pendingOrders ?? 0));
-  if (name === 'close') return <CloseSheet {...props} />;
-  if (!locked) return name === 'price' ? <PriceSheet {...props} /> : <RemainingSheet {...props} />;
-  return (
-    <Sheet
-      title={t(name === 'price' ? 'offer.changePrice' : 'offer.correctRemaining')}
-      onClose={props.onClose}
-    >
-      <PendingLock offer={props.offer} onLeave={props.onClose} />
-    </Sheet>
   );
 }

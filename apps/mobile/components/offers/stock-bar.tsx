@@ -1,39 +1,37 @@
-import { type Offer, stockShares } from '@poultry-market/domain';
+import { type Offer, soldKg } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Spread } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
-import { cn } from '@/lib/look/cn';
 
+/** What is sold beside what remains. Pending orders reserve nothing, so they only mark a part of the rest. */
 export function StockBar({ offer }: { offer: Offer }): ReactElement {
   const words = useWords();
+  const { t } = words;
+  const sold = soldKg(offer);
   const pendingKg = offer.pendingKg ?? 0;
-  const { soldKg, askedKg, freeKg } = stockShares(offer, pendingKg);
-  const parts = [
-    { name: 'sold', fill: 'bg-muted-foreground', share: soldKg, kg: soldKg },
-    // The bar stops at what remains, but the figure is all that was asked for.
-    { name: 'asked', fill: 'bg-warning-fill', share: askedKg, kg: pendingKg },
-    { name: offer.status === 'closed' ? 'unsold' : 'free', fill: 'bg-primary', share: freeKg, kg: freeKg },
-  ] as const;
+  const askedShare = `${Math.min(100, (100 * pendingKg) / offer.remainingKg)}%` as const;
   return (
     <View className="gap-1">
       <View aria-hidden className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
-        {parts.map(
-          ({ name, fill, share }) =>
-            share > 0 && <View key={name} className={cn('min-w-1', fill)} style={{ flexGrow: share }} />,
+        {sold > 0 && <View className="min-w-1 bg-muted-foreground" style={{ flexGrow: sold }} />}
+        {offer.remainingKg > 0 && (
+          <View className="min-w-1 basis-0 bg-primary" style={{ flexGrow: offer.remainingKg }}>
+            <View className="h-full bg-warning-fill" style={{ width: askedShare }} />
+          </View>
         )}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        {parts.map(({ name, fill, kg }) => (
-          <View key={name} className="max-w-full">
-            <View className="flex-row items-center gap-1">
-              <View className={cn('size-2.5 rounded-full', fill)} />
-              <Text variant="secondary" className="shrink">{`${words.t(`stock.${name}`)} `}</Text>
-            </View>
-            <Text variant="label">{words.kg(kg)}</Text>
-          </View>
-        ))}
-      </View>
+      <Spread>
+        <Text variant="secondary">
+          {t('stock.sold', { kg: words.kg(sold), total: words.kg(offer.totalKg) })}
+        </Text>
+        {pendingKg > 0 && (
+          <Text variant="label" color="warning" className="max-w-full">
+            {t('stock.askedFor', { kg: words.kg(pendingKg) })}
+          </Text>
+        )}
+      </Spread>
     </View>
   );
 }

@@ -1,95 +1,71 @@
-import {
-  availableActions,
-  hasTakenEffect,
-  type Order,
-  type OrderAction,
-  type Role,
-} from '@poultry-market/domain';
+import { canCorrectWeight, type Order, type Role } from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
-import { Button, type ButtonProps } from '@/components/ui/button';
-import { Ban, Check, CheckCheck, Truck, X } from '@/components/ui/icons';
-import { Notice } from '@/components/ui/notice';
+import { Button } from '@/components/ui/button';
+import { CopyPlus, Truck } from '@/components/ui/icons';
+import { useNow } from '@/context/clock';
 import { useWords } from '@/context/language';
-import { useWriteIn } from '@/hooks/writes/use-write';
-import { isUnderWay } from '@/lib/writes/write';
-import { noLongerFits } from './order-card';
-import { OrderSheet } from './order-sheets';
+import { useView } from '@/hooks/copy/use-view';
+import { ordersList } from '@/lib/copy/lists';
+import { actionsOn, kilosToRepost, SHEET_BUTTONS, useOrderSheet } from './order-sheet-names';
 
-const BUTTONS: Record<OrderAction, Pick<ButtonProps, 'variant' | 'icon'>> = {
-  accept: { variant: 'primary', icon: Check },
-  reject: { variant: 'caution', icon: X },
-  cancel: { variant: 'caution', icon: Ban },
-  complete: { variant: 'outline', icon: CheckCheck },
-};
-
-function OrderAgainBar({ order }: { order: Order }): ReactElement {
+function FarmerBar({ order }: { order: Order }): ReactElement | null {
   const words = useWords();
-  const label = words.t('order.again', { kg: words.kg(order.offer.remainingKg) });
-  return (
+  const { t } = words;
+  const now = useNow();
+  const openSheet = useOrderSheet();
+  const names = actionsOn(order, 'farmer', now);
+  const repostKg = canCorrectWeight(order, now) && kilosToRepost(order);
+  return names.length === 0 ? null : (
+    <ActionBar writes>
+      {names.map((name) => (
+        <Button
+          key={name}
+          writes
+          {...SHEET_BUTTONS[name]}
+          // Two long labels share a line only without their icons.
+          icon={order.status === 'accepted' ? undefined : SHEET_BUTTONS[name].icon}
+          label={t(`orderActions.${name}.open`)}
+          onPress={() => openSheet(name, order.id)}
+        />
+      ))}
+      {!!repostKg && (
+        <Button
+          writes
+          icon={CopyPlus}
+          label={t('weighing.repost', { kg: words.kg(repostKg) })}
+          onPress={() => router.navigate(`/offer/new?from=${order.offerId}&kg=${repostKg}`)}
+        />
+      )}
+    </ActionBar>
+  );
+}
+
+function OrderAgainBar({ order }: { order: Order }): ReactElement | null {
+  const words = useWords();
+  const { t } = words;
+  const { offerId, offer } = order;
+  const pendingId = useView((view) => ordersList({ offerId, statuses: ['pending'] }).select(view)[0]?.id);
+  if (pendingId)
+    return (
+      <ActionBar>
+        <Button label={t('order.seePending')} onPress={() => router.push(`/order/${pendingId}`)} />
+      </ActionBar>
+    );
+  return offer.status !== 'active' ? null : (
     <ActionBar writes>
       <Button
         writes
         icon={Truck}
-        label={label}
-        onPress={() => router.navigate(`/offer/${order.offerId}/order`)}
+        label={t('order.again', { kg: words.kg(offer.remainingKg) })}
+        onPress={() => router.navigate(`/offer/${offerId}/order?again=${order.id}`)}
       />
     </ActionBar>
   );
 }
 
-export function OrderActions({ order, role }: { order: Order; role: Role }): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const [sheet, setSheet] = useState<OrderAction | null>(null);
-
-  function bar(): ReactElement | null {
-    if (role === 'wholesaler' && order.status === 'rejected' && order.offer.status === 'active')
-      return <OrderAgainBar order={order} />;
-    const tooLarge = role === 'farmer' && noLongerFits(order);
-    // The main action comes last, under the thumb.
-    const actions = availableActions(order.status, role)
-      .filter((action) => !(tooLarge && action === 'accept'))
-      .reverse();
-    const reason = t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) });
-    return actions.length === 0 ? null : (
-      <ActionBar
-        writes
-        summary={tooLarge && <Notice tone="danger" title={t('errors.not_enough_quantity')} text={reason} />}
-      >
-        {actions.map((action) => (
-          <Button
-            key={action}
-            writes
-            {...BUTTONS[action]}
-            label={t(`orderActions.${action}.open`)}
-            onPress={() => setSheet(action)}
-          />
-        ))}
-      </ActionBar>
-    );
-  }
-
-  // The order may move under an open sheet: by this very action, told by a live event, or by the other party.
-  const underWay = isUnderWay(useWriteIn(sheet && { kind: sheet, subject: order.id }));
-  const stillPossible = sheet !== null && (underWay || availableActions(order.status, role).includes(sheet));
-  const overtaken = sheet !== null && !stillPossible && !hasTakenEffect(sheet, order.status);
-  return (
-    <>
-      {overtaken && (
-        <View className="px-4 pb-2">
-          <Notice
-            tone="warning"
-            title={words.orderStatus(order.status, role)}
-            text={t('order.overtaken')}
-            urgent
-          />
-        </View>
-      )}
-      {bar()}
-      {stillPossible && <OrderSheet action={sheet} order={order} onClose={() => setSheet(null)} />}
-    </>
-  );
+export function OrderActions({ order, role }: { order: Order; role: Role }): ReactElement | null {
+  if (role === 'farmer') return <FarmerBar order={order} />;
+  return order.status === 'rejected' || order.status === 'cancelled' ? <OrderAgainBar order={order} /> : null;
 }

@@ -5,6 +5,11 @@ import { Ban, CheckCheck, CircleCheck, CircleX, Clock } from '@/components/ui/ic
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
 
+interface Standing {
+  status: OrderStatus;
+  loadedKg?: number | null;
+}
+
 export const ORDER_LOOKS: Record<OrderStatus, BadgeLook> = {
   pending: { tone: 'warning', icon: Clock },
   accepted: { tone: 'primary', icon: CircleCheck },
@@ -13,6 +18,20 @@ export const ORDER_LOOKS: Record<OrderStatus, BadgeLook> = {
   completed: { tone: 'info', icon: CheckCheck },
 };
 
-export function OrderBadge({ status }: { status: OrderStatus }): ReactElement {
-  return <Badge {...lookOf(ORDER_LOOKS, status)} label={useWords().orderStatus(status, useTrader().role)} />;
+const NOT_COLLECTED: BadgeLook = { tone: 'muted', icon: Ban };
+
+export function orderLook({ status, loadedKg }: Standing): BadgeLook {
+  return loadedKg === 0 ? NOT_COLLECTED : lookOf(ORDER_LOOKS, status);
+}
+
+/** `own` says whose it is, on the card of an offer. */
+export function OrderBadge({ own, ...order }: Standing & { own?: boolean }): ReactElement {
+  const words = useWords();
+  const status = words.orderStatus(order, useTrader().role);
+  return (
+    <Badge
+      {...orderLook(order)}
+      label={own ? words.t(order.status === 'pending' ? 'browse.ordered' : 'browse.secured') : status}
+    />
+  );
 }

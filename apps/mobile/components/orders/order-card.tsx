@@ -1,67 +1,126 @@
-import { fitsStock, type Order } from '@poultry-market/domain';
+import {
+  closedAt,
+  dealKg,
+  dealMad,
+  fitsStock,
+  isNotCollected,
+  type Order,
+  type OrderStatus,
+} from '@poultry-market/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { Badge } from '@/components/ui/badge';
-import { CircleX, Clock, MapPin, TriangleAlert, Weight } from '@/components/ui/icons';
-import { IconLine, PressableCard, Spread } from '@/components/ui/layout';
-import { Metric, MetricStrip } from '@/components/ui/metrics';
+import { createContext, memo, type ReactElement, use } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { CardFooter, ListCard } from '@/components/ui/layout';
+import { Metric } from '@/components/ui/metrics';
 import { Text } from '@/components/ui/text';
+import { useNow } from '@/context/clock';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
+import { isOverdue } from '@/lib/device/nights';
+import { ContactButtons } from './contact-buttons';
 import { OrderBadge } from './order-badge';
+import { actionsOn, type OrderSheetName, SHEET_BUTTONS, useOrderSheet } from './order-sheet-names';
 
-export function noLongerFits(order: Order): boolean {
-  return order.status === 'pending' && !fitsStock(order.requestedKg, order.offer);
+/** The status that the tab or the heading above already names, and that a card need not repeat. */
+export const ListedStatus = createContext<OrderStatus | undefined>(undefined);
+
+function CardActions({ order, names }: { order: Order; names: OrderSheetName[] }): ReactElement {
+  const { t } = useWords();
+  const openSheet = useOrderSheet();
+  return (
+    <>
+      {names.map((name) => (
+        <Button
+          key={name}
+          writes
+          compact
+          variant={SHEET_BUTTONS[name].variant}
+          label={t(`orderActions.${name}.open`)}
+          onPress={() => openSheet(name, order.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+function Footer({ order, selling }: { order: Order; selling: boolean }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const now = useNow();
+  const pending = order.status === 'pending';
+  const phone = order.status === 'accepted' ? (selling ? order.buyer : order.farmer).phone : null;
+  const time = words.shortTime(order.status === 'accepted' ? order.createdAt : closedAt(order));
+  const waited = pending && words.waited(order.createdAt, now);
+  return (
+    <>
+      <CardFooter text={selling && waited ? `${time}\n${waited}` : words.list(time, waited)}>
+        {selling && pending && <CardActions order={order} names={actionsOn(order, 'farmer', now)} />}
+        {phone !== null && <ContactButtons phone={phone} onCard />}
+      </CardFooter>
+      {selling && isOverdue(order, now) && (
+        <CardFooter text={t('order.howDidItEnd')} asking>
+          <CardActions order={order} names={actionsOn(order, 'farmer', now)} />
+        </CardFooter>
+      )}
+    </>
+  );
 }
 
 export const OrderCard = memo(function OrderCard({ item: order }: { item: Order }): ReactElement {
   const words = useWords();
   const { t } = words;
+  const now = useNow();
   const selling = useTrader().role === 'farmer';
-  const other = selling ? order.buyer : order.farmer;
-  const reason = words.rejection(order);
+  const { offer, status, pickupAt, message } = order;
+  const notCollected = isNotCollected(order);
+  const shown = notCollected ? { ...order, loadedKg: null, dueMad: null } : order;
+  // A farmer's offers share a region, so without a label the birds' weight tells them apart.
+  const batch =
+    selling && !offer.label
+      ? t('order.birdWeight', { kg: words.weight(offer.avgWeightKg) })
+      : words.offerTitle(offer);
+  const open = status === 'pending' || status === 'accepted';
+  const trouble =
+    status === 'pending' && !fitsStock(order.requestedKg, offer)
+      ? t('rejectReasons.not_enough_left', { kg: words.kg(offer.remainingKg) })
+      : words.rejection(order);
+  const aside = words.list(
+    open && pickupAt && words.pickup(pickupAt, now),
+    shown.loadedKg !== null && t('order.orderedWas', { kg: words.kg(order.requestedKg) }),
+    message && words.written(message.replace(/\s+/g, ' ')),
+  );
   return (
-    <PressableCard onPress={() => router.navigate(`/order/${order.id}`)}>
-      <Spread>
-        <Text variant="strong" className="max-w-full">
-          {words.name(other)}
-        </Text>
-        <OrderBadge status={order.status} />
-      </Spread>
-      <MetricStrip>
+    <ListCard
+      onPress={() => router.navigate(`/order/${order.id}`)}
+      footer={<Footer order={order} selling={selling} />}
+    >
+      <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+        <View className="shrink grow basis-[7rem]">
+          <Text variant="strong">{words.name(selling ? order.buyer : order.farmer)}</Text>
+          <Text variant="secondary">{batch}</Text>
+        </View>
         <Metric
-          fill="muted"
-          label={t('metrics.quantity')}
-          figure={words.kg(order.requestedKg)}
-          unit={words.birds(order.requestedKg, order.offer.avgWeightKg)}
+          wide
+          deciding
+          fill={notCollected || status === 'rejected' || status === 'cancelled' ? 'muted' : 'tinted'}
+          figure={words.kg(dealKg(shown))}
+          caption={words.money(dealMad(shown))}
         />
-        <Metric
-          fill="tinted"
-          label={t('order.total')}
-          figure={words.money(order.totalMad)}
-          unit={words.price(order.unitPriceMad)}
-        />
-      </MetricStrip>
-      {noLongerFits(order) && (
-        <Badge
-          tone="danger"
-          icon={TriangleAlert}
-          label={t('rejectReasons.not_enough_left', { kg: words.kg(order.offer.remainingKg) })}
-        />
+      </View>
+      {(status !== use(ListedStatus) || notCollected) && (
+        <OrderBadge status={status} loadedKg={order.loadedKg} />
       )}
-      {reason !== '' && <IconLine icon={CircleX} text={reason} />}
-      <Spread>
-        <IconLine icon={Clock} text={words.time(order.createdAt)} />
-        {/* A farmer's offers share a region, so the birds' weight tells them apart. */}
-        {selling ? (
-          <IconLine
-            icon={Weight}
-            text={t('order.birdWeight', { kg: words.weight(order.offer.avgWeightKg) })}
-          />
-        ) : (
-          <IconLine icon={MapPin} text={words.region(order.offer.region)} />
-        )}
-      </Spread>
-    </PressableCard>
+      {trouble !== '' && (
+        <Text variant="label" color="danger">
+          {trouble}
+        </Text>
+      )}
+      {aside !== '' && (
+        <Text variant="secondary" color="foreground" numberOfLines={1} testID="excerpt">
+          {aside}
+        </Text>
+      )}
+    </ListCard>
   );
 });

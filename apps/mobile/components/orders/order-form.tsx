@@ -17,7 +17,6 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Calendar, MapPin, Scale, Send } from '@/components/ui/icons';
 import { IconLine, Spread } from '@/components/ui/layout';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { Notice } from '@/components/ui/notice';
 import { FormBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
@@ -25,6 +24,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import type { SchemaForm } from '@/hooks/writes/use-schema-form';
 import { MovedTermsNotice, MovedTermsSheet } from './moved-terms';
+import { PickupField } from './pickup-field';
 import { useOrderForm } from './use-order-form';
 
 /** From a pickup's load to a truck's. */
@@ -96,10 +96,10 @@ function LiveTotal({ form, offer }: PartProps): ReactElement {
   );
 }
 
-export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
+export function OrderForm({ offer: live, earlierId }: { offer: Offer; earlierId?: string }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { form, seen, moved, askingKg, dismissQuestion } = useOrderForm(live);
+  const { form, seen, moved, askingKg, dismissQuestion } = useOrderForm(live, earlierId);
   const offer = { ...seen, farmer: live.farmer, remainingKg: live.remainingKg };
   const summary = (
     <>
@@ -118,7 +118,9 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
   return (
     <FormBody footer={footer}>
       <View className="gap-2">
-        <Text variant="section">{words.name(offer.farmer)}</Text>
+        <Text variant="section">
+          {words.list(words.name(offer.farmer), offer.label && words.written(offer.label))}
+        </Text>
         <OfferMetrics offer={offer} />
         <Spread>
           <IconLine icon={MapPin} text={words.region(offer.region)} />
@@ -127,7 +129,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         </Spread>
       </View>
       <Quantity form={form} offer={offer} />
-      <Notice tone="muted" text={`${t('orderForm.notReserved')} ${t('orderForm.noFees')}`} />
+      <PickupField control={form.control} availableFrom={live.availableFrom} locked={form.locked} />
       <TextField
         control={form.control}
         name="message"
@@ -135,6 +137,7 @@ export function OrderForm({ offer: live }: { offer: Offer }): ReactElement {
         label={t('orderForm.message')}
         locked={form.locked}
       />
+      <Text variant="secondary">{`${t('orderForm.notReserved')} ${t('orderForm.noFees')}`}</Text>
       <LeaveGuard form={form} />
       {askingKg !== null && (
         <MovedTermsSheet

@@ -1,15 +1,9 @@
-import {
-  fitsStock,
-  type Order,
-  type OrderAction,
-  READY_REASONS,
-  rejectForm,
-  stockAfterSale,
-} from '@poultry-market/domain';
+import { fitsStock, type Order, READY_REASONS, rejectForm, stockAfterSale } from '@poultry-market/domain';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/confirm-sheet';
-import { Ban, CheckCheck, CircleCheck, CircleX } from '@/components/ui/icons';
+import { Ban, CheckCheck, CircleCheck, CircleX, Scale } from '@/components/ui/icons';
+import { FactRow } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Quote } from '@/components/ui/quote';
 import { Text } from '@/components/ui/text';
@@ -18,12 +12,12 @@ import { useWords } from '@/context/language';
 import { isBusy } from '@/hooks/writes/submission';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
-import { noLongerFits } from './order-card';
+import { noLongerFits, type OrderSheetName } from './order-sheet-names';
 import { OrderTotals } from './order-totals';
 import { PendingLines } from './pending-lines';
 
-interface OrderSheetProps<Action = OrderAction> {
-  action: Action;
+export interface OrderSheetProps {
+  name: OrderSheetName;
   order: Order;
   onClose: () => void;
 }
@@ -33,34 +27,52 @@ const LOOKS = {
   reject: { icon: CircleX, tone: 'danger' },
   cancel: { icon: Ban, tone: 'danger' },
   complete: { icon: CheckCheck, tone: 'info' },
+  notCollected: { icon: Ban, tone: 'warning' },
+  correctWeight: { icon: Scale, tone: 'info' },
 } as const;
 
-type FrameProps = PropsWithChildren<OrderSheetProps> &
+type QuestionProps = PropsWithChildren<OrderSheetProps> &
   Pick<ConfirmSheetProps, 'submission'> &
   Partial<ConfirmSheetProps>;
 
 /** Whatever is asked, it is asked of a named party, for these kilos and this amount. */
-function Frame({ action, order, children, ...sheet }: FrameProps): ReactElement {
+export function OrderQuestion({ name, order, children, ...sheet }: QuestionProps): ReactElement {
   const words = useWords();
   const { t } = words;
   return (
     <ConfirmSheet
-      {...LOOKS[action]}
+      {...LOOKS[name]}
       {...sheet}
-      title={t(`orderActions.${action}.title`)}
-      confirmLabel={sheet.confirmLabel ?? t(`orderActions.${action}.confirm`)}
+      title={t(`orderActions.${name}.title`)}
+      confirmLabel={sheet.confirmLabel ?? t(`orderActions.${name}.confirm`)}
     >
-      <Text variant="section">{words.name(action === 'cancel' ? order.farmer : order.buyer)}</Text>
+      <Text variant="section">{words.name(name === 'cancel' ? order.farmer : order.buyer)}</Text>
       <OrderTotals order={order} />
       {children}
     </ConfirmSheet>
   );
 }
 
-function AcceptSheet(props: OrderSheetProps): ReactElement {
+/** Names whoever loses their place when an order takes the last kilo. */
+export function SellsOut({ order, urgent }: { order: Order; urgent?: boolean }): ReactElement {
+  const { t } = useWords();
+  const count = (order.offer.pendingOrders ?? 0) - Number(order.status === 'pending');
+  return (
+    <Notice
+      tone="warning"
+      title={t('order.sellsOut')}
+      text={count > 0 ? t('order.rejectsOthers', { count }) : undefined}
+      urgent={urgent}
+    >
+      <PendingLines offerId={order.offerId} except={order.id} />
+    </Notice>
+  );
+}
+
+export function AcceptSheet(props: OrderSheetProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const write = useWrite('accept', props.order.id, props.onClose);
+  const write = useWrite('accept', props.order.id);
   // Its own acceptance may reach the copy before the reply does.
   const [order, setOrder] = useState(props.order);
   if (!isBusy(write) && order !== props.order) setOrder(props.order);
@@ -68,7 +80,6 @@ function AcceptSheet(props: OrderSheetProps): ReactElement {
   const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, order.offer);
   const [openedAsSellOut] = useState(sellsOut);
   const askedAgain = sellsOut && !openedAsSellOut;
-  const count = (order.offer.pendingOrders ?? 1) - 1;
 
   function consequence(): ReactElement | null {
     if (!fitsStock(order.requestedKg, order.offer))
@@ -81,23 +92,14 @@ function AcceptSheet(props: OrderSheetProps): ReactElement {
           text={words.kgInBirds(remainingKg, order.offer.avgWeightKg)}
         />
       );
-    return (
-      <Notice
-        tone="warning"
-        title={t('order.sellsOut')}
-        text={count > 0 ? t('order.rejectsOthers', { count }) : undefined}
-        urgent={askedAgain}
-      >
-        <PendingLines offerId={order.offerId} except={order.id} />
-      </Notice>
-    );
+    return <SellsOut order={order} urgent={askedAgain} />;
   }
 
   return (
-    <Frame
+    <OrderQuestion
       {...props}
       confirmLabel={askedAgain ? t('order.acceptAndClose') : undefined}
-      terms={sellsOut ? `rejects ${count}` : undefined}
+      terms={sellsOut ? `rejects ${order.offer.pendingOrders}` : undefined}
       submission={{
         ...write,
         canRetry: write.canRetry && !askedAgain,
@@ -105,20 +107,21 @@ function AcceptSheet(props: OrderSheetProps): ReactElement {
       }}
     >
       {consequence()}
+      {order.pickupAt && <FactRow label={t('pickup.title')} value={words.weekdayTime(order.pickupAt)} />}
       <Quote label={t('order.message')} text={order.message} />
       <Text>
         <Text variant="strong">{t('order.acceptAt', { price: words.price(order.unitPriceMad) })}</Text>
         {` ${t('orderActions.accept.text')}`}
       </Text>
-    </Frame>
+    </OrderQuestion>
   );
 }
 
-function RejectSheet(props: OrderSheetProps): ReactElement {
+export function RejectSheet(props: OrderSheetProps): ReactElement {
   const { order } = props;
   const words = useWords();
   const { t } = words;
-  const write = useWrite('reject', order.id, props.onClose);
+  const write = useWrite('reject', order.id);
   const tooLarge = noLongerFits(order);
   const form = useSchemaForm({
     schema: rejectForm,
@@ -132,7 +135,7 @@ function RejectSheet(props: OrderSheetProps): ReactElement {
   }));
   const field = { control: form.control, locked: form.locked };
   return (
-    <Frame {...props} submission={form} dirty={form.dirty}>
+    <OrderQuestion {...props} submission={form} dirty={form.dirty}>
       <ChoiceField
         {...field}
         optional
@@ -141,24 +144,15 @@ function RejectSheet(props: OrderSheetProps): ReactElement {
         choices={reasons}
       />
       <TextField {...field} name="reason" kind="message" label={t('order.ownWords')} />
-    </Frame>
+    </OrderQuestion>
   );
 }
 
-function PlainSheet(props: OrderSheetProps<'cancel' | 'complete'>): ReactElement {
-  const write = useWrite(props.action, props.order.id, props.onClose);
+export function CancelSheet(props: OrderSheetProps): ReactElement {
+  const write = useWrite('cancel', props.order.id);
   return (
-    <Frame {...props} submission={{ ...write, submit: () => write.submit(undefined) }}>
-      <Text>{useWords().t(`orderActions.${props.action}.text`)}</Text>
-    </Frame>
-  );
-}
-
-export function OrderSheet({ action, ...props }: OrderSheetProps): ReactElement {
-  if (action === 'accept') return <AcceptSheet action={action} {...props} />;
-  return action === 'reject' ? (
-    <RejectSheet action={action} {...props} />
-  ) : (
-    <PlainSheet action={action} {...props} />
+    <OrderQuestion {...props} submission={{ ...write, submit: () => write.submit(undefined) }}>
+      <Text>{useWords().t('orderActions.cancel.text')}</Text>
+    </OrderQuestion>
   );
 }

@@ -1,14 +1,14 @@
-import type { Order, OrderStatus } from '@poultry-market/domain';
+import type { Order } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type BadgeLook, lookOf } from '@/components/ui/badge';
+import type { BadgeLook } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon';
 import { Send } from '@/components/ui/icons';
 import { Spread } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
-import { ORDER_LOOKS } from './order-badge';
+import { orderLook } from './order-badge';
 
 interface Step extends BadgeLook {
   title: string;
@@ -18,15 +18,17 @@ interface Step extends BadgeLook {
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const words = useWords();
   const { role } = useTrader();
-  const step = (status: OrderStatus, at: string | null): Step => ({
-    ...lookOf(ORDER_LOOKS, status),
-    title: words.orderStatus(status, role),
-    at,
-  });
-  const steps = order.history.map(({ type, at }): Step =>
-    type === 'placed' ? { tone: 'muted', icon: Send, title: words.t('order.sent'), at } : step(type, at),
-  );
-  if (order.status === 'pending') steps.push(step('pending', null));
+  const { t } = words;
+
+  function stepOf({ type, at, loadedKg }: Order['history'][number]): Step {
+    if (type === 'placed') return { tone: 'muted', icon: Send, title: t('order.sent'), at };
+    const standing = { status: type === 'weighed' ? 'completed' : type, loadedKg } as const;
+    const name = type === 'weighed' && loadedKg ? t('weighing.corrected') : words.orderStatus(standing, role);
+    return { ...orderLook(standing), title: words.list(name, !!loadedKg && words.kg(loadedKg)), at };
+  }
+  const steps = order.history.map(stepOf);
+  if (order.status === 'pending')
+    steps.push({ ...orderLook(order), title: words.orderStatus(order, role), at: null });
   return (
     <View role="list">
       {steps.map(({ title, at, tone, icon }, index) => (

@@ -3,26 +3,34 @@ import type { ReactElement } from 'react';
 import { BigFigure, TotalsPanel } from '@/components/ui/metrics';
 import { useWords } from '@/context/language';
 
-type Totals = Pick<Order, 'requestedKg' | 'totalMad' | 'unitPriceMad'> & {
-  offer: Pick<Order['offer'], 'avgWeightKg'>;
-};
+type Totals = Pick<Order, 'requestedKg' | 'totalMad' | 'unitPriceMad'> &
+  Partial<Pick<Order, 'loadedKg' | 'dueMad'>> & { offer: Pick<Order['offer'], 'avgWeightKg'> };
 
+/** The kilos and the amount: as weighed, beside what was ordered, once there is a weight. */
 export function OrderTotals({ order }: { order: Totals }): ReactElement {
   const words = useWords();
-  return (
+  const { t } = words;
+  const { requestedKg, loadedKg, dueMad } = order;
+  const price = words.price(order.unitPriceMad);
+  return loadedKg && dueMad ? (
     <TotalsPanel>
       <BigFigure
         compact
-        label={words.t('metrics.quantity')}
-        value={words.kg(order.requestedKg)}
-        detail={words.birds(order.requestedKg, order.offer.avgWeightKg)}
+        label={t('weighing.weighed')}
+        value={words.kg(loadedKg)}
+        detail={t('order.orderedWas', { kg: words.kg(requestedKg) })}
       />
+      <BigFigure compact label={t('weighing.due')} value={words.money(dueMad)} detail={price} />
+    </TotalsPanel>
+  ) : (
+    <TotalsPanel>
       <BigFigure
         compact
-        label={words.t('order.total')}
-        value={words.money(order.totalMad)}
-        detail={words.price(order.unitPriceMad)}
+        label={t('metrics.quantity')}
+        value={words.kg(requestedKg)}
+        detail={words.birds(requestedKg, order.offer.avgWeightKg)}
       />
+      <BigFigure compact label={t('order.total')} value={words.money(order.totalMad)} detail={price} />
     </TotalsPanel>
   );
 }

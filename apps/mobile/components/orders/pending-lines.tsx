@@ -3,7 +3,6 @@ import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useView } from '@/hooks/copy/use-view';
 import { ordersList } from '@/lib/copy/lists';
-import { orderLine } from '@/lib/i18n/write-text';
 
 /** Names each pending order that a confirmation would reject. */
 export function PendingLines({ offerId, except }: { offerId: string; except?: string }): ReactElement {
@@ -15,7 +14,7 @@ export function PendingLines({ offerId, except }: { offerId: string; except?: st
         (order) =>
           order.id !== except && (
             <Text key={order.id} variant="secondary" color="foreground">
-              {orderLine(order, 'farmer', words)}
+              {words.orderLine(order, 'farmer')}
             </Text>
           ),
       )}

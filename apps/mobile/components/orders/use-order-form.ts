@@ -1,7 +1,16 @@
-import { fitsStock, type FormText, type Offer, orderForm, type OrderRequest } from '@poultry-market/domain';
+import {
+  fitsStock,
+  type FormText,
+  type Offer,
+  type Order,
+  orderForm,
+  type OrderRequest,
+  pickupProblem,
+} from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWords } from '@/context/language';
+import { useView } from '@/hooks/copy/use-view';
 import { type SchemaForm, useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
 import { hasCode } from '@/lib/api/failures';
@@ -18,7 +27,18 @@ interface OrderFormState {
   dismissQuestion: () => void;
 }
 
-export function useOrderForm(offer: Offer): OrderFormState {
+/** Blank, or what an earlier order on the offer asked for. */
+function whatStillFits(earlier: Order | undefined, offer: Offer): FormText<OrderRequest> {
+  const { requestedKg, pickupAt, message } = earlier ?? {};
+  return {
+    requestedKg: requestedKg && fitsStock(requestedKg, offer) ? String(requestedKg) : '',
+    pickupAt: pickupAt && !pickupProblem(pickupAt, offer.availableFrom, Date.now()) ? pickupAt : '',
+    message: message ?? '',
+  };
+}
+
+export function useOrderForm(offer: Offer, earlierId?: string): OrderFormState {
+  const earlier = useView(({ orders }) => orders.find(({ id }) => id === earlierId));
   const write = useWrite('placeOrder', offer.id, ({ wasUnknown, resultId }) =>
     // By now it may have its answer, and be in another tab.
     wasUnknown ? router.replace(`/order/${resultId}`) : router.dismissTo('/my-orders?tab=underReview'),
@@ -35,8 +55,8 @@ export function useOrderForm(offer: Offer): OrderFormState {
   if (asking !== (askingKg !== null)) setAsking(!asking);
 
   const form = useSchemaForm({
-    schema: orderForm(offer),
-    initial: { requestedKg: '', message: '' },
+    schema: orderForm(offer, Date.now),
+    initial: whatStillFits(earlier, offer),
     checkedAgainst: offer.remainingKg,
     progress: write,
     save(request) {

@@ -28,6 +28,10 @@ export interface ButtonProps {
   writes?: boolean;
   /** Takes no tap, without looking disabled. */
   held?: boolean;
+  /** For a card: no wider than its words, and no taller than a thumb needs. */
+  compact?: boolean;
+  /** Shown in place of the label, which screen readers still say. */
+  shortLabel?: string;
 }
 
 export function Button({
@@ -39,6 +43,8 @@ export function Button({
   disabled,
   writes,
   held,
+  compact,
+  shortLabel,
 }: ButtonProps): ReactElement {
   const online = useOnline();
   const { colors } = useTheme();
@@ -54,6 +60,7 @@ export function Button({
       className={cn(
         'min-h-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-2xl border px-3 py-2 active:opacity-70',
         VARIANTS[variant].box,
+        compact && 'min-h-12 min-w-[76px] grow-0 rounded-xl py-1',
         unavailable && 'border-border bg-muted',
       )}
     >
@@ -63,7 +70,7 @@ export function Button({
         icon && <Icon glyph={icon} color={color} size={18} />
       )}
       <Text variant="strong" color={color} centered className="shrink">
-        {label}
+        {shortLabel ?? label}
       </Text>
     </Pressable>
   );

@@ -13,9 +13,11 @@ interface ChipProps {
   selected?: boolean;
   disabled?: boolean;
   icon?: LucideIcon;
+  /** One of many short ones, five to a row. */
+  narrow?: boolean;
 }
 
-export function Chip({ label, subject, selected, disabled, icon, onPress }: ChipProps): ReactElement {
+export function Chip({ label, subject, selected, disabled, icon, narrow, onPress }: ChipProps): ReactElement {
   const color = selected ? 'primary-foreground' : 'foreground';
   return (
     <Pressable
@@ -24,8 +26,9 @@ export function Chip({ label, subject, selected, disabled, icon, onPress }: Chip
       disabled={disabled}
       onPress={onPress}
       className={cn(
-        'min-h-12 max-w-full grow flex-row items-center justify-center gap-1 rounded-4xl border px-3 py-1 active:opacity-70',
+        'min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1 rounded-4xl border px-3 py-1 active:opacity-70',
         selected ? 'border-primary bg-primary' : 'border-outline bg-card',
+        narrow && 'min-w-[18%] grow-0 px-1',
       )}
     >
       <Text variant="label" color={color} centered className="shrink">

@@ -12,13 +12,15 @@ export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'held'> {
   submission: Submission;
   /** What is being agreed to, where that can change under the thumb. The button then waits a moment again. */
   terms?: string;
+  /** Stays in view with the buttons. */
+  warning?: ReactElement | false;
   /** It needs no signal. */
   local?: boolean;
 }
 
 /** Every confirmation: a consequence or some fields, then the way out and the way on. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
-  const { confirmLabel, declineLabel, submission, terms, local, ...sheet } = props;
+  const { confirmLabel, declineLabel, submission, terms, warning, local, ...sheet } = props;
   const { t } = useWords();
   const sending = submission.state === 'sending';
   // What has been sent cannot be called back, so nothing may look as if it could.
@@ -29,7 +31,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
       {...sheet}
       held={sending}
       footer={
-        <ActionBar writes={!local} progress={submission}>
+        <ActionBar writes={!local} progress={submission} summary={warning}>
           <Button variant="outline" label={decline} disabled={sending} onPress={sheet.onClose} />
           <SubmitButton
             key={`${confirmLabel} ${terms}`}

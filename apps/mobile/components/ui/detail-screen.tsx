@@ -24,6 +24,8 @@ interface DetailScreenProps<Data> {
   title: string;
   detail: Detail<Data>;
   missing: string;
+  /** A form follows its subject by itself, and has no Refresh. */
+  form?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function DetailScreen<Data>({
   title,
   detail,
   missing,
+  form,
   children,
 }: DetailScreenProps<Data>): ReactElement {
   const { row, error, refresh, refreshing, updatedAt } = detail;
@@ -53,7 +56,7 @@ export function DetailScreen<Data>({
     <Screen
       title={title}
       back
-      actions={<RefreshButton busy={refreshing} onPress={refresh} />}
+      actions={!form && <RefreshButton busy={refreshing} onPress={refresh} />}
       updatedAt={row === undefined ? undefined : updatedAt}
     >
       {body()}

@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { cn } from '@/lib/look/cn';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
 import { Text } from './text';
@@ -18,18 +19,44 @@ export function Card({ children }: PropsWithChildren): ReactElement {
   return <View className="gap-3 rounded-3xl border border-border bg-card p-4">{children}</View>;
 }
 
-export function PressableCard({
-  onPress,
-  children,
-}: PropsWithChildren<{ onPress: () => void }>): ReactElement {
+interface ListCardProps extends PropsWithChildren {
+  onPress: () => void;
+  /** Outside the link, so that it may hold buttons. */
+  footer?: ReactNode;
+}
+
+export function ListCard({ onPress, footer, children }: ListCardProps): ReactElement {
   return (
-    <Pressable
-      role="link"
-      onPress={onPress}
-      className="gap-2.5 rounded-xl border border-border bg-card p-3 active:bg-muted"
-    >
+    <View testID="card" className="overflow-hidden rounded-xl border border-border bg-card">
+      <Pressable
+        role="link"
+        onPress={onPress}
+        className={cn('gap-1 px-2.5 pt-1.5 active:bg-muted', !footer && 'pb-1.5')}
+      >
+        {children}
+      </Pressable>
+      {footer && <View className="gap-1.5 px-2.5 pb-1.5 pt-0.5">{footer}</View>}
+    </View>
+  );
+}
+
+/** A line or two of a card, with its buttons beside them while they fit. */
+export function CardFooter({
+  text,
+  asking,
+  children,
+}: PropsWithChildren<{ text: string; asking?: boolean }>): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <Text
+        variant={asking ? 'label' : 'secondary'}
+        color={asking ? 'warning' : undefined}
+        className="shrink grow basis-[6rem]"
+      >
+        {text}
+      </Text>
       {children}
-    </Pressable>
+    </View>
   );
 }
 

@@ -4,37 +4,49 @@ import { cn } from '@/lib/look/cn';
 import { Text } from './text';
 
 const FILLS = {
-  muted: { box: 'border-border bg-muted', figure: 'foreground', label: 'muted-foreground' },
-  tinted: { box: 'border-primary/20 bg-primary/10', figure: 'primary', label: 'primary' },
-  solid: { box: 'border-primary bg-primary', figure: 'primary-foreground', label: 'primary-foreground' },
+  muted: { box: 'border-border bg-muted', figure: 'foreground', caption: 'muted-foreground' },
+  tinted: { box: 'border-primary/20 bg-primary/10', figure: 'primary', caption: 'primary' },
+  solid: { box: 'border-primary bg-primary', figure: 'primary-foreground', caption: 'primary-foreground' },
 } as const;
 
 interface MetricProps {
-  label: string;
   figure: string;
-  unit: string;
+  /** Its unit and its meaning in a word or two, or a second figure. */
+  caption: string;
   fill: keyof typeof FILLS;
+  /** The figure that decides whether its card is worth opening. */
+  deciding?: boolean;
 }
 
-export function Metric({ label, figure, unit, fill }: MetricProps): ReactElement {
+/** Its width does not follow its figure, so figures line up from card to card. Only large text widens it. */
+export function Metric({
+  figure,
+  caption,
+  fill,
+  deciding,
+  wide,
+}: MetricProps & { wide?: boolean }): ReactElement {
   const look = FILLS[fill];
   return (
-    <View className={cn('min-w-[27%] max-w-full grow rounded-xl border px-2 py-1.5', look.box)}>
-      <Text variant="secondary" color={look.label}>
-        {label}
+    <View
+      className={cn(
+        'max-w-full items-center rounded-lg border px-1',
+        wide ? 'min-w-[128px]' : 'min-w-[32.4%]',
+        look.box,
+      )}
+    >
+      <Text variant="title" color={look.figure} centered testID={deciding ? 'deciding-figure' : undefined}>
+        {figure}
       </Text>
-      <Text variant="title" color={look.figure}>
-        {`${figure} `}
-      </Text>
-      <Text variant="secondary" color={look.label} className="-mt-1">
-        {unit}
+      <Text variant="secondary" color={look.caption} centered className="-mt-1">
+        {caption}
       </Text>
     </View>
   );
 }
 
 export function MetricStrip({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-row flex-wrap gap-1.5">{children}</View>;
+  return <View className="flex-row flex-wrap justify-between gap-y-1">{children}</View>;
 }
 
 interface BigFigureProps {

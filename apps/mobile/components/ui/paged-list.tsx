@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import {
@@ -78,7 +79,7 @@ function readPlaceAgain(list: Pick<FlatList, 'getScrollableNode'> | null): void 
     (list?.getScrollableNode() as Element | null)?.dispatchEvent(new Event('scroll'));
 }
 
-const CONTENT = { padding: 16 };
+const CONTENT = { paddingHorizontal: 12, paddingBottom: 8 };
 const idOf = (item: { id: string }): string => item.id;
 
 export function PagedList<Item extends { id: string }>({
@@ -92,13 +93,14 @@ export function PagedList<Item extends { id: string }>({
   // gaps between them its guesses drift until it mounts hundreds at once.
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<Item>) => (
-      <View className="pb-3">
+      <View className="pb-2">
         <GuardedRow item={item} row={ItemRow} />
       </View>
     ),
     [ItemRow],
   );
   const scroller = useRef<FlatList<Item>>(null);
+  useScrollToTop(scroller);
   useEffect(() => {
     if (list.refreshing) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.refreshing]);
@@ -113,7 +115,7 @@ export function PagedList<Item extends { id: string }>({
       onLayout={() => readPlaceAgain(scroller.current)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={4}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={7}
       onEndReachedThreshold={2}
@@ -127,7 +129,7 @@ export function PagedList<Item extends { id: string }>({
         />
       }
       ListHeaderComponent={
-        <View className="gap-3 pb-3">
+        <View className="gap-2 pb-1">
           {header}
           <StaleNotice error={list.loaded ? list.error : null} onRetry={list.refresh} />
         </View>

@@ -11,6 +11,7 @@ import { ArrowLeft, WifiOff } from './icons';
 import { FormFrame } from './keyboard';
 import { Notice } from './notice';
 import { Text } from './text';
+import { Toast } from './toast';
 
 export interface ScreenProps extends PropsWithChildren {
   /** Without one there is no header. */
@@ -66,6 +67,11 @@ export function Screen({ title, back, actions, updatedAt, children }: ScreenProp
   );
 }
 
+/** Screens behind the one in front are still mounted, and must not say it too. */
+export function ToastStrip(): ReactElement | null {
+  return useIsFocused() ? <Toast /> : null;
+}
+
 interface BodyProps extends PropsWithChildren {
   footer?: ReactNode;
 }
@@ -86,6 +92,7 @@ export function ScrollBody({ footer, children }: BodyProps): ReactElement {
       >
         <Gutter>{children}</Gutter>
       </ScrollView>
+      <ToastStrip />
       {footer}
     </>
   );

@@ -31,7 +31,7 @@ export function Segments<Value extends string>({
     <View
       role={as === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap rounded-xl bg-muted p-1"
+      className="flex-row flex-wrap rounded-xl bg-muted p-0.5"
     >
       {segments.map((segment) => {
         const chosen = segment.value === selected;

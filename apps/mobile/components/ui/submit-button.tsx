@@ -5,7 +5,7 @@ import { useArmed } from '@/hooks/writes/use-armed';
 import { Button, type ButtonProps } from './button';
 import { RefreshCw } from './icons';
 
-interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'writes'> {
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'writes' | 'compact'> {
   submission: Submission;
 }
 

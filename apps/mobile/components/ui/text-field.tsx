@@ -14,10 +14,12 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const KINDS = {
   name: { autoComplete: 'name', autoCapitalize: 'words' },
+  title: { autoComplete: 'off' },
   message: { multiline: true, textAlignVertical: 'top' },
   decimal: { inputMode: 'decimal', autoComplete: 'off' },
   whole: { inputMode: 'numeric', autoComplete: 'off' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
+  phoneIdentifier: { inputMode: 'tel', autoComplete: 'username', ...VERBATIM },
   identifier: { inputMode: 'email', autoComplete: 'username', ...VERBATIM },
   password: { autoComplete: 'current-password', ...VERBATIM },
   newPassword: { autoComplete: 'new-password', ...VERBATIM },
@@ -26,6 +28,8 @@ const KINDS = {
 interface TextFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<Values, Output> {
   kind: keyof typeof KINDS;
   unit?: string;
+  /** A control at the end of the box. */
+  trailing?: ReactElement;
   onSubmit?: () => void;
   /** Better words for some problems than the catalogue's general ones. */
   problemTexts?: Partial<Record<FieldProblem, string>>;
@@ -34,7 +38,7 @@ interface TextFieldProps<Values extends FieldValues, Output> extends BoundFieldP
 export function TextField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
-  const { control, name, label, hint, locked, kind, unit, onSubmit, problemTexts } = props;
+  const { control, name, label, hint, locked, kind, unit, trailing, onSubmit, problemTexts } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -43,12 +47,14 @@ export function TextField<Values extends FieldValues, Output>(
   const { colors } = useTheme();
   const messageId = useId();
   const input = useRef<TextInput>(null);
-  const [revealed, setRevealed] = useState(false);
+  const [shownByChoice, setRevealed] = useState<boolean | null>(null);
+  // Nobody can check a new password that they cannot see.
+  const revealed = shownByChoice ?? kind === 'newPassword';
 
   const problem = fieldState.error?.message;
   const secret = kind === 'password' || kind === 'newPassword';
   // Digits typed with spaces would swap their groups in a right-to-left box.
-  const leftToRight = kind !== 'name' && kind !== 'message';
+  const leftToRight = kind !== 'name' && kind !== 'title' && kind !== 'message';
   const web = Platform.OS === 'web';
 
   return (
@@ -94,6 +100,7 @@ export function TextField<Values extends FieldValues, Output>(
             {unit}
           </Text>
         )}
+        {trailing}
         {secret && (
           <IconButton
             label={t(revealed ? 'auth.hidePassword' : 'auth.showPassword')}

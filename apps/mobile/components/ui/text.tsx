@@ -10,7 +10,7 @@ const textClasses = cva('min-w-0', {
   variants: {
     family: { regular: 'font-regular', heavy: 'font-heavy' },
     size: {
-      xs: 'text-xs',
+      tab: 'text-tab',
       sm: 'text-sm',
       base: 'text-base',
       lg: 'text-lg',
@@ -30,7 +30,7 @@ const VARIANTS = {
   body: { family: 'regular', size: 'base' },
   label: { family: 'heavy', size: 'sm' },
   secondary: { family: 'regular', size: 'sm' },
-  caption: { family: 'heavy', size: 'xs' },
+  caption: { family: 'heavy', size: 'tab' },
 } as const;
 
 export interface TextProps extends NativeTextProps {

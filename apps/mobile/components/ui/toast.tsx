@@ -8,25 +8,22 @@ import {
   useState,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './icon';
 import { CircleCheck } from './icons';
 import { Text } from './text';
 
 const VISIBLE_MS = 4000;
-/** Clears the tab bar and the pinned buttons. */
-const LIFT = 96;
 
-const ToastContext = createContext<(text: string) => void>(() => undefined);
+const ShowContext = createContext<(text: string) => void>(() => undefined);
+const ToastContext = createContext<{ text: string } | null>(null);
 
 /** Toasts only confirm. A failure stays on screen beside what caused it. */
 export function useToast(): (text: string) => void {
-  return use(ToastContext);
+  return use(ShowContext);
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<{ text: string } | null>(null);
-  const { bottom } = useSafeAreaInsets();
   const show = useCallback((text: string): void => {
     setToast({ text });
     AccessibilityInfo.announceForAccessibility(text);
@@ -39,22 +36,25 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [toast]);
 
   return (
-    <ToastContext value={show}>
-      {children}
-      <View
-        role="status"
-        className="pointer-events-none absolute inset-x-4 items-center"
-        style={{ bottom: bottom + LIFT }}
-      >
-        {toast && (
-          <View className="max-w-full flex-row items-center gap-2 rounded-2xl bg-foreground px-4 py-3">
-            <Icon glyph={CircleCheck} color="background" />
-            <Text variant="strong" color="background" className="shrink">
-              {toast.text}
-            </Text>
-          </View>
-        )}
-      </View>
-    </ToastContext>
+    <ShowContext value={show}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ShowContext>
+  );
+}
+
+/** It takes a strip of its own at the foot of a list or a page, so it covers nothing and moves no button. */
+export function Toast(): ReactElement {
+  const toast = use(ToastContext);
+  return (
+    <View role="status">
+      {toast && (
+        <View className="flex-row items-center justify-center gap-2 bg-foreground px-4 py-2">
+          <Icon glyph={CircleCheck} color="background" />
+          <Text variant="strong" color="background" className="shrink">
+            {toast.text}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }

@@ -11,6 +11,8 @@ export interface Paged<Item> {
   items: Item[];
   /** False while an empty list may only mean that its rows have not come. */
   loaded: boolean;
+  /** The last row down to which it has no gaps: null when it is whole, and undefined while that is not known. */
+  edge: Item | null | undefined;
   error: Error | null;
   updatedAt: number;
   refresh: () => void;
@@ -37,8 +39,9 @@ export function useList<Row extends { id: string }>(list: List<Row>): Paged<Row>
   const pages = useInfiniteQuery({ ...options, enabled: useIsFocused() && !waiting && !whole });
   const [refreshing, setRefreshing] = useState(false);
 
+  const lastPage = pages.data?.pages.at(-1);
   // Below the last page lie rows that are held by chance, with gaps between. Offline, they beat nothing.
-  const edge = online && !whole ? pages.data?.pages.at(-1) : null;
+  const edge = online && !whole ? lastPage : null;
   const { compare } = list;
   const items = useMemo(
     () => (edge ? rows.filter((row) => compare(row, edge.row) <= 0) : rows),
@@ -54,6 +57,7 @@ export function useList<Row extends { id: string }>(list: List<Row>): Paged<Row>
 
   return {
     items,
+    edge: whole ? null : lastPage && lastPage.row,
     loaded: whole || items.length > 0 || pages.data !== undefined,
     error: (whole || pages.isFetchNextPageError ? null : pages.error) ?? caughtUp.error,
     updatedAt: list.seenAt?.(items) ?? caughtUp.at,

@@ -1,19 +1,15 @@
 import { type BrowseFilters, browseQuery } from '@poultry-market/domain';
 import { useState } from 'react';
+import { browseParameters } from '@/lib/copy/lists';
 import { parseJson } from '@/lib/runtime/json';
 import { readAccountValue, writeAccountValue } from '@/lib/storage/preferences';
 
 const SLOT = 'browse-filters';
 
 function remembered(): BrowseFilters {
-  const {
-    region,
-    minKg,
-    maxKg,
-    scale,
-    sort = 'newest',
-  } = browseQuery.safeParse(parseJson(readAccountValue(SLOT))).data ?? {};
-  return { region, minKg, maxKg, scale, sort };
+  const { cursor, limit, ...filters } =
+    browseQuery.safeParse(parseJson(readAccountValue(SLOT))).data ?? browseQuery.parse({});
+  return filters;
 }
 
 export interface BrowseControls {
@@ -25,15 +21,16 @@ export interface BrowseControls {
 
 export function useBrowseFilters(): BrowseControls {
   const [filters, setFilters] = useState(remembered);
+  const { sort, ...narrowing } = filters;
 
   function replace(next: BrowseFilters): void {
-    writeAccountValue(SLOT, JSON.stringify(next));
+    writeAccountValue(SLOT, JSON.stringify(browseParameters(next)));
     setFilters(next);
   }
   return {
     filters,
     change: (part) => replace({ ...filters, ...part }),
-    narrowed: Boolean(filters.region ?? filters.scale ?? filters.minKg ?? filters.maxKg),
-    clear: () => replace({ sort: filters.sort }),
+    narrowed: Object.values(narrowing).some((value) => value !== undefined),
+    clear: () => replace({ sort }),
   };
 }

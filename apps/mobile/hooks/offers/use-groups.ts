@@ -1,4 +1,4 @@
-import type { Group } from '@poultry-market/domain';
+import type { Groups } from '@poultry-market/domain';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import { HINTS } from '../copy/use-list';
@@ -7,10 +7,10 @@ import { HINTS } from '../copy/use-list';
 const GROUPS_FRESH_MS = 10_000;
 
 /** Undefined until known. They only ever add a hint, so a failure shows nothing. */
-export function useGroups(): Group[] | undefined {
+export function useGroups(): Groups | undefined {
   return useQuery({
     queryKey: [HINTS, 'groups'],
-    queryFn: ({ signal }) => api.get<{ items: Group[] }>('/offers/groups', { signal }),
+    queryFn: ({ signal }) => api.get<Groups>('/offers/groups', { signal }),
     staleTime: GROUPS_FRESH_MS,
-  }).data?.items;
+  }).data;
 }

@@ -73,11 +73,11 @@ export function withRows(copy: Copy, rows: Rows, asked: Copy = copy): Copy {
   return { ...copy, orders, offers, parties, notifications };
 }
 
-type MovingPart = Pick<Offer, 'availableFrom' | 'remainingKg' | 'status'>;
+type MovingPart = Pick<Offer, 'availableFrom' | 'remainingKg' | 'status' | 'label' | 'note'>;
 
 /** What an order shows of its offer as it is now. The rest is as it was ordered. */
-export function movingPart({ availableFrom, remainingKg, status }: MovingPart): MovingPart {
-  return { availableFrom, remainingKg, status };
+export function movingPart({ availableFrom, remainingKg, status, label, note }: MovingPart): MovingPart {
+  return { availableFrom, remainingKg, status, label, note };
 }
 
 export function unlisting(copy: Copy, isGone: (offer: HeldOffer) => boolean): Copy {

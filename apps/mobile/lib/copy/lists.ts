@@ -1,6 +1,7 @@
 // A list is a view of the copy. Its pages only add rows there, and tell how far down it has no gaps.
 import {
   type BrowseFilters,
+  byLatestClosed,
   byNewest,
   DEFAULT_PAGE_SIZE,
   isOneOf,
@@ -72,12 +73,16 @@ export function pagesQuery<Row extends { id: string }>(
   };
 }
 
+export function browseParameters(filters: BrowseFilters): QueryParameters {
+  return { ...filters, region: filters.region?.join(','), minStockKg: filters.minStockKg?.toString() };
+}
+
 export function browseList(filters: BrowseFilters): List<HeldOffer> {
   const compare = OFFER_ORDERS[filters.sort];
   return {
     table: 'offers',
     path: '/offers',
-    query: filters,
+    query: browseParameters(filters),
     compare,
     select: ({ offers }) =>
       offers.filter((offer) => !offer.unlisted && matchesBrowse(offer, filters)).sort(compare),
@@ -115,13 +120,15 @@ export function ordersList({ statuses, offerId }: OrderFilters): List<Order> {
   // A status from a newer server must be in some tab, and a buyer has none for all.
   const matches = ({ status }: Order): boolean =>
     statuses?.includes(isOneOf(ORDER_STATUSES, status) ? status : 'cancelled') ?? true;
+  const closed = statuses?.every((status) => !isOneOf(OPEN_ORDER_STATUSES, status));
+  const compare = closed ? byLatestClosed : byNewest;
   return {
     table: 'orders',
     path: '/orders',
-    query: { status: statuses?.join(','), offerId },
-    compare: byNewest,
+    query: { status: statuses?.join(','), offerId, sort: closed ? 'closed' : undefined },
+    compare,
     select: ({ orders }) =>
-      orders.filter((order) => (offerId ?? order.offerId) === order.offerId && matches(order)),
+      orders.filter((order) => (offerId ?? order.offerId) === order.offerId && matches(order)).sort(compare),
     isWhole: (view) =>
       statuses?.every((status) => isOneOf(OPEN_ORDER_STATUSES, status)) ||
       view.orders.filter(matches).length === countOrders(view, statuses),

@@ -1,18 +1,21 @@
-import type { Offer, Order } from '@poultry-market/domain';
+import { dealKg, dealMad, type Offer, type Order, type Role, sumOrders } from '@poultry-market/domain';
 import type { Wording } from './wording';
 
-function lines({ t }: Wording, heading: string, facts: [label: string, value: string][]): string {
+type Fact = [label: string, value: string] | false;
+
+function lines({ t }: Wording, heading: string, facts: Fact[]): string {
   // The value is joined outside the catalogue, so that nothing in a name is read as a placeholder.
   return [
     heading,
-    ...facts.map(([label, value]) => `${label}${t('common.colon')} ${value}`),
+    ...facts.flatMap((fact) => (fact ? `${fact[0]}${t('common.colon')} ${fact[1]}` : [])),
     t('common.appName'),
   ].join('\n');
 }
 
 export function offerText(offer: Offer, words: Wording): string {
   const { t } = words;
-  const facts: [string, string][] = [
+  const facts: Fact[] = [
+    offer.label !== null && [t('offer.title'), words.written(offer.label)],
     [t('offer.price'), words.price(offer.pricePerKgMad)],
     [t('offer.avgWeight'), words.weight(offer.avgWeightKg)],
     [t('offer.remaining'), words.kgInBirds(offer.remainingKg, offer.avgWeightKg)],
@@ -31,13 +34,33 @@ export function dealText(order: Order, words: Wording): string {
   const { t } = words;
   return lines(words, t('share.dealHeading'), [
     [t('order.requested'), words.kgInBirds(order.requestedKg, order.offer.avgWeightKg)],
+    order.loadedKg !== null && [t('weighing.weighed'), words.kg(dealKg(order))],
     [t('offer.price'), words.price(order.unitPriceMad)],
-    [t('order.total'), words.money(order.totalMad)],
+    [t(order.dueMad ? 'weighing.due' : 'order.total'), words.money(dealMad(order))],
+    order.pickupAt !== null && [t('pickup.title'), words.weekdayTime(order.pickupAt)],
+    order.offer.label !== null && [t('offer.title'), words.written(order.offer.label)],
     [t('offer.avgWeight'), words.weight(order.offer.avgWeightKg)],
     [t('offer.scale'), words.scale(order.offer.scaleType)],
     [t('offer.region'), words.region(order.offer.region)],
     [t('offer.availableFrom'), words.date(order.offer.availableFrom)],
     [t('roles.farmer'), words.name(order.farmer)],
     [t('roles.wholesaler'), words.name(order.buyer)],
+  ]);
+}
+
+/** A day's deals, one to a line, and their sum. */
+export function statementText(title: string, deals: Order[], role: Role | null, words: Wording): string {
+  const { t } = words;
+  return lines(words, `${t('share.statementHeading')}${t('common.colon')} ${title}`, [
+    ...deals.map((order): Fact => {
+      const kg = words.kg(dealKg(order));
+      const figure = order.loadedKg === null ? kg : t('weighing.asWeighed', { kg });
+      const other = role === 'farmer' ? order.buyer : order.farmer;
+      return [
+        words.name(other),
+        words.list(figure, words.price(order.unitPriceMad), words.money(dealMad(order))),
+      ];
+    }),
+    [t('order.total'), words.sum(sumOrders(deals))],
   ]);
 }

@@ -6,14 +6,14 @@ import {
   isErrorCode,
   isFieldProblem,
   isOneOf,
-  type Language,
   type MarketSummary,
   OFFER_STATUSES,
   type OfferStatus,
   ORDER_STATUSES,
   type OrderStatus,
+  type Offer,
+  type Order,
   type Party,
-  type PlainDate,
   REGION_CODES,
   type RegionCode,
   REGIONS,
@@ -22,31 +22,16 @@ import {
   type Role,
   SCALE_TYPES,
   type ScaleType,
+  type Sum,
+  sumOrders,
   type WeightRange,
 } from '@poultry-market/domain';
-import { format } from 'date-fns/format';
-import { arMA } from 'date-fns/locale/ar-MA';
-import { enUS } from 'date-fns/locale/en-US';
-import { fr } from 'date-fns/locale/fr';
-import type { TFunction } from 'i18next';
 import { ApiError, NetworkError } from '@/lib/api/failures';
-import { fromPlainDate, toPlainDate } from '@/lib/device/plain-date';
 import { leftToRight, userText } from './bidi';
-import { i18n } from './index';
-
-const DATE_LOCALES = { ar: arMA, fr, en: enUS };
+import { TimeWording } from './time-wording';
 
 /** Turns the market's values into words, in one language. */
-export class Wording {
-  readonly t: TFunction;
-
-  constructor(
-    readonly language: Language,
-    private readonly today: PlainDate = toPlainDate(new Date()),
-  ) {
-    this.t = i18n.getFixedT(language);
-  }
-
+export class Wording extends TimeWording {
   get isRtl(): boolean {
     return this.language === 'ar';
   }
@@ -73,16 +58,17 @@ export class Wording {
     return this.kg(Number(kg));
   }
 
+  /** Each unit is tied to its number, so that no line ends between them. */
   kg(kg: number): string {
-    return `${this.number(kg)} ${this.t('units.kg')}`;
+    return `${this.number(kg)}\u00a0${this.t('units.kg')}`;
   }
 
   money(mad: Decimal): string {
-    return `${this.number(mad)} ${this.t('units.mad')}`;
+    return `${this.number(mad)}\u00a0${this.t('units.mad')}`;
   }
 
   price(madPerKg: Decimal): string {
-    return `${this.number(madPerKg)} ${this.t('units.madPerKg')}`;
+    return `${this.number(madPerKg)}\u00a0${this.t('units.madPerKg')}`;
   }
 
   birds(kg: number, avgWeightKg: Decimal): string {
@@ -122,7 +108,11 @@ export class Wording {
     return isOneOf(OFFER_STATUSES, status) ? this.t(`offerStatuses.${status}`) : this.unknown;
   }
 
-  orderStatus(status: OrderStatus, role: Role | null): string {
+  orderStatus(
+    { status, loadedKg }: { status: OrderStatus; loadedKg?: number | null },
+    role: Role | null,
+  ): string {
+    if (loadedKg === 0) return this.t('orderStatuses.notCollected');
     if (!isOneOf(ORDER_STATUSES, status)) return this.unknown;
     return this.t(`orderStatuses.${status === 'pending' && role === 'wholesaler' ? 'underReview' : status}`);
   }
@@ -140,6 +130,24 @@ export class Wording {
     return party.deleted ? this.t('party.deleted') : this.written(party.displayName.replace(/\s+/g, ' '));
   }
 
+  /** Those that are there, on one line. */
+  list(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ');
+  }
+
+  offerTitle({ label, region }: Pick<Offer, 'label' | 'region'>): string {
+    return label ? this.written(label) : this.region(region);
+  }
+
+  sum({ kg, mad }: Sum): string {
+    return this.list(this.kg(kg), this.money(mad));
+  }
+
+  /** The other party, the kilos and the amount. */
+  orderLine(order: Order, role: Role | null): string {
+    return this.list(this.name(role === 'farmer' ? order.buyer : order.farmer), this.sum(sumOrders([order])));
+  }
+
   phone(e164: string): string {
     return this.inOrder(formatPhone(e164));
   }
@@ -148,41 +156,20 @@ export class Wording {
     return identifier.includes('@') ? this.inOrder(identifier) : this.phone(identifier);
   }
 
-  private formatted(date: Date, pattern: string): string {
-    return format(date, pattern, { locale: DATE_LOCALES[this.language] });
-  }
-
-  date(date: PlainDate): string {
-    return this.formatted(fromPlainDate(date), 'd MMMM yyyy');
-  }
-
-  month(instant: string): string {
-    return this.formatted(new Date(instant), 'MMMM yyyy');
-  }
-
-  time(instant: string | number): string {
-    const moment = new Date(instant);
-    const day = toPlainDate(moment);
-    return this.t('time.at', {
-      day: day === this.today ? this.t('time.today') : this.date(day),
-      time: this.formatted(moment, 'HH:mm'),
-    });
-  }
-
-  availability(from: PlainDate): string {
-    return from <= this.today
-      ? this.t('offer.availableNow')
-      : this.t('offer.availableOn', { date: this.date(from) });
-  }
-
   /** The coded reason in the reader's language, then the farmer's own words. */
-  rejection({ rejectCode, rejectNote, rejectRemainingKg }: Rejection): string {
+  rejection({
+    rejectCode,
+    rejectNote,
+    rejectRemainingKg,
+    rejectPriceMad,
+  }: Pick<Order, keyof Rejection | 'rejectPriceMad'>): string {
     const coded =
       rejectCode &&
       (isOneOf(REJECT_CODES, rejectCode)
         ? this.t(`rejectReasons.${rejectCode}`, { kg: this.kg(rejectRemainingKg ?? 0) })
         : this.t('unknown.reason'));
-    return [coded, rejectNote && this.written(rejectNote)].filter(Boolean).join('\n');
+    const price = rejectPriceMad && this.t('order.newPrice', { price: this.price(rejectPriceMad) });
+    return [coded, price, rejectNote && this.written(rejectNote)].filter(Boolean).join('\n');
   }
 
   /** A newer server may name a problem that this app has no words for; its English is shown then. */

@@ -1,4 +1,4 @@
-import type { NewOffer, NewOrder, Order, Role } from '@poultry-market/domain';
+import type { NewOffer, NewOrder, Role } from '@poultry-market/domain';
 import type { View } from '../copy/view';
 import type { WriteKind } from '../writes/kinds';
 import type { Write } from '../writes/write';
@@ -6,8 +6,7 @@ import type { Wording } from './wording';
 
 const SHARED_WORDS = {
   editOffer: 'changeOffer',
-  changePrice: 'changeOffer',
-  correctRemaining: 'changeOffer',
+  updateOffer: 'changeOffer',
   pauseOrResume: 'changeOffer',
   onboard: 'editProfile',
 } as const satisfies Partial<Record<WriteKind, string>>;
@@ -22,12 +21,6 @@ export function writeTitle({ kind, state, subject }: Write, { offers }: View, { 
   return t(`writes.${closed ? 'closeOffer' : key}.done`);
 }
 
-/** The other party, the kilos and the amount. */
-export function orderLine(order: Order, role: Role | null, words: Wording): string {
-  const other = role === 'farmer' ? order.buyer : order.farmer;
-  return `${words.name(other)} · ${words.kg(order.requestedKg)} · ${words.money(order.totalMad)}`;
-}
-
 /** What a write was about, for a user who has since moved on. */
 export function writeSubject(
   { kind, subject, body }: Write,
@@ -37,14 +30,13 @@ export function writeSubject(
 ): string | undefined {
   const order = view.orders.find(({ id }) => id === subject);
   const offer = view.offers.find(({ id }) => id === subject);
-  if (order) return orderLine(order, role, words);
+  if (order) return words.orderLine(order, role);
   if (kind === 'placeOrder')
     return [offer && words.name(offer.farmer), words.kg((body as NewOrder).requestedKg)]
       .filter(Boolean)
       .join(' · ');
   const terms = kind === 'postOffer' ? (body as NewOffer) : offer;
   return (
-    terms &&
-    `${words.region(terms.region)} · ${words.kg(terms.totalKg)} · ${words.price(terms.pricePerKgMad)}`
+    terms && `${words.offerTitle(terms)} · ${words.kg(terms.totalKg)} · ${words.price(terms.pricePerKgMad)}`
   );
 }

@@ -6,7 +6,7 @@ export const FONT_FAMILIES = { regular: 'PlexArabicRegular', heavy: 'PlexArabicB
  * figures are large already, and would break inside a word or a number; captions sit in the tab bar.
  */
 export const TEXT_SIZES = {
-  xs: { px: 13, leading: 1.6, maxScale: 1.25 },
+  tab: { px: 14, leading: 1.6, maxScale: 1.25 },
   sm: { px: 14, leading: 1.6, maxScale: 3 },
   base: { px: 16, leading: 1.6, maxScale: 3 },
   lg: { px: 18, leading: 1.6, maxScale: 1.5 },

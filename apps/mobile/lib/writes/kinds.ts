@@ -1,5 +1,6 @@
 import type {
   AcceptInput,
+  CompleteInput,
   NewOffer,
   NewOrder,
   OfferPatch,
@@ -13,15 +14,17 @@ import type {
 export interface Bodies {
   postOffer: NewOffer;
   editOffer: OfferPatch;
-  changePrice: OfferPatch;
-  correctRemaining: OfferPatch;
+  updateOffer: OfferPatch;
+  confirmOffer: undefined;
   pauseOrResume: OfferPatch;
   closeOffer: OfferPatch;
   placeOrder: NewOrder;
   accept: AcceptInput;
   reject: RejectInput;
   cancel: undefined;
-  complete: undefined;
+  complete: CompleteInput;
+  notCollected: CompleteInput;
+  correctWeight: CompleteInput;
   onboard: ProfileInput;
   editProfile: ProfilePatch;
   changePassword: PasswordChange;
@@ -49,8 +52,8 @@ const ORDER_ACTION = { method: 'POST', gives: 'orders', screen: '/order/:id' } a
 export const WRITES: Record<WriteKind, Route> = {
   postOffer: { method: 'POST', path: '/offers', gives: 'offers', screen: '/offer/new' },
   editOffer: { ...OFFER_CHANGE, screen: '/offer/:id/edit' },
-  changePrice: OFFER_CHANGE,
-  correctRemaining: OFFER_CHANGE,
+  updateOffer: OFFER_CHANGE,
+  confirmOffer: { ...OFFER_CHANGE, method: 'POST', path: '/offers/:id/confirm' },
   pauseOrResume: OFFER_CHANGE,
   closeOffer: OFFER_CHANGE,
   placeOrder: { method: 'POST', path: '/orders', gives: 'orders', screen: '/offer/:id/order' },
@@ -58,6 +61,8 @@ export const WRITES: Record<WriteKind, Route> = {
   reject: { ...ORDER_ACTION, path: '/orders/:id/reject' },
   cancel: { ...ORDER_ACTION, path: '/orders/:id/cancel' },
   complete: { ...ORDER_ACTION, path: '/orders/:id/complete' },
+  notCollected: { ...ORDER_ACTION, path: '/orders/:id/complete' },
+  correctWeight: { ...ORDER_ACTION, method: 'PUT', path: '/orders/:id/loaded-kg' },
   onboard: { method: 'PUT', path: '/me', gives: 'profile', screen: '/onboarding' },
   editProfile: { method: 'PATCH', path: '/me', gives: 'profile', screen: '/edit-profile' },
   changePassword: { method: 'PUT', path: '/me/password', screen: '/profile', secret: true },

@@ -6,11 +6,11 @@ import { Screen } from '@/components/ui/screen';
 import { useWords } from '@/context/language';
 
 export default function NewOfferRoute(): ReactElement {
-  const { from } = useLocalSearchParams<{ from?: string }>();
+  const { from, kg } = useLocalSearchParams<{ from?: string; kg?: string }>();
   const title = useWords().t('myOffers.new');
   return from ? (
-    <OfferScreen id={from} title={title}>
-      {(earlier) => <NewOfferForm earlier={earlier} />}
+    <OfferScreen form id={from} title={title}>
+      {(earlier) => <NewOfferForm earlier={kg ? { ...earlier, totalKg: Number(kg) || 0 } : earlier} />}
     </OfferScreen>
   ) : (
     <Screen title={title} back>

@@ -8,7 +8,7 @@ export default function EditOfferRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   return (
-    <OfferScreen id={id} title={useWords().t('offerForm.editTitle')}>
+    <OfferScreen form id={id} title={useWords().t('offerForm.editTitle')}>
       {(offer) => <EditOfferForm offer={offer} />}
     </OfferScreen>
   );

@@ -5,11 +5,11 @@ import { OfferScreen } from '@/components/offers/offer-screen';
 import { useWords } from '@/context/language';
 
 export default function OrderFormRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, again } = useLocalSearchParams<{ id: string; again?: string }>();
 
   return (
-    <OfferScreen id={id} title={useWords().t('orderForm.title')}>
-      {(offer) => <OrderForm offer={offer} />}
+    <OfferScreen form id={id} title={useWords().t('orderForm.title')}>
+      {(offer) => <OrderForm offer={offer} earlierId={again} />}
     </OfferScreen>
   );
 }
