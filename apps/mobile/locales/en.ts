@@ -1,4 +1,4 @@
-import { type ErrorCode, ERRORS, FIELD_PROBLEMS, REJECT_REASON_TEXT } from '@poultry-market/domain';
+import { type ErrorCode, ERRORS, PROBLEM_TEMPLATES, REJECT_REASON_TEXT } from '@poultry-market/domain';
 
 const errors = Object.fromEntries(
   Object.entries(ERRORS).map(([code, { message }]) => [code, message]),
@@ -41,9 +41,9 @@ export const en = {
     buyer_scale: "Buyer's scale",
   },
   weightClasses: {
-    light: 'Light: under 1.8 kg',
-    standard: 'Standard: 1.8 to 2.5 kg',
-    heavy: 'Heavy: over 2.5 kg',
+    light: 'Light: under {{low}} kg',
+    standard: 'Standard: {{low}} to {{high}} kg',
+    heavy: 'Heavy: over {{high}} kg',
   },
   offerStatuses: { active: 'Active', paused: 'Paused', closed: 'Closed' },
   orderStatuses: {
@@ -89,7 +89,7 @@ export const en = {
     createAccount: 'Create account',
     identifierHint: 'Example: 0612345678',
     password: 'Password',
-    passwordHint: 'At least 8 characters',
+    passwordHint: 'At least {{min}} characters',
     showPassword: 'Show what I typed',
     hidePassword: 'Hide what I typed',
     haveAccount: 'I already have an account',
@@ -495,6 +495,6 @@ export const en = {
     wait_other: 'Too many tries. Wait {{count, number}} minutes.',
   },
   rejectReasons: REJECT_REASON_TEXT,
-  problems: FIELD_PROBLEMS,
+  problems: PROBLEM_TEMPLATES,
   errors,
 } as const;

@@ -7,6 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <script>
+      // The key of context/theme.tsx. The app takes seconds to arrive, and must not be white until then.
+      if (localStorage.getItem('poultry-market.device.preference.theme') === 'dark')
+        document.documentElement.style.colorScheme = 'dark';
+    </script>
     <style>
       /* Screens scroll inside themselves, as on a phone. */
       html,
@@ -25,6 +30,7 @@
         gap: 12px;
         margin: auto;
         color: #117d39;
+        color: light-dark(#117d39, #22c55e);
         font: bold 24px sans-serif;
         text-align: center;
       }

@@ -52,7 +52,7 @@ export async function buildApp(database: Database, settings: AppSettings): Promi
   const { webDir } = settings;
   if (webDir !== undefined) {
     await app.register(async (site) => {
-      await site.register(pageHeaders);
+      await site.register(pageHeaders, { dir: webDir });
       await site.register(webBuild, { dir: webDir });
     });
   }

@@ -1,4 +1,4 @@
-import { loginBody, registerBody } from '@poultry-market/domain';
+import { LIMITS, loginBody, registerBody } from '@poultry-market/domain';
 import { type ReactElement, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -46,7 +46,7 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
           name="password"
           kind={newAccount ? 'newPassword' : 'password'}
           label={t('auth.password')}
-          hint={newAccount ? t('auth.passwordHint') : null}
+          hint={newAccount ? t('auth.passwordHint', { min: LIMITS.password.min }) : null}
           onSubmit={form.submit}
         />
         <Button

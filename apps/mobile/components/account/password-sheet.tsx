@@ -1,4 +1,4 @@
-import { passwordBody } from '@poultry-market/domain';
+import { LIMITS, passwordBody } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { KeyRound } from '@/components/ui/icons';
@@ -39,7 +39,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
         name="newPassword"
         kind="newPassword"
         label={t('password.new')}
-        hint={t('auth.passwordHint')}
+        hint={t('auth.passwordHint', { min: LIMITS.password.min })}
         onSubmit={form.submit}
       />
       <Text variant="secondary">{t('password.otherDevices')}</Text>

@@ -135,7 +135,7 @@ export function ScaleFilter({ filters, change, onClose }: FilterSheetProps): Rea
 export function WeightFilter({ filters, change, onClose }: FilterSheetProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const classes = WEIGHT_CLASSES.map((value) => ({ value, label: t(`weightClasses.${value}`) }));
+  const classes = WEIGHT_CLASSES.map((value) => ({ value, label: words.weightClass(value) }));
   const choices = useCountedChoices(
     { ...filters, minKg: undefined, maxKg: undefined },
     (weightClass) => ({ weightClass }),

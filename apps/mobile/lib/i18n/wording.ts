@@ -14,6 +14,7 @@ import {
   type Offer,
   type Order,
   type Party,
+  PROBLEM_RANGES,
   REGION_CODES,
   type RegionCode,
   REGIONS,
@@ -24,6 +25,8 @@ import {
   type ScaleType,
   type Sum,
   sumOrders,
+  WEIGHT_CLASS_RANGES,
+  type WeightClass,
   type WeightRange,
 } from '@poultry-market/domain';
 import { ApiError, NetworkError } from '@/lib/api/failures';
@@ -84,6 +87,11 @@ export class Wording extends TimeWording {
       return this.t('ranges.between', { low: this.weightFigure(minKg), high: this.weight(maxKg) });
     if (minKg) return this.t('ranges.atLeast', { low: this.weight(minKg) });
     return maxKg ? this.t('ranges.atMost', { high: this.weight(maxKg) }) : null;
+  }
+
+  weightClass(name: WeightClass): string {
+    const { minKg, maxKg } = WEIGHT_CLASS_RANGES.standard;
+    return this.t(`weightClasses.${name}`, { low: this.weightFigure(minKg), high: this.weightFigure(maxKg) });
   }
 
   market(summary: MarketSummary | null): string {
@@ -174,7 +182,9 @@ export class Wording extends TimeWording {
 
   /** A newer server may name a problem that this app has no words for; its English is shown then. */
   problem(keyOrMessage: string): string {
-    return isFieldProblem(keyOrMessage) ? this.t(`problems.${keyOrMessage}`) : keyOrMessage;
+    if (!isFieldProblem(keyOrMessage)) return keyOrMessage;
+    const { min = 0, max = 0 } = PROBLEM_RANGES[keyOrMessage] ?? {};
+    return this.t(`problems.${keyOrMessage}`, { min: this.number(min), max: this.number(max) });
   }
 
   failure(error: Error): string {

@@ -25,7 +25,7 @@ const displayName = trimmedText(LIMITS.displayName, 'name_length')
   .refine(hasVisibleCharacter, problem('name_length'))
   .meta(lengthBounds(LIMITS.displayName));
 
-const newPassword = storableText(LIMITS.password, 'password_length').meta({
+const newPassword = storableText(LIMITS.password, 'password_length', 'password_too_long').meta({
   ...lengthBounds(LIMITS.password),
   description: "Not a common password, nor the account's own phone or e-mail",
 });
@@ -33,7 +33,7 @@ const newPassword = storableText(LIMITS.password, 'password_length').meta({
 const existingPassword = z
   .string(problem('required'))
   .min(1)
-  .pipe(storableText({ ...LIMITS.password, min: 1 }, 'password_length'))
+  .pipe(storableText({ ...LIMITS.password, min: 1 }, 'password_too_long'))
   .meta({ maxLength: LIMITS.password.max });
 
 const role = z.enum(ROLES, problem('role_invalid'));

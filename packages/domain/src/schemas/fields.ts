@@ -45,11 +45,12 @@ export function lengthBounds({ min, max }: Range): { minLength: number; maxLengt
   return { minLength: min, maxLength: max };
 }
 
-export function storableText(length: Range, wrongLength: FieldProblem): z.ZodString {
+export function storableText(length: Range, wrongLength: FieldProblem, tooLong = wrongLength): z.ZodString {
   return z
     .string(problem('required'))
     .refine((text) => !UNSTORABLE.test(text), problem('text_invalid'))
-    .refine((text) => isWithin(Array.from(text).length, length), problem(wrongLength));
+    .refine((text) => Array.from(text).length >= length.min, problem(wrongLength))
+    .refine((text) => Array.from(text).length <= length.max, problem(tooLong));
 }
 
 export function trimmedText(length: Range, wrongLength: FieldProblem): z.ZodType<string, string> {
