@@ -187,17 +187,12 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     offers_many: '{{count, number}} عرضاً',
     offers_other: '{{count, number}} عرض',
     country: 'المغرب',
-    typical_zero: 'الثمن الرائج في {{place}}: {{price}} ({{count, number}} مربٍّ)',
-    typical_one: 'الثمن الرائج في {{place}}: {{price}} (مربٍّ واحد)',
-    typical_two: 'الثمن الرائج في {{place}}: {{price}} (مربيان)',
-    typical_few: 'الثمن الرائج في {{place}}: {{price}} ({{count, number}} مربين)',
-    typical_many: 'الثمن الرائج في {{place}}: {{price}} ({{count, number}} مربياً)',
-    typical_other: 'الثمن الرائج في {{place}}: {{price}} ({{count, number}} مربٍّ)',
+    typical: 'الثمن الرائج في {{place}}: {{price}}',
   },
   metrics: { quantity: 'الكمية', weight: 'كلغ للدجاجة', remaining: 'كلغ متبقية' },
   stock: {
     sold: 'بيع {{kg}} من {{total}}',
-    askedFor: 'مطلوب منها {{kg}}',
+    askedFor: 'مطلوب {{kg}}',
   },
   myOffers: {
     new: 'عرض جديد',
@@ -228,7 +223,6 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     regions_many: '{{count, number}} جهة',
     regions_other: '{{count, number}} جهة',
     also: 'أضف {{region}}',
-    needs: 'الكمية والتاريخ',
     needsTitle: 'ما تحتاجه شاحنتك',
     atLeast: 'على الأقل',
     readyBy: 'جاهز في أجل أقصاه',
@@ -236,6 +230,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     byDate: 'حتى {{date}}',
     ordered: 'طلبتَ منه',
     secured: 'قُبل طلبك',
+    needs: 'المزيد',
   },
   offer: {
     title: 'العرض',
@@ -370,6 +365,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     newPrice: 'الثمن الجديد: {{price}}',
     farmersNote: 'ملاحظة المربي',
     seePending: 'افتح طلبي الجديد',
+    sentAt: 'أُرسل: {{time}}',
   },
   orderActions: {
     accept: {
@@ -533,21 +529,17 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     weight_decimals: 'الوزن بالكيلو فيه رقمان بعد الفاصلة على الأكثر. مثال: 2,25',
     weight_unreadable: 'اكتب وزناً واحداً بالكيلو. مثال: 2,2',
     weight_order: 'الوزن الأعلى أقل من الوزن الأدنى',
-
     kg_whole: 'اكتب الكمية بالكيلو بدون فاصلة. مثال: 3500',
     kg_unreadable: 'اكتب كمية واحدة بالكيلو. مثال: 3500',
     over_remaining: 'هذا أكثر من الكمية المتبقية',
-
     date_invalid: 'اختر تاريخاً صحيحاً',
     date_range: 'اختر تاريخاً لا يبعد عن اليوم بأكثر من سنة',
     region_invalid: 'اختر الجهة',
     scale_invalid: 'اختر نوع الميزان',
     role_invalid: 'اختر مربي الدواجن أو تاجر الجملة',
-
     text_invalid: 'في هذا النص رمز لا يمكن حفظه',
     phone_invalid: 'اكتب رقم هاتف مغربي. مثال: 0612345678',
     identifier_invalid: 'اكتب رقم هاتف مغربي أو بريداً إلكترونياً',
-
     below_sold: 'لا يمكن أن تقل الكمية الإجمالية عما تم بيعه',
     pickup_invalid: 'اختر الليلة والساعة',
     pickup_past: 'هذا الوقت فات. اختر وقتاً لاحقاً.',

@@ -189,8 +189,7 @@ export const en = {
     offers_one: '{{count, number}} offer',
     offers_other: '{{count, number}} offers',
     country: 'Morocco',
-    typical_one: 'Typical price, {{place}}: {{price}} ({{count, number}} farmer)',
-    typical_other: 'Typical price, {{place}}: {{price}} ({{count, number}} farmers)',
+    typical: 'Typical price, {{place}}: {{price}}',
   },
   metrics: { quantity: 'Quantity', weight: 'kg a bird', remaining: 'kg left' },
   stock: {
@@ -222,7 +221,6 @@ export const en = {
     regions_one: '{{count, number}} region',
     regions_other: '{{count, number}} regions',
     also: 'Also {{region}}',
-    needs: 'Kilos and date',
     needsTitle: 'What your truck needs',
     atLeast: 'At least',
     readyBy: 'Ready by',
@@ -230,6 +228,7 @@ export const en = {
     byDate: 'By {{date}}',
     ordered: 'You ordered',
     secured: 'Your deal',
+    needs: 'More',
   },
   offer: {
     title: 'Offer',
@@ -345,6 +344,7 @@ export const en = {
     newPrice: 'New price: {{price}}',
     farmersNote: "Farmer's note",
     seePending: 'See my new order',
+    sentAt: 'Sent: {{time}}',
   },
   orderActions: {
     accept: {

@@ -190,9 +190,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     offers_many: "{{count, number}} d'offres",
     offers_other: '{{count, number}} offres',
     country: 'Maroc',
-    typical_one: 'Prix courant, {{place}}\u00a0: {{price}} ({{count, number}} éleveur)',
-    typical_many: 'Prix courant, {{place}}\u00a0: {{price}} ({{count, number}} éleveurs)',
-    typical_other: 'Prix courant, {{place}}\u00a0: {{price}} ({{count, number}} éleveurs)',
+    typical: 'Prix courant, {{place}}\u00a0: {{price}}',
   },
   metrics: { quantity: 'Quantité', weight: 'kg/sujet', remaining: 'kg restants' },
   stock: {
@@ -229,7 +227,6 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     regions_many: '{{count, number}} régions',
     regions_other: '{{count, number}} régions',
     also: 'Aussi {{region}}',
-    needs: 'Kilos et date',
     needsTitle: "Ce qu'il faut à votre camion",
     atLeast: 'Au moins',
     readyBy: 'Prêt au plus tard',
@@ -237,6 +234,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     byDate: 'Pour le {{date}}',
     ordered: 'Demandée',
     secured: 'Acceptée',
+    needs: 'Plus',
   },
   offer: {
     title: 'Offre',
@@ -360,6 +358,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     newPrice: 'Nouveau prix\u00a0: {{price}}',
     farmersNote: "Remarque de l'éleveur",
     seePending: 'Voir ma nouvelle commande',
+    sentAt: 'Envoyée\u00a0: {{time}}',
   },
   orderActions: {
     accept: {
@@ -529,21 +528,17 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     weight_decimals: 'Un poids en kg a 2 décimales au plus. Exemple\u00a0: 2,25',
     weight_unreadable: 'Saisissez un seul poids, en kg. Exemple\u00a0: 2,2',
     weight_order: 'Le poids maximal est inférieur au minimal',
-
     kg_whole: 'Saisissez des kg entiers, sans décimales. Exemple\u00a0: 3500',
     kg_unreadable: 'Saisissez une seule quantité, en kg. Exemple\u00a0: 3500',
     over_remaining: "C'est plus que les kg restants",
-
     date_invalid: 'Choisissez une date valide',
     date_range: "Choisissez une date à moins d'un an d'aujourd'hui",
     region_invalid: 'Choisissez une région',
     scale_invalid: 'Choisissez un mode de pesée',
     role_invalid: 'Choisissez éleveur ou grossiste',
-
     text_invalid: 'Ce texte contient un caractère impossible à enregistrer',
     phone_invalid: 'Saisissez un numéro marocain. Exemple\u00a0: 0612345678',
     identifier_invalid: 'Saisissez un numéro marocain ou une adresse e-mail',
-
     below_sold: 'Le total ne peut pas être inférieur à ce qui est déjà vendu',
     pickup_invalid: 'Choisissez une nuit et une heure',
     pickup_past: 'Cette heure est passée. Choisissez plus tard.',

@@ -42,13 +42,13 @@ export function FilterBar({ filters, change, narrowed, clear }: BrowseControls):
         {chip('region')}
         {chip('weight')}
         {chip('scale')}
+        {chip('needs')}
         <Chip
           subject={t('browse.sort')}
           label={t(`browse.sorts.${filters.sort}`)}
           icon={ArrowUpDown}
           onPress={() => change({ sort: filters.sort === 'newest' ? 'price' : 'newest' })}
         />
-        {chip('needs')}
       </ScrollView>
       {narrowed && <IconButton label={t('browse.clear')} icon={X} onPress={clear} />}
       {OpenSheet && <OpenSheet filters={filters} change={change} onClose={() => setOpen(null)} />}

@@ -2,7 +2,7 @@ import { isOneOf, REGION_CODES, typicalPriceIn } from '@poultry-market/domain';
 import { useWords } from '@/context/language';
 import { useGroups } from '@/hooks/offers/use-groups';
 
-/** What other farmers are asking, and how many stand behind the figure. */
+/** What other farmers are asking. */
 export function useMarketHint(region: string): string | null {
   const words = useWords();
   const prices = useGroups()?.typicalPrices;
@@ -11,6 +11,5 @@ export function useMarketHint(region: string): string | null {
   return words.t('market.typical', {
     place: typical.region ? words.region(typical.region) : words.t('market.country'),
     price: words.price(typical.priceMad),
-    count: typical.farmers,
   });
 }

@@ -25,7 +25,7 @@ export function MyOffers(): ReactElement {
   const hasPosted = OFFER_STATUSES.some((each) => counts?.[each]);
 
   const header = (
-    <View className="gap-2 pb-1">
+    <View className="gap-2 py-1">
       <Button writes icon={Plus} label={t('myOffers.new')} onPress={() => router.navigate('/offer/new')} />
       <ConnectHint />
     </View>

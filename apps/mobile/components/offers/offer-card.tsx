@@ -7,6 +7,7 @@ import {
 } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { OrderBadge } from '@/components/orders/order-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -105,7 +106,7 @@ export const MyOfferCard = memo(function MyOfferCard({ item: offer }: { item: Of
     <Button
       writes
       compact
-      variant="tinted"
+      variant="outline"
       icon={Pencil}
       label={t('offer.update')}
       onPress={() => openSheet('update', offer.id)}
@@ -120,7 +121,9 @@ export const MyOfferCard = memo(function MyOfferCard({ item: offer }: { item: Of
   return (
     <ListCard onPress={open(offer)} footer={footer}>
       <OfferTitle offer={offer} aside={badge} />
-      <OfferMetrics offer={offer} />
+      <View className="pb-1">
+        <OfferMetrics offer={offer} />
+      </View>
     </ListCard>
   );
 });

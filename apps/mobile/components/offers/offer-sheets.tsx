@@ -159,13 +159,13 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
       )}
       {isLockedByOrders(count) && (
         <Notice tone="warning" title={t('offer.pendingOrders', { count })} text={t('offer.changeRejects')}>
-          <PendingLines offerId={offer.id} />
           <Button
             variant="outline"
             label={t('offer.answerFirst')}
             disabled={form.locked}
             onPress={answerFirst}
           />
+          <PendingLines offerId={offer.id} />
         </Notice>
       )}
     </ConfirmSheet>

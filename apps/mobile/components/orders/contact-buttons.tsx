@@ -20,7 +20,7 @@ export function ContactButtons({ phone, onCard }: { phone: string; onCard?: bool
         <Button {...call} compact variant="tinted" shortLabel={t('order.callShort')} />
       ) : (
         <Row>
-          <Button {...call} />
+          <Button {...call} shortLabel={number} />
           <Button
             variant="tinted"
             icon={MessageCircle}

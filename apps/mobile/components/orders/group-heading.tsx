@@ -19,7 +19,7 @@ export function GroupHeading({ title, datedTitle = title, deals = [] }: GroupHea
   const words = useWords();
   const { role } = useTrader();
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center">
+    <View className="flex-row flex-wrap items-center py-1">
       <View className="flex-1">
         <Text variant="strong" role="heading" aria-level={2}>
           {title}

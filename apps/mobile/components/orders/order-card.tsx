@@ -1,5 +1,4 @@
 import {
-  closedAt,
   dealKg,
   dealMad,
   fitsStock,
@@ -48,15 +47,24 @@ function Footer({ order, selling }: { order: Order; selling: boolean }): ReactEl
   const words = useWords();
   const { t } = words;
   const now = useNow();
+  const listed = use(ListedStatus);
   const pending = order.status === 'pending';
-  const phone = order.status === 'accepted' ? (selling ? order.buyer : order.farmer).phone : null;
-  const time = words.shortTime(order.status === 'accepted' ? order.createdAt : closedAt(order));
+  const accepted = order.status === 'accepted';
+  const phone = accepted ? (selling ? order.buyer : order.farmer).phone : null;
+  const sent = words.shortTime(order.createdAt);
   const waited = pending && words.waited(order.createdAt, now);
+  const text = waited ? [sent, waited].join(selling ? '\n' : ' · ') : t('order.sentAt', { time: sent });
   return (
     <>
-      <CardFooter text={selling && waited ? `${time}\n${waited}` : words.list(time, waited)}>
+      <CardFooter
+        text={text}
+        lead={accepted && order.pickupAt ? words.pickup(order.pickupAt, now) : undefined}
+      >
         {selling && pending && <CardActions order={order} names={actionsOn(order, 'farmer', now)} />}
         {phone !== null && <ContactButtons phone={phone} onCard />}
+        {(order.status !== listed || isNotCollected(order)) && (
+          <OrderBadge status={order.status} loadedKg={order.loadedKg} />
+        )}
       </CardFooter>
       {selling && isOverdue(order, now) && (
         <CardFooter text={t('order.howDidItEnd')} asking>
@@ -74,20 +82,18 @@ export const OrderCard = memo(function OrderCard({ item: order }: { item: Order 
   const selling = useTrader().role === 'farmer';
   const { offer, status, pickupAt, message } = order;
   const notCollected = isNotCollected(order);
-  const shown = notCollected ? { ...order, loadedKg: null, dueMad: null } : order;
   // A farmer's offers share a region, so without a label the birds' weight tells them apart.
   const batch =
     selling && !offer.label
       ? t('order.birdWeight', { kg: words.weight(offer.avgWeightKg) })
       : words.offerTitle(offer);
-  const open = status === 'pending' || status === 'accepted';
   const trouble =
     status === 'pending' && !fitsStock(order.requestedKg, offer)
       ? t('rejectReasons.not_enough_left', { kg: words.kg(offer.remainingKg) })
       : words.rejection(order);
   const aside = words.list(
-    open && pickupAt && words.pickup(pickupAt, now),
-    shown.loadedKg !== null && t('order.orderedWas', { kg: words.kg(order.requestedKg) }),
+    status === 'pending' && pickupAt && words.pickup(pickupAt, now),
+    order.loadedKg !== null && t('order.orderedWas', { kg: words.kg(order.requestedKg) }),
     message && words.written(message.replace(/\s+/g, ' ')),
   );
   return (
@@ -104,13 +110,10 @@ export const OrderCard = memo(function OrderCard({ item: order }: { item: Order 
           wide
           deciding
           fill={notCollected || status === 'rejected' || status === 'cancelled' ? 'muted' : 'tinted'}
-          figure={words.kg(dealKg(shown))}
-          caption={words.money(dealMad(shown))}
+          figure={words.kg(dealKg(order))}
+          caption={words.money(dealMad(order))}
         />
       </View>
-      {(status !== use(ListedStatus) || notCollected) && (
-        <OrderBadge status={status} loadedKg={order.loadedKg} />
-      )}
       {trouble !== '' && (
         <Text variant="label" color="danger">
           {trouble}

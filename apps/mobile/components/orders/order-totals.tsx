@@ -12,7 +12,7 @@ export function OrderTotals({ order }: { order: Totals }): ReactElement {
   const { t } = words;
   const { requestedKg, loadedKg, dueMad } = order;
   const price = words.price(order.unitPriceMad);
-  return loadedKg && dueMad ? (
+  return loadedKg != null && dueMad ? (
     <TotalsPanel>
       <BigFigure
         compact

@@ -67,7 +67,7 @@ export function WeighingSheet(props: OrderSheetProps): ReactElement {
   return (
     <OrderQuestion
       {...props}
-      order={{ ...order, loadedKg: loadedKg || null, dueMad }}
+      order={{ ...order, loadedKg, dueMad }}
       confirmLabel={questioned ? t('weighing.confirmFar', { kg: words.kg(loadedKg) }) : undefined}
       submission={form}
       dirty={form.dirty}

@@ -40,22 +40,24 @@ export function ListCard({ onPress, footer, children }: ListCardProps): ReactEle
   );
 }
 
+interface CardFooterProps extends PropsWithChildren {
+  text: string;
+  /** A first line, in bold. */
+  lead?: string;
+  asking?: boolean;
+}
+
 /** A line or two of a card, with its buttons beside them while they fit. */
-export function CardFooter({
-  text,
-  asking,
-  children,
-}: PropsWithChildren<{ text: string; asking?: boolean }>): ReactElement {
+export function CardFooter({ text, lead, asking, children }: CardFooterProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2">
-      <Text
-        variant={asking ? 'label' : 'secondary'}
-        color={asking ? 'warning' : undefined}
-        className="shrink grow basis-[6rem]"
-      >
-        {text}
-      </Text>
-      {children}
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+      <View className="shrink grow basis-[6rem]">
+        {!!lead && <Text variant="strong">{lead}</Text>}
+        <Text variant={asking ? 'label' : 'secondary'} color={asking ? 'warning' : undefined}>
+          {text}
+        </Text>
+      </View>
+      <View className="max-w-full flex-row flex-wrap justify-end gap-2">{children}</View>
     </View>
   );
 }
