@@ -4,7 +4,7 @@ import { decideDeparture } from './account-rules';
 it("closes a deleted farmer's offers, erases their words, and tells the buyers", () => {
   const scope = { farmerId: 'user' };
   expect(decideDeparture('user', 'farmer')).toMatchObject({
-    offers: [{ scope, change: { status: 'closed', note: null } }],
+    offers: [{ scope, change: { status: 'closed', note: null, label: null } }],
     orders: [
       {
         scope,

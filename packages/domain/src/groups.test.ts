@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { summariseGroups } from './groups';
+import { summariseGroups, typicalPriceIn } from './groups';
 import type { Group } from './schemas/shapes';
 
 const base = { region: 'MA-09', scaleType: 'farm_scale', weightClass: 'standard', remainingKg: 900 } as const;
@@ -11,7 +11,7 @@ const groups: Group[] = [
 
 it('adds up the groups that match, comparing prices as amounts and not as text', () => {
   expect(summariseGroups(groups, {})).toEqual({ offers: 9, minPriceMad: '9.50', maxPriceMad: '100.00' });
-  expect(summariseGroups(groups, { region: undefined, weightClass: 'standard' })).toEqual({
+  expect(summariseGroups(groups, { regions: undefined, weightClass: 'standard' })).toEqual({
     offers: 6,
     minPriceMad: '9.50',
     maxPriceMad: '16.00',
@@ -19,6 +19,15 @@ it('adds up the groups that match, comparing prices as amounts and not as text',
 });
 
 it('gives null unless one group matches every part of the filter', () => {
-  expect(summariseGroups(groups, { region: 'MA-06', weightClass: 'heavy' })).toBeNull();
+  expect(summariseGroups(groups, { regions: ['MA-06', 'MA-01'], weightClass: 'heavy' })).toBeNull();
   expect(summariseGroups(groups, { scaleType: 'buyer_scale' })).toBeNull();
+});
+
+it("gives the region's typical price from three farmers up, and otherwise the country's", () => {
+  const sound = { region: 'MA-06', priceMad: '15.00', farmers: 3 } as const;
+  const thin = { region: 'MA-09', priceMad: '5.00', farmers: 2 } as const;
+  const country = { region: null, priceMad: '14.50', farmers: 5 };
+  expect(typicalPriceIn([country, sound, thin], 'MA-06')).toBe(sound);
+  expect(typicalPriceIn([country, sound, thin], 'MA-09')).toBe(country);
+  expect(typicalPriceIn([thin, { ...thin, region: null }], 'MA-09')).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { changedTerms, decideNewOffer, decideOfferChange } from './offer-rules';
+import { changedTerms, decideConfirmation, decideNewOffer, decideOfferChange } from './offer-rules';
 import type { OfferState } from './outcomes';
 import type { NewOffer, OfferPatch } from './schemas/offers';
 
@@ -12,8 +12,15 @@ const posted: NewOffer = {
   region: 'MA-09',
   availableFrom: TODAY,
   note: 'Ross 308',
+  label: 'House 1',
 };
-const partlySold: OfferState = { ...posted, remainingKg: 2000, status: 'active', termsVersion: 1 };
+const partlySold: OfferState = {
+  ...posted,
+  remainingKg: 2000,
+  excessKg: 0,
+  status: 'active',
+  termsVersion: 1,
+};
 const ids = { id: 'offer', farmerId: 'farmer' };
 const TERM_CHANGES: OfferPatch[] = [
   { pricePerKgMad: '14.51' },
@@ -27,7 +34,7 @@ function edit(patch: OfferPatch, pendingOrders = 0, offer = partlySold) {
   return decideOfferChange({ ...offer, ...ids }, pendingOrders, patch, TODAY);
 }
 
-function becomes(fields: Partial<OfferState>, rejectCode?: string) {
+function becomes(fields: Partial<OfferState>, rejectCode?: string, confirms = true) {
   const scope = { offerId: ids.id };
   const rejection = {
     scope,
@@ -36,8 +43,11 @@ function becomes(fields: Partial<OfferState>, rejectCode?: string) {
     event: 'rejected',
     notice: { type: 'order_rejected', to: 'wholesaler' },
   };
-  const offers = [{ scope, change: { ...partlySold, ...fields } }];
-  return { ok: true, value: { offers, orders: rejectCode ? [rejection] : [] } };
+  const { excessKg, ...change } = { ...partlySold, ...fields };
+  return {
+    ok: true,
+    value: { offers: [{ scope, change, confirms }], orders: rejectCode ? [rejection] : [] },
+  };
 }
 
 describe('a new offer', () => {
@@ -111,7 +121,10 @@ describe('correcting what remains', () => {
 describe('with pending orders', () => {
   it.each<OfferPatch>([
     ...TERM_CHANGES,
+    { label: null },
     { totalKg: 3001 },
+    { totalKg: 3001, rejectAtMost: 1 },
+    { totalKg: 3001, rejectPending: true, rejectAtMost: 0 },
     { totalKg: 999 },
     { remainingKg: 1999 },
     { totalKg: 50, status: 'closed' },
@@ -119,15 +132,41 @@ describe('with pending orders', () => {
     expect(edit(patch, 1)).toEqual({ ok: false, code: 'offer_has_pending_orders' });
   });
 
-  it.each<OfferPatch>([{ note: null }, { availableFrom: '2027-01-09' }, { status: 'paused' }])(
+  it.each<OfferPatch>([{ note: null }, { status: 'paused' }])(
     '%j is allowed beside unchanged fields',
     (patch) => {
-      expect(edit({ ...posted, ...patch }, 1)).toEqual(becomes(patch));
+      expect(edit({ ...posted, ...patch }, 1)).toEqual(becomes(patch, undefined, 'note' in patch));
     },
   );
 
   it('closing rejects them', () => {
-    expect(edit({ status: 'closed' }, 2)).toEqual(becomes({ status: 'closed' }, 'offer_closed'));
+    expect(edit({ status: 'closed' }, 2)).toEqual(becomes({ status: 'closed' }, 'offer_closed', false));
+  });
+
+  it('rejectPending rejects them with the new price, or else as changed terms', () => {
+    const rejections = [{ pricePerKgMad: '15.00' }, { label: null }].map((patch) =>
+      edit({ ...patch, rejectPending: true, rejectAtMost: 2 }, 2),
+    );
+    expect(rejections).toMatchObject([
+      {
+        value: {
+          orders: [{ from: 'pending', change: { rejectCode: 'price_moved', rejectPriceMad: '15.00' } }],
+        },
+      },
+      { value: { orders: [{ from: 'pending', change: { rejectCode: 'terms_changed' } }] } },
+    ]);
+  });
+
+  it('a new date is told to their buyers, and to those of accepted orders', () => {
+    const told = { notice: { type: 'order_date_moved' }, news: { availableFrom: '2027-01-09' } };
+    expect(edit(told.news, 1)).toMatchObject({
+      value: {
+        orders: [
+          { ...told, from: 'pending' },
+          { ...told, from: 'accepted' },
+        ],
+      },
+    });
   });
 });
 
@@ -146,4 +185,13 @@ it('refuses a far date before any conflict, unless the offer already has it', ()
   const availableFrom = '2020-01-01';
   expect(edit({ availableFrom }, 0, { ...partlySold, status: 'closed' })).toEqual(BAD_DATE);
   expect(edit({ availableFrom, note: null }, 0, { ...partlySold, availableFrom }).ok).toBe(true);
+});
+
+it('resuming and confirming restart the age of an offer that is not closed', () => {
+  expect(edit({ status: 'active' }, 0, { ...partlySold, status: 'paused' })).toEqual(becomes({}));
+  expect(decideConfirmation({ ...ids, status: 'paused' })).toEqual({
+    ok: true,
+    value: { offers: [{ scope: { offerId: ids.id }, change: {}, confirms: true }], orders: [] },
+  });
+  expect(decideConfirmation({ ...ids, status: 'closed' })).toEqual({ ok: false, code: 'offer_closed' });
 });

@@ -3,16 +3,20 @@ import {
   availableActions,
   decideOrderAction,
   decidePlacement,
+  decideWeighing,
   hasTakenEffect,
   ORDER_ACTIONS,
 } from './order-rules';
 import { ORDER_STATUSES, type OrderStatus, ROLES } from './vocabulary';
 
+const NOW = Date.parse('2027-01-06T23:00:00Z');
 const terms = { avgWeightKg: '2.20', scaleType: 'farm_scale', region: 'MA-09' } as const;
 const offer = {
   ...terms,
   id: 'offer',
   farmerId: 'farmer',
+  totalKg: 3000,
+  soldKg: 1000,
   remainingKg: 2000,
   status: 'active',
   termsVersion: 3,
@@ -24,6 +28,9 @@ const orderOf = (requestedKg: number, status: OrderStatus = 'pending') => ({
   offerId: 'offer',
   status,
   requestedKg,
+  unitPriceMad: '14.50',
+  loadedKg: null,
+  completedAt: status === 'completed' ? '2027-01-05T02:00:00.000Z' : null,
 });
 
 function moves(from: string, to: string, notice?: { type: string; to: string }, details = {}) {
@@ -33,7 +40,7 @@ function moves(from: string, to: string, notice?: { type: string; to: string }, 
 const ACCEPTED = moves('pending', 'accepted', { type: 'order_accepted', to: 'wholesaler' });
 const rejected = (details: object) =>
   moves('pending', 'rejected', { type: 'order_rejected', to: 'wholesaler' }, details);
-const stockBecomes = (change: object) => [{ scope: { offerId: 'offer' }, change }];
+const stockBecomes = (change: object) => [{ scope: { offerId: 'offer' }, change, confirms: true }];
 
 describe('the transitions', () => {
   const ALLOWED: Record<string, object> = {
@@ -127,9 +134,55 @@ it('rejects or cancels an order that no longer fits', () => {
 });
 
 it('completes a deal on a sold-out offer without selling it out again', () => {
-  expect(decideOrderAction('complete', 'farmer', orderOf(5, 'accepted'), { remainingKg: 0 })).toEqual({
+  expect(
+    decideOrderAction('complete', 'farmer', orderOf(5, 'accepted'), { ...offer, remainingKg: 0 }),
+  ).toEqual({
     ok: true,
     value: { orders: [moves('accepted', 'completed')] },
+  });
+});
+
+describe('weighing', () => {
+  const completed = orderOf(1000, 'completed');
+  const load = { loadedKg: 1043, dueMad: '15123.50' };
+  const told = {
+    scope: { orderId: 'order' },
+    notice: { type: 'order_weighed', to: 'wholesaler' },
+    news: load,
+  };
+  const offers = [{ scope: { offerId: 'offer' }, change: { remainingKg: 1957, excessKg: 0 } }];
+
+  it('on completing is one event, and a correction is another', () => {
+    expect(
+      decideOrderAction('complete', 'farmer', orderOf(1000, 'accepted'), offer, { loadedKg: 1043 }),
+    ).toEqual({
+      ok: true,
+      value: { offers, orders: [{ ...moves('accepted', 'completed', told.notice, load), ...told }] },
+    });
+    expect(decideWeighing(completed, offer, 1043, NOW)).toEqual({
+      ok: true,
+      value: { offers, orders: [{ ...told, event: 'weighed', change: load }] },
+    });
+  });
+
+  it('past the total keeps the excess, and sells out', () => {
+    expect(
+      decideWeighing(completed, { totalKg: 1020, soldKg: 1000, remainingKg: 20 }, 1043, NOW),
+    ).toMatchObject({
+      value: {
+        offers: [{ change: { remainingKg: 0, excessKg: 23, status: 'closed' } }],
+        orders: [told, { from: 'pending', change: { rejectCode: 'sold_out' } }],
+      },
+    });
+  });
+
+  it('refuses a figure out of range, then a late one, and passes over the same again', () => {
+    const [weighed, late] = [{ ...completed, loadedKg: 0 }, NOW + 4 * 3_600_000];
+    expect(decideWeighing(weighed, offer, 2101, late)).toMatchObject({
+      fields: { loadedKg: 'loaded_range' },
+    });
+    expect(decideWeighing(weighed, offer, 0, late)).toEqual({ ok: false, code: 'invalid_transition' });
+    expect(decideWeighing(weighed, offer, 0, NOW)).toEqual({ ok: true, value: {} });
   });
 });
 
@@ -146,8 +199,9 @@ describe('placing an order', () => {
       unitPriceMad: '14.50',
       totalMad: '29000.00',
       orderedAvailableFrom: '2027-01-08',
+      pickupAt: null,
     };
-    expect(decidePlacement(offer, { ...request, termsVersion }, false)).toEqual({
+    expect(decidePlacement(offer, { ...request, termsVersion }, false, NOW)).toEqual({
       ok: true,
       value: { placed: { order, event: 'placed', notice: { type: 'order_created', to: 'farmer' } } },
     });
@@ -155,7 +209,7 @@ describe('placing an order', () => {
 
   it('holds to the date that the buyer saw, if they say', () => {
     const seeing = (availableFrom: string | null, hasPending = false) =>
-      decidePlacement(offer, { ...request, availableFrom }, hasPending);
+      decidePlacement(offer, { ...request, availableFrom }, hasPending, NOW);
     expect([seeing(offer.availableFrom).ok, seeing(null).ok]).toEqual([true, true]);
     expect(seeing('2027-01-07', true)).toEqual({ ok: false, code: 'offer_changed' });
   });
@@ -172,6 +226,7 @@ describe('placing an order', () => {
       { ...offer, status },
       { ...request, requestedKg: 2001, termsVersion },
       hasPending,
+      NOW,
     );
     expect(decision).toEqual({ ok: false, code });
   });

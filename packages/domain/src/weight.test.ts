@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { estimateBirds, weightClassOf } from './weight';
+import { estimateBirds, kilosOfBirds, weightClassOf } from './weight';
 
 it.each([
   ['0.50', 'light'],
@@ -19,4 +19,10 @@ it.each([
   [0, '2.20', 0],
 ])('%i kg of %s kg birds is about %i', (kg, weight, birds) => {
   expect(estimateBirds(kg, weight)).toBe(birds);
+});
+
+it('weighs birds to the nearest kilo', () => {
+  expect([kilosOfBirds(1500, '2.20'), kilosOfBirds(50, '1.15'), kilosOfBirds(3, '2.10')]).toEqual([
+    3300, 58, 6,
+  ]);
 });

@@ -62,6 +62,16 @@ end $$`;
 const set = (table: string, row: string, change: string) =>
   [row, `update ${table} set ${change} where id = @${row}`] as const;
 
+/** The deal with a deleted buyer, weighed 4 kg heavy and corrected to 10 kg light. */
+const WEIGHED = `
+  update orders set loaded_kg = 90, due_mad = 1305 where id = @completed;
+  update order_events set loaded_kg = 104 where type = 'completed';
+  insert into order_events (order_id, position, type, loaded_kg) values (@completed, 3, 'weighed', 90);
+  update offers set remaining_kg = 110 where id = @open;`;
+const afterWeighing = (row: string, sql: string) => [row, WEIGHED + sql] as const;
+const pauseNotice = (user: string) =>
+  `insert into notifications (user_id, offer_id, type) values (@${user}, @open, 'offer_paused')`;
+
 const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['stock', ...set('offers', 'open', 'remaining_kg = 101')],
   ['stock', ...set('offers', 'closed', 'remaining_kg = 299')],
@@ -81,6 +91,34 @@ const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['rejection reason', ...set('orders', 'accepted', "reject_note = 'No'")],
   ['rejection reason', ...set('orders', 'rejected', "reject_code = 'sold_out'")],
   ['rejection reason', ...set('orders', 'pending', "status = 'rejected', reject_code = 'offer_closed'")],
+  ['rejection reason', ...set('orders', 'rejected', "reject_code = 'terms_changed', reject_price_mad = 15")],
+  ['rejection reason', ...set('orders', 'rejected', "reject_code = 'price_moved', reject_price_mad = 14.5")],
+  ['stock', ...afterWeighing('open', 'update offers set remaining_kg = 100 where id = @open')],
+  ['stock', ...afterWeighing('open', 'update offers set remaining_kg = 115, excess_kg = 5 where id = @open')],
+  ['oversold', ...set('offers', 'open', 'total_kg = 150, remaining_kg = 0, excess_kg = 50')],
+  ['weighed load', ...afterWeighing('completed', 'update orders set due_mad = 1450 where id = @completed')],
+  ['weighed load', ...set('orders', 'accepted', 'loaded_kg = 100, due_mad = 1450')],
+  ['weighed load', ...set('orders', 'completed', 'loaded_kg = 301, due_mad = 4364.5')],
+  ['weighing history', ...afterWeighing('completed', "delete from order_events where type = 'weighed'")],
+  [
+    'late weighing',
+    ...afterWeighing(
+      'completed',
+      "update orders set completed_at = now() - interval '50 hours' where id = @completed",
+    ),
+  ],
+  ['order history', 'accepted', "insert into order_events values (@accepted, 2, 'weighed')"],
+  ['pickup', ...set('orders', 'pending', "pickup_at = now() - interval '2 days'")],
+  [
+    'missing notification',
+    ...afterWeighing('completed', 'update orders set buyer_id = @buyer where id = @completed'),
+  ],
+  ['stray notification', 'accepted', notify("(@buyer, @accepted, 'order_weighed')")],
+  ['stray notification', 'farmer', notify("(@farmer, @pending, 'order_date_moved')")],
+  ['stray notification', 'buyer', pauseNotice('buyer')],
+  ['notification contents', 'pending', notify("(@buyer, @pending, 'order_date_moved')")],
+  ['notification contents', 'accepted', notify("(@buyer, @accepted, 'order_weighed')")],
+  ['erasure', ...set('offers', 'closed', "label = 'House 2'")],
   ['offer owner', ...set('offers', 'open', 'farmer_id = @buyer')],
   ['order buyer', ...set('orders', 'pending', 'buyer_id = gen_random_uuid()')],
   ['order offer', ...set('orders', 'pending', 'farmer_id = @goneFarmer')],
@@ -154,6 +192,11 @@ it('finds nothing in a sound market, on either database', async () => {
   expect(await auditDatabase(database)).toEqual([]);
   expect(await auditDatabase(embedded)).toEqual([]);
   await embedded.close();
+});
+
+it('finds nothing in a weighed load or a paused offer', async () => {
+  await run(WEIGHED + pauseNotice('farmer'));
+  expect(await auditDatabase(database)).toEqual([]);
 });
 
 it.each(DAMAGE)('reports "%s" naming the row "%s" after: %s', async (rule, row, sql) => {

@@ -46,7 +46,7 @@ onBothDatabases((server) => {
       ['7 letters', 'kx3v9qp', 'password_length'],
       ['8 letters', 'kx3v9qpz', undefined],
       ['128 code points', `abc${'🐔'.repeat(125)}`, undefined],
-      ['129 code points', `abc${'🐔'.repeat(126)}`, 'password_length'],
+      ['129 code points', `abc${'🐔'.repeat(126)}`, 'password_too_long'],
       ['one letter, too many times to be common', 'x'.repeat(64), undefined],
       ['a common word', 'Password', 'password_common'],
       ['a run of digits', '123456789', 'password_common'],

@@ -12,7 +12,7 @@ import { answerOf, ok, orderIn, type Trader, UNKNOWN_ID } from '../support/trade
 
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
-/** Mostly alike, so that a filter for the rare ones outruns Browse's walk in order. */
+/** Mostly alike, so that a filter for the rare ones has far to read. */
 const SEED_OFFERS = `
   insert into offers (farmer_id, avg_weight_kg, total_kg, remaining_kg, scale_type, price_per_kg_mad, region,
     available_from, status, created_at)
@@ -188,6 +188,9 @@ onBothDatabases((server) => {
             from: { id: buyer.id, displayName: 'A wholesaler', deleted: false },
             requestedKg: 100,
             totalMad: '1450.00',
+            loadedKg: null,
+            dueMad: null,
+            availableFrom: null,
           },
         ],
         nextCursor: expect.any(String),

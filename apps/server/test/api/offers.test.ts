@@ -65,6 +65,9 @@ onBothDatabases((server) => {
         termsVersion: 1,
         createdAt: offer.updatedAt,
         updatedAt: expect.any(String),
+        confirmedAt: offer.createdAt,
+        label: null,
+        soldKg: 0,
         pendingOrders: 0,
         pendingKg: 0,
       });

@@ -100,6 +100,9 @@ const WRITES = Object.entries<Write>({
   'an order on another offer': ({ rival, otherOffer }) => rival.tryOrder(otherOffer, 300),
   'an accept': ({ farmer, rivalOrder }) => farmer.act(rivalOrder, 'accept'),
   'a completion': ({ farmer, deal }) => farmer.act(deal, 'complete'),
+  'a weighed load': ({ farmer, deal }) => farmer.act(deal, 'complete', { loadedKg: 0 }),
+  'a repricing': ({ farmer, offer }) =>
+    farmer.edit(offer, { pricePerKgMad: 16, label: 'House 2', rejectPending: true }),
   'a cancellation': ({ buyer, order }) => buyer.act(order, 'cancel'),
   'a moved date': ({ farmer, offer }) => farmer.edit(offer, { availableFrom: dayFromNow(9) }),
   "the farmer's new name": ({ farmer }) => rename(farmer),

@@ -3,9 +3,10 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { auditDatabase } from '../../src/audit/audit-database';
 import type { Database } from '../../src/db/database';
 import { contentsOf } from '../operations/contents';
+import { ageOffer, pauseForgotten } from '../support/aging';
 import { DATABASES } from '../support/both-databases';
 import { type StandIn, startStandIn } from '../support/stand-in';
-import { PASSWORD, type Reply, withKey } from '../support/traders';
+import { dayFromNow, ok, PASSWORD, type Reply, withKey } from '../support/traders';
 
 const SQL_ERROR = 'select 1 / 0';
 const LOST_CONNECTION = 'select pg_terminate_backend(pg_backend_pid())';
@@ -58,9 +59,19 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
     return { farmer, buyer, latecomer, offer, order };
   }
 
+  /** With 1,500 kg taken by an order that is in the status, and the last 500 asked for. */
+  async function stageDeal(status: 'accepted' | 'completed') {
+    const staged = await stage();
+    const { farmer, latecomer, offer } = staged;
+    const order = await latecomer.order(offer, 1500);
+    await ok(farmer.act(order, 'accept'));
+    if (status === 'completed') await ok(farmer.act(order, 'complete'));
+    return { ...staged, order };
+  }
+
   type Write = (staged: Awaited<ReturnType<typeof stage>>) => Promise<Reply>;
   const accept: Write = ({ farmer, order }) => farmer.act(order, 'accept');
-  const WRITES: [string, Write][] = [
+  const WRITES: [string, Write, typeof stage?][] = [
     ['an accept that sells out', accept],
     ['an order', ({ latecomer, offer }) => latecomer.tryOrder(offer, 100, {}, withKey('k'))],
     ['a new offer', ({ farmer }) => farmer.tryOffer({}, withKey('k'))],
@@ -68,6 +79,27 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
     ['a keyed accept', ({ farmer, order }) => farmer.act(order, 'accept', {}, withKey('k'))],
     ['a keyed rejection', ({ farmer, order }) => farmer.act(order, 'reject', {}, withKey('k'))],
     ['a keyed edit', ({ farmer, offer }) => farmer.edit(offer, { note: 'Later' }, withKey('k'))],
+    [
+      'a repricing that moves the date',
+      ({ farmer, offer }) =>
+        farmer.edit(
+          offer,
+          { pricePerKgMad: 16, availableFrom: dayFromNow(9), rejectPending: true },
+          withKey('k'),
+        ),
+      () => stageDeal('accepted'),
+    ],
+    [
+      'a load that sells out',
+      ({ farmer, order }) => farmer.act(order, 'complete', { loadedKg: 2100 }, withKey('k')),
+      () => stageDeal('accepted'),
+    ],
+    [
+      'a correction to not collected',
+      ({ farmer, order }) => farmer.weigh(order, 0, withKey('k')),
+      () => stageDeal('completed'),
+    ],
+    ['a confirmation', ({ farmer, offer }) => farmer.confirm(offer, withKey('k'))],
     ['a new name', ({ farmer }) => farmer.send('PATCH', '/me', { displayName: 'New' }, withKey('k'))],
     ['reading the inbox', ({ farmer }) => farmer.send('POST', '/notifications/read', {}, withKey('k'))],
     ['giving up a key', ({ farmer }) => farmer.settle('k')],
@@ -93,29 +125,32 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
   ];
 
   describe.each(FAULTS)('$kind', ({ sql, answer }) => {
-    it.each(WRITES)('at each statement of %s changes nothing, and the retry succeeds', async (_, write) => {
-      const staged = await stage();
-      const before = await contentsOf(server.database);
-      const struck: string[] = [];
+    it.each(WRITES)(
+      'at each statement of %s changes nothing, and the retry succeeds',
+      async (_, write, prepare = stage) => {
+        const staged = await prepare();
+        const before = await contentsOf(server.database);
+        const struck: string[] = [];
 
-      for (;;) {
-        const { at, seen } = (fault = { at: struck.length + 1, sql, seen: [] });
-        const reply = await write(staged).finally(() => (fault = undefined));
-        const statement = seen[at - 1];
-        if (statement === undefined) {
-          expect(reply.status).toBeLessThan(300);
-          break;
+        for (;;) {
+          const { at, seen } = (fault = { at: struck.length + 1, sql, seen: [] });
+          const reply = await write(staged).finally(() => (fault = undefined));
+          const statement = seen[at - 1];
+          if (statement === undefined) {
+            expect(reply.status).toBeLessThan(300);
+            break;
+          }
+          struck.push(statement);
+          expect(reply.answer, statement).toBe(answer);
+          expect(await contentsOf(server.database), statement).toEqual(before);
         }
-        struck.push(statement);
-        expect(reply.answer, statement).toBe(answer);
-        expect(await contentsOf(server.database), statement).toEqual(before);
-      }
 
-      expect(struck.length).toBeGreaterThan(5);
-      expect(struck.at(-1)).toMatch(/^commit/i);
-      expect(await contentsOf(server.database)).not.toEqual(before);
-      expect(await auditDatabase(server.database)).toEqual([]);
-    });
+        expect(struck.length).toBeGreaterThan(5);
+        expect(struck.at(-1)).toMatch(/^commit/i);
+        expect(await contentsOf(server.database)).not.toEqual(before);
+        expect(await auditDatabase(server.database)).toEqual([]);
+      },
+    );
   });
 
   it('a change of password whose key cannot be stored does not happen', async () => {
@@ -132,6 +167,22 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
     expect(failed.answer).toBe('500 internal');
     expect(await contentsOf(server.database)).toEqual(before);
     expect((await change()).answer).toBe('204');
+  });
+
+  it('an error at each statement of pausing a forgotten offer changes nothing, and the next look succeeds', async () => {
+    const farmer = await server.farmer();
+    const offer = await farmer.offer({ availableFrom: dayFromNow(-8) });
+    await ageOffer(server.database, offer, 8 * 24);
+    const before = await contentsOf(server.database);
+
+    // BEGIN, the lock, the pause and COMMIT.
+    for (const at of [1, 2, 3, 4]) {
+      fault = { at, sql: SQL_ERROR, seen: [] };
+      await expect(pauseForgotten(server.database).finally(() => (fault = undefined))).rejects.toThrow();
+      expect(await contentsOf(server.database)).toEqual(before);
+    }
+    await pauseForgotten(server.database);
+    expect((await farmer.inbox()).items).toMatchObject([{ type: 'offer_paused', offerId: offer.id }]);
   });
 
   // One statement writes an order and its notification, so these reach inside the statements.

@@ -9,7 +9,10 @@ export interface Profile {
 
 export interface Notice {
   type: string;
-  order: ModelOrder;
+  offer: ModelOffer;
+  order?: ModelOrder;
+  loadedKg?: number;
+  availableFrom?: string;
   read: boolean;
 }
 
@@ -32,6 +35,7 @@ export interface OfferFields extends Terms {
   totalKg: number;
   availableFrom: string;
   note: string | null;
+  label: string | null;
 }
 
 export interface ModelOffer extends OfferFields {
@@ -41,6 +45,7 @@ export interface ModelOffer extends OfferFields {
   status: string;
   termsVersion: number;
   orders: ModelOrder[];
+  daysUnconfirmed: number;
 }
 
 export interface ModelOrder {
@@ -52,7 +57,11 @@ export interface ModelOrder {
   requestedKg: number;
   message: string | null;
   status: string;
-  history: string[];
+  pickupAt: string | null;
+  loadedKg: number | null;
+  daysCompleted: number;
+  history: { type: string; loadedKg: number | null }[];
+  rejectPriceMad: string | null;
   rejectCode: string | null;
   rejectNote: string | null;
 }
@@ -60,6 +69,7 @@ export interface ModelOrder {
 export interface OrderRequest {
   requestedKg: number;
   message: string | null;
+  pickupAt: string | null;
   termsVersion?: number;
   availableFrom?: string;
 }
@@ -70,22 +80,23 @@ export type Outcome = string | ModelOffer | ModelOrder | null;
 
 const TERMS = ['pricePerKgMad', 'avgWeightKg', 'scaleType', 'region'] as const;
 
-export const sumKg = (orders: ModelOrder[]) => orders.reduce((sum, order) => sum + order.requestedKg, 0);
+export const sumKg = (orders: ModelOrder[]) =>
+  orders.reduce((sum, order) => sum + (order.loadedKg ?? order.requestedKg), 0);
 export const isDeal = (order: ModelOrder) => order.status === 'accepted' || order.status === 'completed';
 export const pendingOn = (offer: ModelOffer) => offer.orders.filter((order) => order.status === 'pending');
 export const soldKg = (offer: ModelOffer) => sumKg(offer.orders.filter(isDeal));
-export const remainingKg = (offer: ModelOffer) => offer.totalKg - soldKg(offer);
+export const remainingKg = (offer: ModelOffer) => Math.max(0, offer.totalKg - soldKg(offer));
 
 export const otherParty = (user: ModelUser, { buyer, offer }: ModelOrder) =>
   user === buyer ? offer.farmer : buyer;
 
-function tell(user: ModelUser, type: string, order: ModelOrder) {
-  if (!user.deleted) user.inbox.push({ type, order, read: false });
+function tell(user: ModelUser, type: string, order: ModelOrder, news: Partial<Notice> = {}) {
+  if (!user.deleted) user.inbox.push({ type, order, offer: order.offer, ...news, read: false });
 }
 
 function move(order: ModelOrder, status: string) {
   order.status = status;
-  order.history.push(status);
+  order.history.push({ type: status, loadedKg: order.loadedKg });
 }
 
 function decide(order: ModelOrder, status: 'accepted' | 'rejected' | 'cancelled') {
@@ -97,6 +108,13 @@ function close(offer: ModelOffer, rejectCode: string) {
   offer.status = 'closed';
   for (const order of pendingOn(offer)) decide(Object.assign(order, { rejectCode }), 'rejected');
 }
+
+function followWeight(order: ModelOrder, loadedKg: number) {
+  tell(order.buyer, 'order_weighed', order, { loadedKg });
+  if (remainingKg(order.offer) === 0) close(order.offer, 'sold_out');
+}
+
+const isTooHeavy = (order: ModelOrder, kg: number) => kg > order.requestedKg * 2 + 100;
 
 export interface Attempt {
   user: ModelUser;
@@ -145,7 +163,7 @@ export class MarketModel {
   }
 
   post(farmer: ModelUser, fields: OfferFields): Outcome {
-    const offer = { ...fields, farmer, status: 'active', termsVersion: 1, orders: [] };
+    const offer = { ...fields, farmer, status: 'active', termsVersion: 1, orders: [], daysUnconfirmed: 0 };
     this.offers.push(offer);
     return offer;
   }
@@ -153,10 +171,15 @@ export class MarketModel {
   edit(
     user: ModelUser,
     offer: ModelOffer,
-    asked: Partial<OfferFields> & { status?: string; remainingKg?: number },
+    asked: Partial<OfferFields> & {
+      status?: string;
+      remainingKg?: number;
+      rejectPending?: boolean;
+      rejectAtMost?: number;
+    },
   ): Outcome {
     if (offer.farmer !== user) return 'not_found';
-    const { remainingKg: left, ...patch } = asked;
+    const { remainingKg: left, rejectPending, rejectAtMost = Infinity, ...patch } = asked;
     if (left !== undefined) patch.totalKg = soldKg(offer) + left;
     if (patch.totalKg !== undefined && (patch.totalKg < 50 || patch.totalKg > 100_000))
       return 'invalid_input';
@@ -164,24 +187,49 @@ export class MarketModel {
 
     const edited = { ...offer, ...patch };
     const hasNewTerms = TERMS.some((term) => edited[term] !== offer[term]);
-    const isFrozen = pendingOn(offer).length > 0;
-    if (isFrozen && (hasNewTerms || edited.totalKg !== offer.totalKg)) return 'offer_has_pending_orders';
-    if (remainingKg(edited) < 0) return 'total_below_sold';
+    const changed = (Object.keys(patch) as (keyof typeof patch)[]).filter(
+      (field) => edited[field] !== offer[field],
+    );
+    const pending = pendingOn(offer);
+    const inTheWay = changed.every((field) => ['note', 'availableFrom', 'status'].includes(field))
+      ? []
+      : pending;
+    if (inTheWay.length > (rejectPending ? rejectAtMost : 0)) return 'offer_has_pending_orders';
+    if (edited.totalKg < soldKg(offer)) return 'total_below_sold';
 
+    for (const order of inTheWay) {
+      order.rejectPriceMad = changed.includes('pricePerKgMad') ? edited.pricePerKgMad : null;
+      order.rejectCode = order.rejectPriceMad ? 'price_moved' : 'terms_changed';
+      decide(order, 'rejected');
+    }
     Object.assign(offer, patch);
+    if (changed.some((field) => field !== 'status' || offer.status === 'active')) offer.daysUnconfirmed = 0;
     if (hasNewTerms) offer.termsVersion += 1;
     if (offer.status === 'closed' || remainingKg(offer) === 0) close(offer, 'offer_closed');
+    for (const order of changed.includes('availableFrom') ? offer.orders : []) {
+      if (order.status === 'pending' || order.status === 'accepted')
+        tell(order.buyer, 'order_date_moved', order, { availableFrom: offer.availableFrom });
+    }
     return offer;
   }
 
   order(buyer: ModelUser, offer: ModelOffer, request: OrderRequest): Outcome {
     const { termsVersion = offer.termsVersion, availableFrom = offer.availableFrom, ...asked } = request;
+    if (asked.pickupAt && asked.pickupAt < availableFrom) return 'invalid_input';
     if (offer.status !== 'active') return 'offer_not_active';
     if (termsVersion !== offer.termsVersion || availableFrom !== offer.availableFrom) return 'offer_changed';
     if (pendingOn(offer).some((order) => order.buyer === buyer)) return 'already_pending';
     if (asked.requestedKg > remainingKg(offer)) return 'not_enough_quantity';
 
-    const undecided = { status: 'pending', history: ['placed'], rejectCode: null, rejectNote: null };
+    const undecided = {
+      status: 'pending',
+      history: [{ type: 'placed', loadedKg: null }],
+      loadedKg: null,
+      daysCompleted: 0,
+      rejectCode: null,
+      rejectNote: null,
+      rejectPriceMad: null,
+    };
     const order = { ...asked, ...undecided, offer, buyer, agreed: { ...offer } };
     offer.orders.push(order);
     this.orders.push(order);
@@ -193,21 +241,53 @@ export class MarketModel {
     user: ModelUser,
     order: ModelOrder,
     action: Action,
-    { reason = null, sellsOut }: { reason?: string | null; sellsOut?: boolean },
+    { reason = null, sellsOut, loadedKg }: { reason?: string | null; sellsOut?: boolean; loadedKg?: number },
   ): Outcome {
     if (user !== order.buyer && user !== order.offer.farmer) return 'not_found';
+    if (isTooHeavy(order, loadedKg ?? 0)) return 'invalid_input';
     if (order.status !== (action === 'complete' ? 'accepted' : 'pending')) return 'invalid_transition';
 
-    if (action === 'complete') move(order, 'completed');
+    if (action === 'complete') move(Object.assign(order, { loadedKg: loadedKg ?? null }), 'completed');
+    if (loadedKg !== undefined) followWeight(order, loadedKg);
     if (action === 'cancel') decide(order, 'cancelled');
     if (action === 'reject') decide(Object.assign(order, { rejectNote: reason }), 'rejected');
     if (action === 'accept') {
       if (order.requestedKg > remainingKg(order.offer)) return 'not_enough_quantity';
       if (order.requestedKg === remainingKg(order.offer) && sellsOut === false) return 'stock_changed';
       decide(order, 'accepted');
+      order.offer.daysUnconfirmed = 0;
       if (remainingKg(order.offer) === 0) close(order.offer, 'sold_out');
     }
     return order;
+  }
+
+  weigh(user: ModelUser, order: ModelOrder, loadedKg: number): Outcome {
+    if (user !== order.offer.farmer) return 'not_found';
+    if (isTooHeavy(order, loadedKg)) return 'invalid_input';
+    if (order.status !== 'completed' || order.daysCompleted > 2) return 'invalid_transition';
+    if (order.loadedKg === loadedKg) return order;
+    order.loadedKg = loadedKg;
+    order.history.push({ type: 'weighed', loadedKg });
+    followWeight(order, loadedKg);
+    return order;
+  }
+
+  confirm(user: ModelUser, offer: ModelOffer): Outcome {
+    if (offer.farmer !== user) return 'not_found';
+    if (offer.status === 'closed') return 'offer_closed';
+    offer.daysUnconfirmed = 0;
+    return offer;
+  }
+
+  /** The calendar stands still, so only birds that were ready by `weekAgo` can be forgotten. */
+  wait(days: number, weekAgo: string) {
+    for (const order of this.orders) if (order.status === 'completed') order.daysCompleted += days;
+    for (const offer of this.offers) {
+      offer.daysUnconfirmed += days;
+      if (offer.status !== 'active' || offer.daysUnconfirmed < 7 || offer.availableFrom > weekAgo) continue;
+      offer.status = 'paused';
+      offer.farmer.inbox.push({ type: 'offer_paused', offer, read: false });
+    }
   }
 
   editProfile(user: ModelUser, profile: Partial<Profile>): Outcome {
@@ -228,6 +308,7 @@ export class MarketModel {
     for (const offer of this.offersOf(user)) {
       close(offer, 'offer_closed');
       offer.note = null;
+      offer.label = null;
       for (const order of offer.orders) order.rejectNote = null;
     }
     for (const order of this.orders.filter(({ buyer }) => buyer === user)) {

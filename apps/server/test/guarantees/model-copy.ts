@@ -56,6 +56,8 @@ export async function compareNewPhone(user: User, model: MarketModel) {
     status === 'pending' || status === 'accepted' || newest.some(({ orderId }) => orderId === id);
   expectToHold(copy, user, model, {
     orders: model.ordersOf(user).filter(isWanted),
-    offers: model.offersOf(user).filter(({ status }) => status !== 'closed'),
+    offers: model
+      .offersOf(user)
+      .filter(({ id, status }) => status !== 'closed' || newest.some(({ offerId }) => offerId === id)),
   });
 }

@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@poultry-market/domain';
 import { expect } from 'vitest';
+import { ageOffer, ageOrder, pauseForgotten } from '../support/aging';
 import type { StandIn } from '../support/stand-in';
-import { type Method, withKey } from '../support/traders';
+import { dayFromNow, type Method, withKey } from '../support/traders';
 import {
   type Attempt,
   MarketModel,
@@ -17,7 +18,7 @@ import {
 } from './market-model';
 import { catchUpAndCompare, compareNewPhone, type User } from './model-copy';
 import type { Step } from './model-steps';
-import { inboxOrder, noticeSeenBy, offerSeenBy, orderSeenBy, talliesOf } from './model-views';
+import { gistOf, inboxOrder, noticeSeenBy, offerSeenBy, orderSeenBy, talliesOf } from './model-views';
 import { PhoneCopy } from './phone-copy';
 
 interface Request extends Attempt {
@@ -34,6 +35,9 @@ async function settleAndCompare({ user, key }: Request) {
   const [{ body }, expected] = [await user.trader.settle(key), settle(user, key)];
   expect(body).toEqual(expected && expect.objectContaining(expected));
 }
+
+/** Past the time for correcting a weight, and half way to an offer's pause. */
+const WAIT_DAYS = 4;
 
 const pick = <Item>(items: Item[], index: number): Item | undefined => items[index % items.length];
 const codeOf = (outcome: Outcome) => (typeof outcome === 'string' ? outcome : 'done');
@@ -66,12 +70,16 @@ export class ModelRun {
     const user = pick(this.living, who)!;
     const notice = pick(user.inbox.slice(-5), what);
     if (!notice) return undefined;
-    const orderId = notice.order.id;
+    const orderId = notice.order?.id;
     const rows = await user.trader.all<Notification>('/notifications');
-    const { id } = rows.find((row) => row.orderId === orderId && row.type === notice.type)!;
+    const { id } = rows.find((row) => gistOf(row) === gistOf(noticeSeenBy(user, notice)))!;
     const { path, body, isMeant } = {
       one: { path: `/${id}/read`, body: undefined, isMeant: (each: Notice) => each === notice },
-      order: { path: '/read', body: { orderId }, isMeant: ({ order }: Notice) => order === notice.order },
+      order: {
+        path: '/read',
+        body: { orderId },
+        isMeant: ({ order }: Notice) => !orderId || order === notice.order,
+      },
       all: { path: '/read', body: undefined, isMeant: () => true },
     }[reads];
     return {
@@ -80,6 +88,15 @@ export class ModelRun {
       call: ['POST', `/notifications${path}`, body],
       predict: () => this.model.markRead(user, isMeant),
     };
+  }
+
+  /** No one's request: the days pass, and the server looks for forgotten offers. */
+  private async wait(): Promise<undefined> {
+    const { database } = this.server;
+    for (const { id } of this.model.offers) await ageOffer(database, { id: id! }, WAIT_DAYS * 24);
+    for (const { id } of this.model.orders) await ageOrder(database, { id: id! }, WAIT_DAYS * 24);
+    await pauseForgotten(database);
+    this.model.wait(WAIT_DAYS, dayFromNow(-7));
   }
 
   private async requestFor(step: Step): Promise<Request | undefined> {
@@ -93,6 +110,7 @@ export class ModelRun {
     const creationKey = step.key === 'reused' ? 'reused' : randomUUID();
     const key = step.key === 'none' ? undefined : creationKey;
 
+    if (kind === 'wait') return this.wait();
     if (kind === 'resend') return pick(this.sent.slice(-20), step.what);
     if (kind === 'leave') {
       const user = actor(({ deleted }) => !deleted);
@@ -122,7 +140,13 @@ export class ModelRun {
       };
     }
 
-    if (kind === 'order' || kind === 'edit' || kind === 'status' || kind === 'correct') {
+    if (
+      kind === 'order' ||
+      kind === 'edit' ||
+      kind === 'status' ||
+      kind === 'correct' ||
+      kind === 'confirm'
+    ) {
       const fits = (offer: ModelOffer) =>
         offer.status !== 'closed' && (kind !== 'correct' || step.isPartial || soldKg(offer) >= 50);
       const offer = among(model.offers, step.what, fits);
@@ -136,7 +160,7 @@ export class ModelRun {
           current: offer.availableFrom,
           near: step.fields.availableFrom,
         }[step.dateSeen];
-        const request = { requestedKg, message: text, termsVersion, availableFrom };
+        const request = { requestedKg, message: text, pickupAt: step.pickupAt, termsVersion, availableFrom };
         return {
           user,
           role: 'wholesaler',
@@ -146,13 +170,18 @@ export class ModelRun {
         };
       }
       const user = actor((candidate) => candidate === offer.farmer);
-      const patch = {
+      if (kind === 'confirm') {
+        const call: Request['call'] = ['POST', `/offers/${offer.id}/confirm`];
+        return { user, role: 'farmer', key, call, predict: () => model.confirm(user, offer) };
+      }
+      const fields = {
         edit: Object.fromEntries(step.edited.map((field) => [field, step.fields[field]])),
         status: { status: step.status },
         correct: step.isPartial
           ? { remainingKg: pick([0, 20, 500, 100_000], step.who) }
           : { totalKg: Math.min(Math.max(50, soldKg(offer) + (step.who % 3) - 1), 100_000) },
       }[kind];
+      const patch = { ...fields, ...step.rejecting };
       return {
         user,
         role: 'farmer',
@@ -162,13 +191,21 @@ export class ModelRun {
       };
     }
 
-    const from = kind === 'complete' ? 'accepted' : 'pending';
+    const from = kind === 'weigh' ? 'completed' : kind === 'complete' ? 'accepted' : 'pending';
     const order = among(model.orders, step.what, ({ status }) => status === from);
     if (!order) return undefined;
     const user = actor((candidate) => candidate === (kind === 'cancel' ? order.buyer : order.offer.farmer));
-    const body = { accept: { sellsOut: step.sellsOut }, reject: { reason: text }, cancel: {}, complete: {} }[
-      kind
-    ];
+    const loadedKg = Math.min(Math.round(order.requestedKg * (step.load ?? 1)), 200_100);
+    if (kind === 'weigh') {
+      const call: Request['call'] = ['PUT', `/orders/${order.id}/loaded-kg`, { loadedKg }];
+      return { user, role: 'farmer', key, call, predict: () => model.weigh(user, order, loadedKg) };
+    }
+    const body = {
+      accept: { sellsOut: step.sellsOut },
+      reject: { reason: text },
+      cancel: {},
+      complete: step.load === undefined ? {} : { loadedKg },
+    }[kind];
     return {
       user,
       role: kind === 'cancel' ? 'wholesaler' : 'farmer',
@@ -216,6 +253,8 @@ export class ModelRun {
   async compareAll() {
     const { offers, orders } = this.model;
     for (const { rejectCode } of orders) if (rejectCode) this.met.add(`rejected as ${rejectCode}`);
+    if (offers.some((offer) => soldKg(offer) > offer.totalKg)) this.met.add('sold past the total');
+    if (orders.some(({ loadedKg }) => loadedKg === 0)) this.met.add('not collected');
 
     for (const user of this.living) {
       const { trader, role } = user;

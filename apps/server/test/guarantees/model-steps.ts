@@ -18,21 +18,25 @@ const offerFields = {
   avgWeightKg: fc.constantFrom('2.20', '1.79'),
   scaleType: fc.constantFrom('farm_scale', 'buyer_scale'),
   region: fc.constantFrom('MA-09', 'MA-06'),
-  availableFrom: fc.constantFrom(dayFromNow(1), dayFromNow(5)),
+  availableFrom: fc.constantFrom(dayFromNow(-9), dayFromNow(1), dayFromNow(5)),
   note: text,
+  label: text,
 };
 
 const step = fc.record({
   kind: weighted({
     post: 7,
-    edit: 8,
+    edit: 12,
     status: 4,
     correct: 8,
     order: 30,
     accept: 16,
     reject: 3,
     cancel: 3,
-    complete: 4,
+    complete: 9,
+    weigh: 7,
+    confirm: 2,
+    wait: 3,
     resend: 6,
     profile: 5,
     read: 7,
@@ -45,12 +49,21 @@ const step = fc.record({
   who: fc.nat(99),
   what: fc.nat(99),
   fields: fc.record(offerFields),
-  edited: fc.subarray(Object.keys(offerFields) as (keyof typeof offerFields)[], { maxLength: 2 }),
+  edited: fc.subarray(Object.keys(offerFields) as (keyof typeof offerFields)[], { maxLength: 3 }),
   status: weighted({ active: 3, paused: 2, closed: 1 }),
   /** Of the kilos left. More than all of them must be refused. */
   share: fc.constantFrom(0.01, 0.2, 0.5, 0.6, 1, 1, 1.01),
   termsSeen: weighted({ none: 2, current: 3, first: 1 }),
   dateSeen: weighted({ none: 3, current: 6, near: 1 }),
+  pickupAt: fc.constantFrom(null, null, ...[2, 6, 6, 6].map((days) => `${dayFromNow(days)}T02:00:00.000Z`)),
+  /** Of the kilos ordered. Three times as many must be refused, but for the smallest orders. */
+  load: fc.constantFrom(undefined, 0, 0.9, 1, 1.04, 2, 3),
+  rejecting: fc.constantFrom(
+    {},
+    { rejectPending: true },
+    { rejectPending: true },
+    { rejectPending: true, rejectAtMost: 1 },
+  ),
   sellsOut: fc.constantFrom(undefined, true, true, false),
   /** Whether a correction gives the kilos left in place of the total, and a profile only one of its fields. */
   isPartial: fc.boolean(),

@@ -17,12 +17,23 @@ const OUTCOMES = `done unauthenticated forbidden not_found idempotency_key_reuse
   /\s+/,
 );
 
-const TOLD = ['order_created', 'order_accepted', 'order_rejected', 'order_cancelled', 'party_left'];
+const TOLD = [
+  'order_created',
+  'order_accepted',
+  'order_rejected',
+  'order_cancelled',
+  'party_left',
+  'order_weighed',
+  'order_date_moved',
+  'offer_paused',
+];
+const REJECTED = ['sold_out', 'offer_closed', 'price_moved', 'terms_changed'];
 
 const met = new Set<string>();
 afterAll(() => {
   const told = TOLD.map((type) => `told ${type}`);
-  expect(met).toEqual(new Set([...OUTCOMES, ...told, 'rejected as sold_out', 'rejected as offer_closed']));
+  const rejected = REJECTED.map((code) => `rejected as ${code}`);
+  expect(met).toEqual(new Set([...OUTCOMES, ...told, ...rejected, 'sold past the total', 'not collected']));
 });
 
 it.for(DATABASES)(

@@ -42,10 +42,10 @@ export class PhoneCopy {
 
   private follow(offer: Offer) {
     this.offers.set(offer.id, offer);
-    const { availableFrom, remainingKg, status, pendingOrders } = offer;
+    const { availableFrom, remainingKg, status, label, note, pendingOrders } = offer;
     for (const order of this.orders.values()) {
       if (order.offerId === offer.id)
-        Object.assign(order.offer, { availableFrom, remainingKg, status, pendingOrders });
+        Object.assign(order.offer, { availableFrom, remainingKg, status, label, note, pendingOrders });
     }
   }
 

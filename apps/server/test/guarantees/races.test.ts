@@ -7,11 +7,13 @@ import { auditDatabase } from '../../src/audit/audit-database';
 import type { Database } from '../../src/db/database';
 import { openPostgres } from '../../src/db/postgres';
 import { KEYED_WRITES, REPEATABLE_WRITES } from '../guards/keyed-writes';
+import { ageOffer, pauseForgotten } from '../support/aging';
 import { createTestDatabase } from '../support/postgres';
 import { type ServerProcess, startServer } from '../support/server-process';
 import { seedTrader, TEST_SECRET } from '../support/stand-in';
 import {
   Client,
+  dayFromNow,
   newEmail,
   ok,
   overHttp,
@@ -329,6 +331,116 @@ eachRound('a tangle of traders can all act and leave at once', async () => {
   const replies = await race(runners);
   const left = replies.filter((_, index) => runners[index]![1] === leave);
   expect(answersOf(left)).toEqual(times(5, () => '204'));
+});
+
+eachRound('a heavy load and an accept never both have the last kilos', async () => {
+  const { farmer, offer, orders, order } = await stage(2000, 1000, 900);
+  await ok(farmer.act(order, 'accept'));
+  const [weighed, accepted] = await race([
+    [farmer, (who) => who.act(order, 'complete', { loadedKg: 1200 })],
+    accepting(farmer, orders[1]!),
+  ]);
+
+  expect(weighed!.answer).toBe('200');
+  expect(['200', '409 not_enough_quantity']).toContain(accepted!.answer);
+  expect(await farmer.readOffer(offer)).toMatchObject(
+    accepted!.status === 200
+      ? { soldKg: 2100, remainingKg: 0, status: 'closed' }
+      : { soldKg: 1200, remainingKg: 800, status: 'active', pendingOrders: 1 },
+  );
+});
+
+eachRound('kilos that were not collected come back once', async () => {
+  const { farmer, offer, buyer, orders, order } = await stage(3000, 1000, 500);
+  await ok(farmer.act(order, 'accept'));
+  const replies = await race([
+    ...times(4, (): Runner => [farmer, (who) => who.act(order, 'complete', { loadedKg: 0 })]),
+    ...times(4, (): Runner => [farmer, (who) => who.weigh(order, 0)]),
+    accepting(farmer, orders[1]!),
+  ]);
+
+  expect(answersOf(replies.slice(0, 4))).toEqual(['200', ...times(3, () => '409 invalid_transition')]);
+  expect(await farmer.readOffer(offer)).toMatchObject({ soldKg: 500, remainingKg: 2500 });
+  expect(await buyer.toldOf(order)).toEqual(['order_weighed', 'order_accepted']);
+});
+
+eachRound('of many corrections at once, the stock follows the last', async () => {
+  const { farmer, offer, order } = await stage(1100, 1000);
+  await ok(farmer.act(order, 'accept'));
+  await ok(farmer.act(order, 'complete'));
+  const figures = [0, 900, 1043, 1100, 1500, 2100];
+  await race(figures.map((kg) => [farmer, (who) => who.weigh(order, kg)]));
+
+  const { loadedKg, history } = await farmer.readOrder(order);
+  expect(new Set(history.slice(3).map((event) => event.loadedKg))).toEqual(new Set(figures));
+  expect(await farmer.readOffer(offer)).toMatchObject({
+    soldKg: loadedKg,
+    remainingKg: Math.max(0, 1100 - loadedKg!),
+    status: 'closed',
+  });
+});
+
+eachRound(
+  'an order that races a repricing is rejected or refused, and never pending at the old price',
+  async () => {
+    const { farmer, offer } = await stage(3000, 1000);
+    const latecomer = await join('wholesaler');
+    const [edited, placed] = await race([
+      [farmer, (who) => who.edit(offer, { pricePerKgMad: 16, rejectPending: true })],
+      [latecomer, (who) => who.tryOrder(offer, 500, { termsVersion: 1 })],
+    ]);
+
+    expect(edited!.answer).toBe('200');
+    expect(['201', '409 offer_changed']).toContain(placed!.answer);
+    expect(await farmer.all('/orders')).toMatchObject(
+      times(placed!.status === 201 ? 2 : 1, () => ({ rejectCode: 'price_moved', rejectPriceMad: '16.00' })),
+    );
+    expect(await farmer.readOffer(offer)).toMatchObject({ remainingKg: 3000, pendingOrders: 0 });
+  },
+);
+
+eachRound('a repricing rejects no more orders than its farmer saw', async () => {
+  const { farmer, offer } = await stage(3000, 1000);
+  const latecomer = await join('wholesaler');
+  const [edited, placed] = await race([
+    [farmer, (who) => who.edit(offer, { pricePerKgMad: 16, rejectPending: true, rejectAtMost: 1 })],
+    [latecomer, (who) => who.tryOrder(offer, 500)],
+  ]);
+
+  expect(['200', '409 offer_has_pending_orders']).toContain(edited!.answer);
+  expect(placed!.answer).toBe('201');
+  expect(await farmer.all('/orders')).toMatchObject(
+    edited!.status === 200
+      ? [{ status: 'pending', unitPriceMad: '16.00' }, { status: 'rejected' }]
+      : times(2, () => ({ status: 'pending', unitPriceMad: '14.50' })),
+  );
+});
+
+eachRound('forgotten offers are paused once, whoever else looks, confirms or leaves', async () => {
+  const [farmer, leaver] = await Promise.all([join('farmer'), join('farmer')]);
+  const forgotten = (owner: Trader) =>
+    Promise.all(
+      times(4, async () => {
+        const offer = await owner.offer({ availableFrom: dayFromNow(-8) });
+        await ageOffer(database, offer, 8 * 24);
+        return offer;
+      }),
+    );
+  const [[confirmed, ...others]] = await Promise.all([forgotten(farmer), forgotten(leaver)]);
+  const [[confirmation]] = await Promise.all([
+    race([
+      [farmer, (who) => who.confirm(confirmed!)],
+      [leaver, leave],
+    ]),
+    ...times(3, (index) => sleep(index * round).then(() => pauseForgotten(database))),
+  ]);
+
+  const { status } = await farmer.readOffer(confirmed!);
+  expect(confirmation!.body).toMatchObject({ status });
+  const paused = [...others, ...(status === 'paused' ? [confirmed!] : [])];
+  expect((await farmer.inbox()).items.map(({ offerId }) => offerId).sort()).toEqual(
+    paused.map(({ id }) => id).sort(),
+  );
 });
 
 it('gives one identifier to one of those who ask for it at once', async () => {

@@ -5,11 +5,13 @@ import { ROUTES, setScene } from './routes';
 const KINDS = {
   'POST /offers': 'offer',
   'PATCH /offers/:id': 'offer',
+  'POST /offers/:id/confirm': 'offer',
   'POST /orders': 'order',
   'POST /orders/:id/accept': 'order',
   'POST /orders/:id/reject': 'order',
   'POST /orders/:id/cancel': 'order',
   'POST /orders/:id/complete': 'order',
+  'PUT /orders/:id/loaded-kg': 'order',
   'PUT /me': 'account',
   'PATCH /me': 'account',
   'PUT /me/password': 'account',

@@ -55,7 +55,7 @@ it.each(ORDER_STATUSES)(
   },
 );
 
-it('shows a phone in no reply to a write but those that make or complete a deal', async () => {
+it('shows a phone in no reply to a write but those that make, complete or weigh a deal', async () => {
   const showing: string[] = [];
   for (const route of ROUTES.filter(({ method, openTo }) => method !== 'GET' && openTo !== 'anyone')) {
     const scene = await setScene(server);
@@ -65,7 +65,11 @@ it('shows a phone in no reply to a write but those that make or complete a deal'
     expect(foundIn(text, secretsOf(other))).toEqual([]);
     if (text.includes(phoneOf(other))) showing.push(route.name);
   }
-  expect(showing).toEqual(['POST /orders/:id/accept', 'POST /orders/:id/complete']);
+  expect(showing).toEqual([
+    'POST /orders/:id/accept',
+    'POST /orders/:id/complete',
+    'PUT /orders/:id/loaded-kg',
+  ]);
 });
 
 it('answers an unknown identifier exactly as a wrong password', async () => {
@@ -86,7 +90,10 @@ it.each(['farmer', 'wholesaler'] as const)(
     const textOf = (author: Trader) => (author === leaver ? mark : 'kept');
     for (const action of ['accept', 'reject', 'cancel', null] as const) {
       const offer = await ok(
-        farmer.tryOffer({ note: textOf(farmer) }, withKey(`${textOf(farmer)} ${action}`)),
+        farmer.tryOffer(
+          { note: textOf(farmer), label: textOf(farmer) },
+          withKey(`${textOf(farmer)} ${action}`),
+        ),
       );
       const order = await ok(
         buyer.tryOrder(offer, 3000, { message: textOf(buyer) }, withKey(`${textOf(buyer)} ${action}`)),

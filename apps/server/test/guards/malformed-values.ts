@@ -109,6 +109,7 @@ export const MALFORMED: Record<string, Values> = {
   token: fc.oneof(text(1024), fc.constant('')),
   displayName: fc.oneof(text(60), fc.constantFrom('', ' ', '\u200f')),
   note: text(300),
+  label: text(40),
   message: text(300),
   reason: text(300),
   avgWeightKg: decimal(1, 6),
@@ -118,6 +119,19 @@ export const MALFORMED: Record<string, Values> = {
   totalKg: whole(50, 100_000),
   remainingKg: whole(50, 100_000),
   requestedKg: whole(1, 100_000),
+  // The sample orders are of 100 kg.
+  loadedKg: whole(0, 300),
+  minStockKg: fc.oneof(nonsense, fc.constantFrom('', -1, 1.5, '1e3', 2 ** 31, [1, 2])),
+  rejectAtMost: fc.oneof(nonsense, structures, fc.constantFrom(-1, 1.5, 1e308, null)),
+  rejectPending: fc.oneof(nonsense, numbers, fc.constantFrom(false, 'true', null, [true], {})),
+  availableBy: fc.oneof(notADate, fc.constant('0000-01-01')),
+  pickupAt: fc.oneof(
+    notADate,
+    fc.constantFrom(dayFromNow(3), `${dayFromNow(3)}T02:00:00`, `${dayFromNow(3)}T25:00:00Z`),
+    fc
+      .constantFrom('0000-01-01', dayFromNow(-1), dayFromNow(1), dayFromNow(400), '9999-12-31')
+      .map((day) => `${day}T02:00:00Z`),
+  ),
   termsVersion: fc.oneof(nonsense, structures, fc.constantFrom(-1, 1.5, 1e308)),
   limit: fc.oneof(whole(1, 100), fc.constant('')),
   availableFrom: fc.oneof(

@@ -4,7 +4,7 @@ import type { AppSettings } from '../../src/app';
 import { openPostgres } from '../../src/db/postgres';
 import { createTestDatabase } from '../support/postgres';
 import { type StandIn, startStandIn } from '../support/stand-in';
-import { type Method, newEmail, offerTerms, orderIn, PASSWORD } from '../support/traders';
+import { dayFromNow, type Method, newEmail, offerTerms, orderIn, PASSWORD } from '../support/traders';
 
 export async function startGuardedServer(settings?: Partial<AppSettings>) {
   return startStandIn({ database: await openPostgres(await createTestDatabase()), settings });
@@ -18,12 +18,13 @@ export function sharedServer(settings?: Partial<AppSettings>) {
   return server;
 }
 
-/** Two traders with a pending order and a deal between them, and an offer that nobody has ordered on. */
+/** Two traders with a pending, an accepted and a completed order between them, and an offer that nobody has ordered on. */
 export async function setScene(server: Pick<StandIn, Role>) {
   const [farmer, wholesaler] = await Promise.all([server.farmer(), server.wholesaler()]);
-  const [pending, accepted, offer] = await Promise.all([
+  const [pending, accepted, completed, offer] = await Promise.all([
     orderIn('pending', farmer, wholesaler),
     orderIn('accepted', farmer, wholesaler),
+    orderIn('completed', farmer, wholesaler),
     farmer.offer(),
   ]);
   await farmer.edit({ id: pending.offerId }, { status: 'paused' });
@@ -31,7 +32,7 @@ export async function setScene(server: Pick<StandIn, Role>) {
     farmer: (await farmer.inbox()).items[0]!,
     wholesaler: (await wholesaler.inbox()).items[0]!,
   };
-  return { farmer, wholesaler, pending, accepted, offer, noticeOf };
+  return { farmer, wholesaler, pending, accepted, completed, offer, noticeOf };
 }
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;
@@ -93,20 +94,36 @@ const ROWS: Row[] = [
   [
     'GET /offers',
     'wholesaler',
-    paged({ region: 'MA-09', minKg: 1, maxKg: 3, scale: 'public_weighbridge', sort: 'newest' }),
+    paged({
+      region: 'MA-09',
+      minKg: 1,
+      maxKg: 3,
+      scale: 'public_weighbridge',
+      minStockKg: 100,
+      availableBy: dayFromNow(3),
+      sort: 'newest',
+    }),
   ],
   ['GET /offers/groups', 'either role'],
-  ['POST /offers', 'farmer', () => ({ body: offerTerms({ note: 'Ready' }) })],
+  ['POST /offers', 'farmer', () => ({ body: offerTerms({ note: 'Ready', label: 'House 1' }) })],
   ['GET /offers/:id', 'either role', ({ pending }) => ({ id: pending.offerId })],
   [
     'PATCH /offers/:id',
     'farmer',
     ({ offer }) => ({
       id: offer.id,
-      body: offerTerms({ note: 'Later', status: 'paused', remainingKg: undefined }),
+      body: offerTerms({
+        note: 'Later',
+        status: 'paused',
+        remainingKg: undefined,
+        label: 'House 2',
+        rejectPending: true,
+        rejectAtMost: 0,
+      }),
     }),
   ],
-  ['GET /orders', 'either role', paged({ status: 'pending,accepted', offerId: undefined })],
+  ['POST /offers/:id/confirm', 'farmer', ({ offer }) => ({ id: offer.id })],
+  ['GET /orders', 'either role', paged({ status: 'pending,accepted', offerId: undefined, sort: 'newest' })],
   [
     'POST /orders',
     'wholesaler',
@@ -117,6 +134,7 @@ const ROWS: Row[] = [
         message: 'Hello',
         termsVersion: 1,
         availableFrom: offer.availableFrom,
+        pickupAt: `${offer.availableFrom}T23:00:00Z`,
       },
     }),
   ],
@@ -128,7 +146,8 @@ const ROWS: Row[] = [
     ({ pending }) => ({ id: pending.id, body: { reason: 'No', reasonCode: 'price_moved' } }),
   ],
   ['POST /orders/:id/cancel', 'wholesaler', ({ pending }) => ({ id: pending.id })],
-  ['POST /orders/:id/complete', 'farmer', ({ accepted }) => ({ id: accepted.id })],
+  ['POST /orders/:id/complete', 'farmer', ({ accepted }) => ({ id: accepted.id, body: { loadedKg: 104 } })],
+  ['PUT /orders/:id/loaded-kg', 'farmer', ({ completed }) => ({ id: completed.id, body: { loadedKg: 96 } })],
   ['GET /notifications', 'either role', paged()],
   ['POST /notifications/:id/read', 'either role', ({ noticeOf }, role) => ({ id: noticeOf[role].id })],
   ['POST /notifications/read', 'either role', ({ accepted }) => ({ body: { orderId: accepted.id } })],

@@ -16,6 +16,8 @@ import { serving, succeeds } from './commands';
 import { SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { envOf, newDataFolder, newPostgres, signIn, whileServing } from './places';
 
+const STARTED_AT = new Date().toISOString();
+
 /** The database as the sample's release left it: its own migrations, and no later one. */
 async function leaveAsReleased(sample: string, place: Place) {
   const backup = await verifyBackup(sample);
@@ -36,7 +38,7 @@ function historyOf({ status, createdAt, decidedAt, completedAt }: Order) {
     { type: 'placed', at: createdAt },
     { type: status === 'completed' ? 'accepted' : status, at: decidedAt },
     { type: 'completed', at: completedAt },
-  ].filter(({ at }) => at !== null);
+  ].flatMap((event) => (event.at === null ? [] : { ...event, loadedKg: null }));
 }
 
 /** The API is only added to, so each reply holds all that it held. */
@@ -44,6 +46,11 @@ async function expectWhole(trader: Trader, replies: RecordedUser['replies']) {
   for (const [route, reply] of Object.entries(replies))
     expect(await trader.read(route), route).toMatchObject(reply);
   if (trader.me.role === null) return;
+  // An offer's age counts from the upgrade.
+  for (const { confirmedAt } of await trader.all<Offer>(
+    trader.me.role === 'farmer' ? '/me/offers' : '/offers',
+  ))
+    expect(confirmedAt > STARTED_AT).toBe(true);
   for (const order of await trader.all<Order>('/orders')) expect(order.history).toEqual(historyOf(order));
 }
 

@@ -200,6 +200,14 @@ export class Trader extends Client {
     return this.send<Order>('POST', `/orders/${order.id}/${action}`, body, headers);
   }
 
+  weigh(order: { id: string }, loadedKg: unknown, headers?: Headers) {
+    return this.send<Order>('PUT', `/orders/${order.id}/loaded-kg`, { loadedKg }, headers);
+  }
+
+  confirm(offer: { id: string }, headers?: Headers) {
+    return this.send<Offer>('POST', `/offers/${offer.id}/confirm`, undefined, headers);
+  }
+
   readOffer(offer: { id: string }) {
     return this.read<Offer>(`/offers/${offer.id}`);
   }

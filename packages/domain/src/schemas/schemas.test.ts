@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { z } from 'zod';
 import { loginBody, onboardingBody, registerBody } from './accounts';
-import { offerForm, orderForm, remainingForm, weightRangeForm } from './forms';
+import { needsForm, offerForm, orderForm, updateForm, weighingForm, weightRangeForm } from './forms';
 import { browseQuery, newOfferBody, offerPatchBody } from './offers';
 import { newOrderBody, ordersQuery, rejectBody } from './orders';
 
@@ -57,6 +57,10 @@ describeFields('a new offer', newOfferBody, offer, [
   ['availableFrom', '2028-02-29', '2028-02-29'],
   ['availableFrom', '2027-02-29', 'date_invalid'],
   ['availableFrom', '2027-01-06T00:00:00Z', 'date_invalid'],
+  ['label', undefined, null],
+  ['label', ' \n ', null],
+  ['label', ' House 2,\n Ouled Saïd ', 'House 2, Ouled Saïd'],
+  ['label', 'a\0b', 'text_invalid'],
   ['note', undefined, null],
   ['note', ' \n ', null],
   ['note', '  <b>دجاج</b>\nبلدي ', '<b>دجاج</b>\nبلدي'],
@@ -112,6 +116,7 @@ describeFields('a profile', onboardingBody, profile, [
 
 it.each<[string, z.ZodType, object, number]>([
   ['note', newOfferBody, offer, 300],
+  ['label', newOfferBody, offer, 40],
   ['message', newOrderBody, { offerId: 'any', requestedKg: 1 }, 300],
   ['reason', rejectBody, {}, 300],
   ['displayName', onboardingBody, profile, 60],
@@ -125,6 +130,9 @@ describeFields('browsing', browseQuery, { minKg: '2' }, [
   ['limit', undefined, 20],
   ['limit', '100', 100],
   ['sort', undefined, 'newest'],
+  ['region', 'MA-01,MA-09,MA-01', ['MA-01', 'MA-09']],
+  ['minStockKg', '2000', 2000],
+  ['availableBy', '0000-01-01', 'date_invalid'],
   ['minKg', '0', '0.00'],
   ['maxKg', '2.00', '2.00'],
   ['maxKg', '10', '10.00'],
@@ -144,7 +152,7 @@ it.each<[z.ZodType, object]>([
 describeFields(
   'the offer form',
   offerForm('2027-01-06', { availableFrom: '2020-01-01', totalKg: 3000, remainingKg: 2000 }),
-  { ...offer, totalKg: '3.000', note: '' },
+  { ...offer, totalKg: '3.000', unit: 'kg', label: '', note: '' },
   [
     ['totalKg', '3.000', 3000],
     ['totalKg', '1000', 1000],
@@ -159,20 +167,70 @@ describeFields(
   ],
 );
 
-describeFields('the order form', orderForm({ remainingKg: 3000 }), { requestedKg: '1', message: '' }, [
-  ['requestedKg', '3 000', 3000],
-  ['requestedKg', '3001', 'over_remaining'],
-  ['requestedKg', '0', 'requested_range'],
-  ['requestedKg', '', 'required'],
-  ['message', ' ', null],
+describeFields(
+  'the offer form in birds',
+  offerForm('2027-01-06'),
+  { ...offer, unit: 'birds', label: '', note: '' },
+  [
+    ['totalKg', '1500', 3300],
+    ['totalKg', '22', 'total_range'],
+    ['totalKg', 'many', 'birds_unreadable'],
+  ],
+);
+
+describeFields(
+  'birds of no weight yet',
+  offerForm('2027-01-06'),
+  { ...offer, unit: 'birds', avgWeightKg: '' },
+  [['totalKg', '1500', 'birds_need_weight']],
+);
+
+describeFields('weighing 1,000 kg', weighingForm(1000, { required: false }), {}, [
+  ['loadedKg', ' ', undefined],
+  ['loadedKg', '0', 0],
+  ['loadedKg', '2 100', 2100],
+  ['loadedKg', '2101', 'loaded_range'],
 ]);
 
-describeFields('a correction with 20 kg sold', remainingForm({ totalKg: 3000, remainingKg: 2980 }), {}, [
-  ['remainingKg', '29', 'correction_too_low'],
-  ['remainingKg', '30', 30],
-  ['remainingKg', '99 980', 99_980],
-  ['remainingKg', '99 981', 'correction_too_high'],
+describeFields('correcting a weight', weighingForm(1000, { required: true }), {}, [
+  ['loadedKg', '', 'required'],
 ]);
+
+describeFields("a buyer's needs", needsForm, { minStockKg: '', availableBy: '' }, [
+  ['minStockKg', '2.000', 2000],
+  ['minStockKg', '0', undefined],
+  ['minStockKg', '100001', 'requested_range'],
+  ['availableBy', '2027-01-09', '2027-01-09'],
+]);
+
+describeFields(
+  'the order form',
+  orderForm({ remainingKg: 3000, availableFrom: '2027-01-08' }, () => Date.parse('2027-01-06')),
+  { requestedKg: '1', message: '', pickupAt: '' },
+  [
+    ['pickupAt', '', undefined],
+    ['pickupAt', '2027-01-08T02:00:00.000Z', '2027-01-08T02:00:00.000Z'],
+    ['pickupAt', '2027-01-07T23:00:00.000Z', 'pickup_early'],
+    ['pickupAt', '2027-01-08', 'pickup_invalid'],
+    ['requestedKg', '3 000', 3000],
+    ['requestedKg', '3001', 'over_remaining'],
+    ['requestedKg', '0', 'requested_range'],
+    ['requestedKg', '', 'required'],
+    ['message', ' ', null],
+  ],
+);
+
+describeFields(
+  'a correction with 20 kg sold',
+  updateForm({ totalKg: 3000, remainingKg: 2980 }),
+  { pricePerKgMad: '14,5', avgWeightKg: '2,2' },
+  [
+    ['remainingKg', '29', 'correction_too_low'],
+    ['remainingKg', '30', 30],
+    ['remainingKg', '99 980', 99_980],
+    ['remainingKg', '99 981', 'correction_too_high'],
+  ],
+);
 
 describeFields('the weight filter', weightRangeForm, { minKg: '2,2', maxKg: '' }, [
   ['minKg', ' ', undefined],

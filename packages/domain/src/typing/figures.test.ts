@@ -4,12 +4,14 @@ import numbers from '../../test-data/numbers.json';
 import { fromHundredths } from '../money';
 import { formatNumber, LANGUAGES } from '../number-format';
 import { isFieldProblem } from '../problems';
-import { typedBirdWeight, typedPrice, typedRequestedKg, typedTotalKg } from '../schemas/forms';
+import { typedBirdWeight, typedKilos, typedPrice, typedRequestedKg } from '../schemas/forms';
+import { offerFields } from '../schemas/offers';
+import { readBirds } from './figures';
 
 const FIELDS = {
   price: typedPrice,
   avgWeight: typedBirdWeight,
-  totalKg: typedTotalKg,
+  totalKg: typedKilos.pipe(offerFields.totalKg),
   requestedKg: typedRequestedKg,
 };
 type Field = keyof typeof FIELDS;
@@ -162,4 +164,15 @@ it('answers any typing with a figure or a problem that has a translation', () =>
     }),
     { ...SEEDED, numRuns: 10_000 },
   );
+});
+
+it.each([
+  ['1.500', { value: 1500 }],
+  ['١٥٠٠ دجاجة', { value: 1500 }],
+  ['1 500 poulets', { value: 1500 }],
+  [' ', { problem: 'required' }],
+  ['15,5', { problem: 'birds_unreadable' }],
+  ['1500 kg', { problem: 'birds_unreadable' }],
+])('reads %j as a number of birds', (typed, reading) => {
+  expect(readBirds(typed)).toEqual(reading);
 });
