@@ -1,4 +1,4 @@
-import { type Offer, orderForm, orderTotal, type Page, priceForm } from '@poultry-market/domain';
+import { type Offer, orderForm, orderTotal, type Page, typedPrice } from '@poultry-market/domain';
 import { expect, it } from 'vitest';
 import { onBothDatabases } from '../support/both-databases';
 import type { Trader } from '../support/traders';
@@ -6,8 +6,12 @@ import type { Trader } from '../support/traders';
 onBothDatabases((server) => {
   it('makes 99,999 kg at 19.99 come to 1,998,980.01 in the form, the API and the database', async () => {
     const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
-    const offer = await farmer.offer({ totalKg: 100_000, ...priceForm.parse({ pricePerKgMad: '19,99' }) });
-    const { requestedKg } = orderForm(offer).parse({ requestedKg: '99 999', message: '' });
+    const offer = await farmer.offer({ totalKg: 100_000, pricePerKgMad: typedPrice.parse('19,99') });
+    const { requestedKg } = orderForm(offer, Date.now).parse({
+      requestedKg: '99 999',
+      message: '',
+      pickupAt: '',
+    });
     const order = await buyer.order(offer, requestedKg);
     const stored = await server.database.pool.query('select total_mad::text from orders where id = $1', [
       order.id,
