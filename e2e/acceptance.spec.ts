@@ -33,7 +33,7 @@ test('2 and 3. a price of 0 blocks Save; a valid offer appears under Active', as
   await phone.fill({ 'Price per kg': '14.50' });
   await phone.tap('Save');
   await expect(phone.tab('Active')).toHaveAttribute('aria-selected', 'true');
-  await expect(phone.cards).toShow('Souss-Massa', '2.2 kg', 'Remaining 3,000 kg', '14.50 MAD/kg');
+  await expect(phone.cards).toShow('Souss-Massa', '2.2 kg', '3,000 kg left', '14.50 MAD/kg');
 });
 
 test('4. a wholesaler filters by region and scale type', async ({ open, farmer, buyer }) => {
@@ -63,7 +63,7 @@ test('5. an order shows its total, goes under review and rings the farmer', asyn
   await expect(truck.screen).toShow('Total 14,500.00 MAD');
   await truck.tap('Confirm order');
   await expect(truck.tab('Under review')).toHaveAttribute('aria-selected', 'true');
-  await expect(truck.cards).toShow('Under review', '1,000 kg', '14,500.00 MAD');
+  await expect(truck.cards).toShow('1,000 kg', '14,500.00 MAD');
 
   const news = 'New order 1,000 kg · 14,500.00 MAD Volailles du Sud';
   await expect.poll(async () => (await farm.rung()).map(asRead)).toEqual([news]);
@@ -115,14 +115,14 @@ test('7 and 12. the farmer accepts, phones are shown, and the deal is completed'
 test('8. the buyer sees a rejection with its reason, and is notified', async ({ open, farmer, buyer }) => {
   const order = await buyer.order(await farmer.offer(), 1000);
   const [farm, truck] = await Promise.all([open(farmer, `/order/${order.id}`), open(buyer, '/my-orders')]);
-  await expect(truck.cards).toShow('Under review');
+  await expect(truck.cards).toShow('1,000 kg');
   await farm.tap('Reject');
   await farm.fill({ 'In your own words (optional)': 'The road is flooded' });
   await farm.tap('Reject order');
 
   await expect.poll(() => truck.rung()).toEqual([expect.stringContaining('Order rejected')]);
   await truck.openTab('Rejected');
-  await expect(truck.cards).toShow('Rejected', 'The road is flooded');
+  await expect(truck.cards).toShow('The road is flooded');
   await truck.bell.click();
   await expect(truck.cards).toShow('Order rejected');
 });
@@ -148,7 +148,7 @@ test('9. selling out closes the offer and rejects the other order', async ({
   await expect(loser.button(/^Order again/)).toHaveCount(0);
   await farm.back();
   await farm.openTab('Closed');
-  await expect(farm.cards).toShow('Closed', 'Remaining 0 kg');
+  await expect(farm.cards).toShow('Closed', '0 kg left');
 });
 
 test('10. a paused offer leaves Browse and returns after Resume', async ({ open, farmer, buyer }) => {

@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspection';
 import type { Market } from './support/market';
 import type { Phone } from './support/phone';
+import { loseSignalAt } from './support/weak-link';
 
 const LOOKS = [
   { language: 'ar', theme: 'light' },
@@ -12,7 +13,13 @@ const LOOKS = [
   { language: 'en', theme: 'light' },
 ] as const;
 const NOTE = 'دجاج ملقح بصحة جيدة، chargement la nuit. '.repeat(8).slice(0, 300);
-const LARGEST = { totalKg: 100_000, pricePerKgMad: '100', region: 'MA-01', note: NOTE };
+const LARGEST = {
+  totalKg: 100_000,
+  pricePerKgMad: '100',
+  region: 'MA-01',
+  label: 'W'.repeat(40),
+  note: NOTE,
+};
 
 async function crowdedMarket(market: Market) {
   const farmer = await market.farmer({ displayName: 'تعاونية الأطلس الكبير '.repeat(3).slice(0, 60) });
@@ -61,7 +68,7 @@ for (const look of LOOKS) {
       await phone.tap(onboarding.finish);
       await phone.openTab(tabs.profile);
       await inspectScreen(phone, tabs.profile);
-      await inspectSheets(phone, password.change, profile.delete);
+      await inspectSheets(phone, password.change, profile.signOut, profile.delete);
       await phone.tap(profile.edit);
       await phone.fill({ [profile.name]: 'Amina B' });
       await inspectScreen(phone, profile.edit);
@@ -72,18 +79,18 @@ for (const look of LOOKS) {
 
     test("the farmer's screens", async ({ open, market }) => {
       const phone = await open((await crowdedMarket(market)).farmer, '/', { ...look, notifications: false });
-      const { common, myOffers, notifications, offer, order, orderActions, orders, tabs } = phone.words;
+      const { myOffers, notifications, offer, order, orderActions, orders, tabs } = phone.words;
       await expect(phone.cards).toHaveCount(2);
       await inspectScreen(phone, tabs.myOffers);
-      await phone.tap(myOffers.new, common.save);
+      await phone.tap(myOffers.new, phone.words.offerForm.post);
       await inspectScreen(phone, myOffers.new, phone.words.problems.scale_invalid);
       await phone.back();
       await phone.cards.first().click();
-      await inspectSheets(phone, offer.changePrice, offer.correctRemaining);
+      await inspectSheets(phone, offer.update);
       await phone.back();
       await phone.cards.last().click();
       await inspectScreen(phone, offer.title, phone.words.orderGroups.rejected);
-      await inspectSheets(phone, offer.changePrice, offer.close);
+      await inspectSheets(phone, offer.update, offer.close);
       await phone.tap(offer.edit);
       await inspectScreen(phone, phone.words.offerForm.editTitle);
       await phone.tap(offer.seePending);
@@ -97,6 +104,20 @@ for (const look of LOOKS) {
       await inspectScreen(phone, order.title);
       await inspectSheets(phone, orderActions.accept.open, orderActions.reject.open);
       await phone.back();
+      await phone.openTab(phone.words.orderTabs.accepted);
+      await inspectScreen(phone, orders.incoming, phone.words.pickup.none);
+      await phone.cards.click();
+      await inspectSheets(phone, orderActions.notCollected.open);
+      await phone.tap(orderActions.complete.open);
+      await phone.fill({ [phone.words.weighing.weighedOptional]: '80000' });
+      await phone.tap(orderActions.complete.confirm);
+      await inspect(phone, 'a weight far from its order');
+      await phone.sheet.getByRole('button').last().click();
+      await inspectSheets(phone, orderActions.correctWeight.open);
+      await inspectScreen(phone, order.title, phone.words.weighing.due);
+      await phone.back();
+      await phone.openTab(phone.words.orderTabs.all);
+      await inspectScreen(phone, orders.incoming);
       await phone.bell.click();
       await inspectScreen(phone, notifications.title, notifications.off);
     });
@@ -107,14 +128,21 @@ for (const look of LOOKS) {
       const { browse, common, offer, order, orderActions, orderForm, orderTabs, tabs } = phone.words;
       await expect(phone.cards).toHaveCount(2);
       await inspectScreen(phone, browse.title);
-      await inspectSheets(phone, browse.region, browse.weight, browse.scale);
+      await inspectSheets(phone, browse.region, browse.weight, browse.scale, browse.needs);
       await phone.cards.first().click();
       await inspectScreen(phone, offer.title);
       await phone.tap(offer.order, new RegExp(`^${opening(orderForm.all).replace('(', '')}`));
+      await phone.tap(phone.words.pickup.anotherDay, '02:00');
       await inspectScreen(phone, orderForm.title);
       await ok(farmer.edit(unordered, { pricePerKgMad: '99.99' }));
       await inspectSheets(phone, orderForm.confirm);
+      const signal = await loseSignalAt(phone.page, 'POST /orders', 'request');
       await phone.tap(orderForm.confirm);
+      await inspectScreen(phone, orderForm.title, phone.words.writes.unknown);
+      await phone.back();
+      await signal.restore();
+      await inspectScreen(phone, offer.title, phone.words.writes.placeOrder.failed);
+      await phone.tap(common.open, orderForm.confirm);
       await inspectScreen(phone, tabs.myOrders);
       await phone.cards.first().click();
       await inspectSheets(phone, orderActions.cancel.open);

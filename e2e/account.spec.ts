@@ -76,7 +76,7 @@ for (const screen of ['order', 'inbox', 'profile'] as const) {
     );
     await phone.expectWelcome();
     await phone.enter(rival.me.identifier);
-    await expect(phone.cards).toShow('Remaining 2,900 kg');
+    await expect(phone.cards).toShow('2,900 kg left');
     await expect(phone.title).toHaveText('Browse offers');
     expect(await phone.stored()).not.toContain('Volailles du Sud');
   });

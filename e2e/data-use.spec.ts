@@ -13,7 +13,7 @@ test("a new order costs the farmer's phone at most 2 requests", async ({ open, f
   await buyer.order(offer, 1000);
   await expect(phone.cards).toShow('Volailles du Sud');
   await phone.openTab('My offers');
-  await expect(phone.cards).toShow('1 pending', 'Asked for 1,000 kg');
+  await expect(phone.wholeCards).toShow('1 pending', '1,000 kg asked for');
   await phone.bell.click();
   await expect(phone.cards).toShow('New order');
   expect(phone.calls.sent.length - before).toBeLessThanOrEqual(2);
@@ -31,15 +31,15 @@ test('switching between open tabs waits for no network', async ({ open, farmer, 
 
   for (const [phone, shown, ...tabs] of [
     [farm, '1 pending', 'Paused'],
-    [farm, 'Pending', 'Orders'],
-    [farm, 'Accepted', 'Accepted'],
-    [farm, 'Sold 100 kg', 'My offers', 'Active'],
-    [truck, 'Under review', 'My orders'],
-    [truck, 'Accepted', 'Accepted'],
-    [truck, 'Remaining 2,900 kg', 'Browse'],
+    [farm, 'Reject', 'Orders'],
+    [farm, 'Call', 'Accepted'],
+    [farm, '2,900 kg left', 'My offers', 'Active'],
+    [truck, 'Waiting', 'My orders'],
+    [truck, 'Call', 'Accepted'],
+    [truck, '2,900 kg left', 'Browse'],
   ] as const) {
     await phone.openTab(...tabs);
-    await expect(phone.cards).toShow(shown);
+    await expect(phone.wholeCards).toShow(shown);
     // Which is what it would say, had it waited until the request gave up.
     await expect(phone.screen).not.toShow('Offline');
   }

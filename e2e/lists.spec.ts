@@ -28,7 +28,9 @@ test("an offer's accepted order is above 21 newer finished ones", async ({ open,
   await ok(farmer.act(await buyer.order(offer, 1000), 'accept'));
   for (let n = 0; n <= DEFAULT_PAGE_SIZE; n++) await ok(farmer.act(await rival.order(offer, 100), 'reject'));
   const phone = await open(farmer, `/offer/${offer.id}`);
-  await expect(phone.screen).toShow(/Accepted orders Volailles du Sud.*Rejected orders/);
+  await expect(phone.screen).toShow(
+    /Accepted orders 1,000 kg · 14,500.00 MAD Volailles du Sud.*Rejected orders/,
+  );
   await expect(phone.cards).toHaveCount(1 + DEFAULT_PAGE_SIZE);
   await phone.tap('Show more');
   await expect(phone.cards).toHaveCount(2 + DEFAULT_PAGE_SIZE);
@@ -40,17 +42,17 @@ test('past midnight, "Today" becomes a date', async ({ open, farmer, buyer }) =>
   const phone = await open(buyer, '/my-orders', {
     prepare: (context) => context.clock.install({ time: `${day}T23:55Z` }),
   });
-  await expect(phone.cards).toShow(`Today, ${time}`);
+  await expect(phone.wholeCards).toShow(`Today, ${time}`);
   await phone.page.clock.fastForward('06:00');
-  await expect(phone.cards).toShow(new RegExp(`\\b${Number(day.slice(8))} \\w+.*, ${time}`));
-  await expect(phone.cards).not.toShow('Today');
+  await expect(phone.wholeCards).toShow(new RegExp(`\\b${Number(day.slice(8))} \\w+.*, ${time}`));
+  await expect(phone.wholeCards).not.toShow('Today');
 });
 
 test('cheapest first shows a repriced offer once', async ({ open, farmer, buyer }) => {
   const [cheapest, ...others] = await postOffers(farmer);
   const phone = await open(buyer);
-  await phone.tap('Sort: Newest first');
-  await expect(phone.button('Sort: Cheapest first')).toBeVisible();
+  await phone.tap('Sort: Newest');
+  await expect(phone.button('Sort: Cheapest')).toBeVisible();
   await phone.calls.idle();
   await expect(phone.cards.first()).toShow('501 kg', '11.00 MAD/kg');
   await ok(farmer.edit(cheapest!, { pricePerKgMad: 90 }));

@@ -137,5 +137,5 @@ test('a past that was never opened says that it is not saved, and comes with the
   await expect(phone.screen).toShow('Offline', 'This is not saved on your phone');
   await expect(phone.screen).not.toShow('Last updated');
   restore();
-  await expect(phone.cards).toShow('Cancelled');
+  await expect(phone.wholeCards).toShow('Cancelled');
 });

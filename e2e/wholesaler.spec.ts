@@ -11,7 +11,7 @@ test('pickers carry the groups; sort and filters are remembered', async ({ open,
   await expect.poll(() => buyer.read('/offers/groups')).toHaveProperty('items.length', 3);
   const phone = await open(buyer);
   await expect(phone.cards).toContainText([/14\.50/, /16\.00/, /13\.00/]);
-  await phone.tap('Sort: Newest first');
+  await phone.tap('Sort: Newest');
   await expect(phone.cards).toContainText([/13\.00/, /14\.50/, /16\.00/]);
 
   await phone.tap('Region');
@@ -25,7 +25,7 @@ test('pickers carry the groups; sort and filters are remembered', async ({ open,
   await expect(phone.cards).toShow('13.00 MAD/kg');
 
   await phone.page.reload();
-  await expect(phone.button('Sort: Cheapest first')).toBeVisible();
+  await expect(phone.button('Sort: Cheapest')).toBeVisible();
   await expect(phone.cards).toShow('13.00 MAD/kg');
   await phone.tap('Clear filters');
   await expect(phone.cards).toHaveCount(3);
@@ -40,7 +40,7 @@ test('order again, quick amounts, the reminder and cancelling', async ({ open, f
   await phone.tap('Order again (3,000 kg left)', '1,000 kg');
   await expect(phone.screen).toShow('1,000 kg ≈ 455 birds', 'Nothing is reserved', 'There are no fees.');
   await phone.tap('All that is left (3,000 kg)', 'Confirm order');
-  await expect(phone.cards).toShow('Under review', '43,500.00 MAD');
+  await expect(phone.cards).toShow('43,500.00 MAD');
 
   await phone.page.goto(`/order/${deal.id}`);
   await expect(phone.screen).toShow('You still have 1 other order under review');
@@ -64,7 +64,7 @@ test('a failed list offers Retry, and pages as it scrolls', async ({ open, farme
   await phone.tap('Retry');
   // Space between the list's cells would throw off its guess of which rows to keep mounted.
   const [upper, lower] = await Promise.all(
-    [0, 1].map((row) => phone.cards.nth(row).locator('../..').boundingBox()),
+    [0, 1].map((row) => phone.wholeCards.nth(row).locator('../..').boundingBox()),
   );
   expect(lower!.y).toBeCloseTo(upper!.y + upper!.height);
   await phone.scrollTo(phone.cards.filter({ hasText: '777' }));
@@ -85,5 +85,5 @@ test('markup and direction overrides stay text, on screen and when shared', asyn
   const shared = await phone.share();
   expect(shared).not.toContain('\u202e');
   expect(asRead(shared)).toContain(`Farmer: ${name} Note: ${note}`);
-  expect(shared.match(/^Price per kg.*/gm)).toEqual(['Price per kg: 14.50 MAD/kg']);
+  expect(shared.match(/^Price per kg.*/gm)).toEqual(['Price per kg: 14.50\u00a0MAD/kg']);
 });

@@ -28,11 +28,16 @@ function layoutFindings(topLayer: string) {
     const report = (fault: string) =>
       findings.push(`${fault}: ${element.ariaLabel ?? element.textContent?.slice(0, 40)}`);
 
-    const isTarget = element.matches('button, input, textarea, [role=link], [role=tab], [role=radio]');
+    const isTarget = element.matches(
+      'button, input, textarea, [role=link], [role=tab], [role=radio], [role=checkbox]',
+    );
     if (isTarget && Math.min(width, height) < 47.5) report(`a target of ${width} × ${height}`);
+    // The filter chips scroll sideways, and a card shows only the start of a message.
+    if (element.closest('[data-testid=filter-chips], [data-testid=excerpt]')) continue;
     if (isTarget && (left < -1 || right > innerWidth + 1)) report('a target off the screen');
     if (![...element.childNodes].some((node) => node instanceof Text) || element.matches('textarea'))
       continue;
+    if (parseFloat(getComputedStyle(element).fontSize) < 14) report('text under 14 px');
     if (left < -1 || right > innerWidth + 1) report('text off the screen');
     if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
       report('text wider than its box');

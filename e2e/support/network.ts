@@ -15,17 +15,6 @@ export function record(page: Page, call: string) {
   return requests;
 }
 
-/** The next such call reaches the server, and its reply never comes back. */
-export async function dropReply(page: Page, call: string) {
-  let dropped = false;
-  await page.route('**/api/**', async (route) => {
-    if (dropped || !isCall(route.request(), call)) return route.fallback();
-    dropped = true;
-    await route.fetch();
-    await route.abort('connectionreset');
-  });
-}
-
 /** Until the returned function is called, the server answers such calls as it does with its database down. */
 export async function failCall(traffic: Traffic, call: string) {
   let failing = true;

@@ -34,6 +34,8 @@ export class Phone {
   readonly title: Locator;
   readonly sheet: Locator;
   readonly cards: Locator;
+  /** With their feet, which lie outside the link. */
+  readonly wholeCards: Locator;
   readonly bell: Locator;
   readonly calls: Calls;
 
@@ -47,6 +49,7 @@ export class Phone {
     this.title = page.getByRole('banner').getByRole('heading');
     this.sheet = page.getByRole('dialog');
     this.cards = this.screen.getByRole('link');
+    this.wholeCards = this.screen.getByTestId('card');
     this.bell = page.getByRole('banner').getByRole('button', { name: this.words.notifications.title });
   }
 
@@ -101,7 +104,7 @@ export class Phone {
 
   async submitCredentials(identifier: string, password: string, action: 'signIn' | 'createAccount') {
     const { auth } = this.words;
-    await this.fill({ [auth.identifier]: identifier, [auth.password]: password });
+    await this.fill({ [auth.phone]: identifier, [auth.password]: password });
     await this.tap(auth[action]);
   }
 
@@ -113,7 +116,7 @@ export class Phone {
 
   async signOut() {
     await this.openTab(this.words.tabs.profile);
-    await this.tap(this.words.profile.signOut);
+    await this.tap(this.words.profile.signOut, this.words.signOut.confirm);
     await this.expectWelcome();
   }
 
@@ -132,7 +135,7 @@ export class Phone {
   async decide(action: keyof typeof this.words.orderActions) {
     const { open, confirm } = this.words.orderActions[action];
     await this.tap(open, confirm);
-    await expect(this.button(confirm)).toHaveCount(0);
+    await expect(this.sheet).toHaveCount(0);
   }
 
   rung() {

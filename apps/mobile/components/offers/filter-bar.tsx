@@ -38,7 +38,12 @@ export function FilterBar({ filters, change, narrowed, clear }: BrowseControls):
   );
   return (
     <View className="flex-row items-center">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow gap-1.5">
+      <ScrollView
+        horizontal
+        testID="filter-chips"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow gap-1.5"
+      >
         {chip('region')}
         {chip('weight')}
         {chip('scale')}
