@@ -58,7 +58,7 @@ test('errors of signing up go with the switch to signing in', async ({ open, buy
   const phone = await open(null, '/sign-up');
   const errors = phone.screen.getByRole('alert');
   await phone.submitCredentials(buyer.me.identifier, 'short', 'createAccount');
-  await expect(errors).toShow('A password has 8 to 128 characters');
+  await expect(errors).toShow('Use at least 8 characters');
   await phone.tap('I already have an account');
   await expect(errors).toHaveCount(0);
 

@@ -50,7 +50,13 @@ export async function inspect({ page }: Phone, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   // Contrast means nothing in the middle of a fade.
-  await page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .map(({ effect, finished }) => effect?.getTiming().iterations !== Infinity && finished),
+    ),
+  );
   const findings = [
     ...(await page.evaluate(seriousFindings, TOP_LAYER)),
     ...(await page.evaluate(layoutFindings, TOP_LAYER)),

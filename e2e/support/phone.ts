@@ -150,8 +150,8 @@ export class Phone {
     return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
   }
 
-  async share() {
-    await this.tap(this.words.share.action);
+  async share(button: string = this.words.share.action) {
+    await this.tap(button);
     await expect(this.page.getByRole('status')).toShow(this.words.share.copied);
     return this.page.evaluate(() => navigator.clipboard.readText());
   }

@@ -36,6 +36,7 @@ const NEW_PASSWORD = 'a rooster on the roof';
 
 async function through(phone: Phone, opener: string, confirm: string, typed: Record<string, string> = {}) {
   await phone.tap(opener);
+  await phone.sheet.waitFor();
   await phone.fill(typed);
   return phone.sheet.getByRole('button', { name: confirm, exact: true });
 }

@@ -66,6 +66,7 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const write = useWrite('updateOffer', offer.id, onClose);
+  const confirmation = useWrite('confirmOffer', offer.id, onClose);
   const count = offer.pendingOrders ?? 0;
   const schema = updateForm(offer);
   const form = useSchemaForm({
@@ -77,12 +78,16 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
     },
     follows: true,
     checkedAgainst: soldKg(offer),
-    progress: write,
-    save: (wanted) =>
+    progress: confirmation.state === 'idle' ? write : confirmation,
+    save(wanted) {
+      const patch = patchBetween(offer, wanted);
+      // Saving yesterday's figures says that they still hold.
+      if (Object.keys(patch).length === 0) return confirmation.submit(undefined);
       write.submit({
-        ...patchBetween(offer, wanted),
+        ...patch,
         ...(isLockedByOrders(count) && { rejectPending: true, rejectAtMost: count }),
-      }),
+      });
+    },
   });
   const typed = useWatch({ control: form.control });
   const reading = schema.safeParse(typed);

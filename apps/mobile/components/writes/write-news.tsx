@@ -80,7 +80,7 @@ export function WriteToasts(): null {
   useEffect(
     () =>
       onWriteDone(({ write, watched }) => {
-        if (watched && write.kind !== 'onboard') toast(writeTitle(write, viewOf(currentCopy()), words));
+        if (watched) toast(writeTitle(write, viewOf(currentCopy()), words));
       }),
     [toast, words],
   );

@@ -43,6 +43,8 @@ export interface Route {
   readonly screen: string;
   /** Its body is never stored. */
   readonly secret?: true;
+  /** Its success takes the user to another part of the app, and needs no words. */
+  readonly evident?: true;
 }
 
 const OFFER_CHANGE = { method: 'PATCH', path: '/offers/:id', gives: 'offers', screen: '/offer/:id' } as const;
@@ -63,7 +65,7 @@ export const WRITES: Record<WriteKind, Route> = {
   complete: { ...ORDER_ACTION, path: '/orders/:id/complete' },
   notCollected: { ...ORDER_ACTION, path: '/orders/:id/complete' },
   correctWeight: { ...ORDER_ACTION, method: 'PUT', path: '/orders/:id/loaded-kg' },
-  onboard: { method: 'PUT', path: '/me', gives: 'profile', screen: '/onboarding' },
+  onboard: { method: 'PUT', path: '/me', gives: 'profile', screen: '/onboarding', evident: true },
   editProfile: { method: 'PATCH', path: '/me', gives: 'profile', screen: '/edit-profile' },
   changePassword: { method: 'PUT', path: '/me/password', screen: '/profile', secret: true },
   deleteAccount: { method: 'DELETE', path: '/me', screen: '/profile' },

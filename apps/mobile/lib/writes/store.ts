@@ -1,5 +1,6 @@
 // The writes that are under way, or whose end the user has yet to see. They outlive the screens that made them.
 import { createListeners, type Unsubscribe } from '../runtime/listeners';
+import { WRITES } from './kinds';
 import { eraseWrite, saveWrite } from './saved';
 import { isSameSlot, isUnderWay, type Slot, type Write } from './write';
 
@@ -43,6 +44,7 @@ export function recordWrite(write: Write): void {
   const done = write.state === 'done';
   if (done) eraseWrite(write);
   else saveWrite(write);
+  if (done && WRITES[write.kind].evident) return setWrites({ all: othersThan(write) });
   const watched = writes.watched.some((slot) => isSameSlot(slot, write));
   if (done) successes.notify({ write, watched });
   setWrites({ all: done && watched ? othersThan(write) : [...othersThan(write), write] });

@@ -40,10 +40,10 @@ test('no Arabic entry is left in Latin letters', () => {
 });
 
 test("amounts follow each language's own format", () => {
-  expect(words.en.money('14500.00')).toBe('14,500.00 MAD');
-  expect(words.fr.money('14500.00')).toBe('14\u00a0500,00 DH');
-  expect(words.ar.money('14500.00')).toBe(`${ltr('14\u00a0500,00')} درهم`);
-  expect(words.en.kgInBirds(1000, '2.20')).toBe('1,000 kg ≈ 455 birds');
+  expect(words.en.money('14500.00')).toBe('14,500.00\u00a0MAD');
+  expect(words.fr.money('14500.00')).toBe('14\u00a0500,00\u00a0DH');
+  expect(words.ar.money('14500.00')).toBe(`${ltr('14\u00a0500,00')}\u00a0درهم`);
+  expect(words.en.kgInBirds(1000, '2.20')).toBe('1,000\u00a0kg ≈ 455 birds');
 });
 
 test('Arabic counts take the right one of six forms', () => {
@@ -80,7 +80,7 @@ test('direction overrides in a name are dropped, and the name is fenced off in A
 
 test("a coded rejection is in the reader's language, above the farmer's own words", () => {
   const rejection = { rejectCode: 'not_enough_left', rejectRemainingKg: 500, rejectNote: 'Call {{kg}}' };
-  expect(words.fr.rejection(rejection)).toBe('Il ne reste que 500 kg\nCall {{kg}}');
+  expect(words.fr.rejection(rejection)).toBe('Il ne reste que 500\u00a0kg\nCall {{kg}}');
 });
 
 test.each(LANGUAGES)('in %s a failure is worded by its code, or else by the server', (language) => {

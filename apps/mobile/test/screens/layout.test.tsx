@@ -19,9 +19,9 @@ describe.each([
   it(`lays out windows, text and inputs ${direction}, without a restart`, async () => {
     const { farmer, offer } = await newMarket();
     await openAppAs(farmer, `/offer/${offer.id}`);
-    await see('Change price');
+    await see('Update');
     act(() => chooseLanguage(language));
-    await press(i18n.t('offer.changePrice'));
+    await press(i18n.t('offer.update'));
 
     // The app's window and the sheet's.
     expect(screen.getAllByTestId('surface').map((surface) => styleOf(surface).direction)).toEqual([
@@ -34,9 +34,9 @@ describe.each([
       'left',
     ]);
     expect(distinct(hosts('Text').map((text) => styleOf(text)?.writingDirection))).toEqual([direction]);
-    expect(hosts('TextInput').map(styleOf)).toMatchObject([
-      { textAlign: inputSide, writingDirection: 'ltr' },
-    ]);
+    expect(hosts('TextInput').map(styleOf)).toMatchObject(
+      Array(3).fill({ textAlign: inputSide, writingDirection: 'ltr' }),
+    );
   });
 });
 
@@ -78,20 +78,22 @@ describe('the keyboard covers no input', () => {
     await openAppAs(farmer, '/profile');
     await expectSheet('Change password', 2);
     await expectScreen('/edit-profile', 2);
-    await expectScreen('/offer/new', 4);
-    await expectScreen(`/offer/${offer.id}/edit`, 4);
+    await expectScreen('/offer/new', 5);
+    await expectScreen(`/offer/${offer.id}/edit`, 5);
 
     act(() => router.push(`/offer/${offer.id}`));
-    await expectSheet('Change price', 1);
-    await expectSheet('Correct remaining kg', 1);
+    await expectSheet('Update', 3);
     act(() => router.push(`/order/${order.id}`));
     await expectSheet('Reject', 1);
+    await farmer.act(order, 'accept');
+    await expectSheet('Mark completed', 1);
   });
 
   it('for a wholesaler', async () => {
     const { buyer, offer } = await newMarket();
     await openAppAs(buyer);
     await expectSheet('Weight', 2);
+    await expectSheet('More', 1);
     await expectScreen(`/offer/${offer.id}/order`, 2);
   });
 });

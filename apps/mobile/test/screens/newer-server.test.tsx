@@ -100,7 +100,7 @@ describe.each([
     await nowAndAfterRestart(url, async () => {
       await see('Update the app to act on this offer');
       await see('Other');
-      expectNeutral('Order', 'Edit', 'Pause', 'Resume', 'Close', 'Change price', 'Post again');
+      expectNeutral('Order', 'Edit', 'Pause', 'Resume', 'Close', 'Update', 'Post again');
     });
   });
 });

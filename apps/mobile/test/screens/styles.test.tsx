@@ -30,24 +30,24 @@ it.each([
     writePreference('theme', theme);
     const { farmer, offer } = await newMarket();
     await openAppAs(farmer, `/offer/${offer.id}`);
-    await see('Change price');
+    await see('Update');
 
-    expect(buttonStyle('Change price')).toMatchObject({
+    expect(buttonStyle('Update')).toMatchObject({
       backgroundColor: `rgba(${green}, 1)`,
       minHeight: 56,
     });
-    expect(buttonStyle('Correct remaining kg')).toMatchObject({
+    expect(buttonStyle('Share')).toMatchObject({
       backgroundColor: expect.stringContaining(`rgba(${green}, 0.1`),
       minHeight: 48,
     });
-    expect(styleOf(screen.getByText('Change price'))).toMatchObject({
+    expect(styleOf(screen.getByText('Update'))).toMatchObject({
       color: label,
       fontFamily: 'PlexArabicBold',
       fontSize: 16,
       lineHeight: 26,
     });
 
-    await press('Change price');
+    await press('Update');
     expect(buttonStyle('Save').backgroundColor).toBe(`rgba(${green}, 1)`);
     expect(screen.getAllByTestId('surface').map(styleOf)).toMatchObject([
       { direction: 'ltr', flexGrow: 1 },

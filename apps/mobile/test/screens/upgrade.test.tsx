@@ -39,7 +39,7 @@ it('opens what release 0.1.0 left on a phone signed in, with its choices, and ri
   reloadSession();
   openApp();
   await screen.findByRole('button', { name: 'Notifications, 2 unread' });
-  await screen.findByRole('button', { name: words('Sort: Cheapest first') });
+  await screen.findByRole('button', { name: words('Sort: Cheapest') });
   await see('No offers match');
   expect(sentTo('GET /offers')[0].query).toBe('region=MA-02&scale=farm_scale&sort=price');
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');

@@ -53,7 +53,7 @@ export async function fetchOverLink(url: string, init: RequestInit = {}) {
     try {
       const response = await directFetch(`${url.split('?')[0]}?${asked}`, init);
       request.answer = await response.text();
-      return replyOf(response.status, request.answer);
+      return withText(response, request.answer);
     } finally {
       link.atServer.delete(request);
     }
@@ -62,7 +62,8 @@ export async function fetchOverLink(url: string, init: RequestInit = {}) {
   return interceptor?.(request, pass) ?? pass();
 }
 
-const replyOf = (status: number, text: string) => ({ status, text: async () => text }) as Response;
+const withText = ({ status, headers }: Response, text: string) =>
+  ({ status, headers, text: async () => text }) as Response;
 
 export const sentTo = (route: string) => link.sent.filter((request) => request.route === route);
 
@@ -106,7 +107,7 @@ export function rewriteReplies(reviver: (key: string, value: never) => unknown) 
   return intercept(ANY_ROUTE, async (request, pass) => {
     const reply = await pass();
     if (!request.answer) return reply;
-    return replyOf(reply.status, JSON.stringify(JSON.parse(request.answer, reviver as never)));
+    return withText(reply, JSON.stringify(JSON.parse(request.answer, reviver as never)));
   });
 }
 
