@@ -68,8 +68,12 @@ for (const language of ['ar', 'fr'] as const) {
     await expect(phone.wholeCards.getByText(orderStatuses.pending, { exact: true })).toHaveCount(0);
 
     await phone.page.setViewportSize({ width: 320, height: 740 });
-    await expectOneRow(phone.screen.getByRole('tab'));
-    await expect(phone.screen.getByRole('tab').last()).toBeInViewport(WHOLE);
+    const filters = phone.screen.getByRole('tab');
+    for (const filter of await filters.all()) {
+      await filter.click();
+      await expect(filter).toBeInViewport(WHOLE);
+      await expectOneRow(filters);
+    }
   });
 }
 

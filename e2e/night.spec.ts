@@ -68,10 +68,13 @@ for (const role of ['farmer', 'buyer'] as const) {
 test('an overdue truck asks the farmer how it ended', async ({ open, farmer, buyer }) => {
   await agreeOnFourTrucks(farmer, buyer);
   const phone = await open(farmer, '/incoming-orders?tab=accepted', { prepare: at(`${MORNING}T01:00Z`) });
-  await expect(phone.wholeCards.filter({ hasText: 'How did it end?' })).toShow('300 kg');
-  await phone.decide('notCollected');
+  const asking = phone.wholeCards.filter({ hasText: 'How did it end?' });
+  // The one with no pickup time has been ready for two days.
+  await expect(asking.getByTestId('deciding-figure')).toHaveText([/300/, /200/]);
+  await asking.first().getByRole('button', { name: 'Not collected' }).click();
+  await phone.tap('Yes, not collected');
   await expect(phone.screen).toShow('Tonight 100 kg · 1,450.00 MAD');
-  await expect(phone.screen).not.toShow('How did it end?');
+  await expect(asking).toShow('200 kg');
 });
 
 test('a buyer sees what is secured and what still waits', async ({ open, farmer, buyer }) => {

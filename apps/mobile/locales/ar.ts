@@ -95,7 +95,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     email: 'البريد الإلكتروني',
     useEmail: 'استعمل البريد الإلكتروني',
     usePhone: 'استعمل رقم الهاتف',
-    emailInvalid: 'اكتب بريداً إلكترونياً. مثال: name@example.com',
+    emailInvalid: 'اكتب بريدك الإلكتروني كاملاً، مع علامة @',
   },
   onboarding: {
     title: 'معلوماتك',
@@ -554,7 +554,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     correction_too_low: 'أقل كمية للعرض {{min}} كلغ مع ما بيع. أغلقه بدل ذلك.',
     correction_too_high: 'أكبر كمية للعرض {{max}} كلغ مع ما بيع. انشر عرضاً آخر للباقي.',
     label_too_long: '{{max}} حرفاً على الأكثر',
-    name_length: 'اكتب اسماً لا يزيد على {{max}} حرفاً',
+    name_length: 'اكتب اسماً من {{min}} إلى {{max}} حرفاً',
     text_too_long: '{{max}} حرف على الأكثر',
     password_length: 'اكتب {{min}} أحرف أو أرقام على الأقل',
     password_common: 'كلمة السر هذه سهلة التخمين. اجمع كلمتين أو ثلاثاً مع رقم من اختيارك.',

@@ -9,7 +9,7 @@ import { useTrader } from '@/hooks/account/use-account';
 import { useView } from '@/hooks/copy/use-view';
 import { useWriteIn } from '@/hooks/writes/use-write';
 import { currentCopy } from '@/lib/copy/store';
-import { onWriteDone } from '@/lib/writes/store';
+import { onWriteDone } from '@/lib/writes';
 import { isSameSlot, isUnderWay } from '@/lib/writes/write';
 import {
   kilosToRepost,

@@ -43,7 +43,7 @@ export function Segments<Value extends string>({
             {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onSelect(segment.value)}
             className={cn(
-              'min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-lg border px-0.5 active:opacity-70',
+              'min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-lg border active:opacity-70',
               chosen ? 'border-outline bg-card' : 'border-transparent',
             )}
           >

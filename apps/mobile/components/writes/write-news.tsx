@@ -13,7 +13,7 @@ import { currentCopy } from '@/lib/copy/store';
 import { viewOf } from '@/lib/copy/view';
 import { writeSubject, writeTitle } from '@/lib/i18n/write-text';
 import { WRITES } from '@/lib/writes/kinds';
-import { currentWrites, dismissWrite, onWriteDone, onWritesChange } from '@/lib/writes/store';
+import { currentWrites, dismissWrite, onWriteDone, onWritesChange } from '@/lib/writes';
 import { isSameSlot, isUnderWay, type Write } from '@/lib/writes/write';
 
 const LOOKS = {

@@ -1,9 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { raiseShield } from '@/lib/device/tap-shield';
-import { sendWrite, standingOf } from '@/lib/writes';
+import {
+  dismissWrite,
+  onWriteDone,
+  onWritesChange,
+  sendWrite,
+  standingOf,
+  watchWrite,
+  writeIn,
+} from '@/lib/writes';
 import type { Bodies, WriteKind } from '@/lib/writes/kinds';
-import { dismissWrite, onWriteDone, onWritesChange, watchWrite, writeIn } from '@/lib/writes/store';
 import { isSameSlot, type Slot, type Write } from '@/lib/writes/write';
 import { useView } from '../copy/use-view';
 import type { Submission } from './submission';

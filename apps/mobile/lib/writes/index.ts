@@ -17,6 +17,9 @@ import { loadWrites } from './saved';
 import { currentWrites, recordWrite, setWrites, writeIn } from './store';
 import { isUnderWay, type Write } from './write';
 
+// Through here, so that whatever shows a write has also started the settling of those that were saved.
+export { currentWrites, dismissWrite, onWriteDone, onWritesChange, watchWrite, writeIn } from './store';
+
 const SLOWEST_SETTLING_MS = 10_000;
 
 /** All that a conflict can be about. Once it moves, the refusal is out of date. */

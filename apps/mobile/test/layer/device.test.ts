@@ -2,7 +2,7 @@ import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 import { apiOrigin } from '@/lib/api/origin';
 import { newId } from '@/lib/runtime/ids';
-import { callPhone } from '@/lib/device/phone-call';
+import { callPhone } from '@/lib/device/contact';
 import { shareText } from '@/lib/device/share';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

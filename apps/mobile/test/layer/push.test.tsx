@@ -6,10 +6,11 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { AccountQueryProvider } from '@/context/query';
 import { SessionProvider } from '@/context/session';
-import { markAllRead, useUnreadCount } from '@/hooks/notifications/use-notifications';
+import { useUnreadCount } from '@/hooks/notifications/use-notifications';
 import { useNotificationPermission, usePush } from '@/hooks/notifications/use-push';
 import { startLiveUpdates } from '@/lib/live';
 import { readAccountValue } from '@/lib/storage/preferences';
+import { sendWrite } from '@/lib/writes';
 import { sessionActions } from '@/lib/session/actions';
 import { link, sentTo } from '../support/link';
 import { newMarket, newTrader, type Trader } from '../support/market';
@@ -112,7 +113,7 @@ it('keeps the inbox working when refused, offers the settings, and notices a cha
 
   await buyer.order(offer);
   await waitFor(() => expect(result.current.unread).toBe(1));
-  await act(markAllRead);
+  await act(() => sendWrite('markAllRead', '', undefined));
   await waitFor(() => expect(result.current.unread).toBe(0));
   expect(tray()).toEqual([]);
 

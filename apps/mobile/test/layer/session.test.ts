@@ -90,7 +90,7 @@ describe('refreshing', () => {
     const refresh = holdNextReply('POST /auth/refresh');
     const call = app.api.get('/me');
     await refresh.answered;
-    await app.saveProfile({ displayName: 'Aicha Amrani', region: 'MA-09', phone: '+212612345678' });
+    await app.sendWrite('editProfile', '', { displayName: 'Aicha Amrani' });
     refresh.release();
     await call;
     expect(app.currentSession()?.user.displayName).toBe('Aicha Amrani');
@@ -157,7 +157,7 @@ describe('ending a session', () => {
     expect(launch().readAccountValue('filters')).toBe(`'); DROP TABLE entries; -- سوس`);
 
     const restarted = launch();
-    await restarted.deleteAccount();
+    await restarted.sendWrite('deleteAccount', '', undefined);
     restarted.writeAccountValue('filters', 'late');
     expect(accountRows()).toEqual([]);
     expect(restarted.readPreference('language')).toBe('fr');
@@ -169,7 +169,7 @@ describe('secure storage', () => {
     const app = launch();
     const [local, domain] = [newCredentials().identifier.slice(0, 36).padEnd(64, 'a'), 'b'.repeat(60)];
     await app.register({ identifier: `${local}@${domain}.${domain}.${domain}.com`, password: PASSWORD });
-    await app.saveProfile({
+    await app.sendWrite('onboard', '', {
       displayName: '🐔'.repeat(60),
       role: 'farmer',
       region: 'MA-09',

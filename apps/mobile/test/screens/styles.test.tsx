@@ -29,6 +29,7 @@ it.each([
   async (theme, green, label) => {
     writePreference('theme', theme);
     const { farmer, offer } = await newMarket();
+    await farmer.call('PATCH', `/offers/${offer.id}`, { status: 'paused' });
     await openAppAs(farmer, `/offer/${offer.id}`);
     await see('Update');
 
@@ -36,7 +37,7 @@ it.each([
       backgroundColor: `rgba(${green}, 1)`,
       minHeight: 56,
     });
-    expect(buttonStyle('Share')).toMatchObject({
+    expect(buttonStyle('Resume')).toMatchObject({
       backgroundColor: expect.stringContaining(`rgba(${green}, 0.1`),
       minHeight: 48,
     });

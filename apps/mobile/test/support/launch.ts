@@ -33,6 +33,7 @@ export function launch() {
     ...(require('@/lib/storage/preferences') as typeof import('@/lib/storage/preferences')),
     ...(require('@/lib/session/store') as typeof import('@/lib/session/store')),
     ...(require('@/lib/session/actions') as typeof import('@/lib/session/actions')).sessionActions,
+    ...(require('@/lib/writes') as typeof import('@/lib/writes')),
     ...(require('@/hooks/copy/use-detail') as typeof import('@/hooks/copy/use-detail')),
     ...(require('@/hooks/copy/use-list') as typeof import('@/hooks/copy/use-list')),
   };

@@ -40,6 +40,8 @@ const terms = (dice: Dice) => ({
   pricePerKgMad: dice.pick(['9.50', '14.50', '15.00']),
   scaleType: dice.pick(SCALE_TYPES),
   totalKg: dice.pick([300, 400, 2000]),
+  label: dice.pick([null, 'House 1', 'House 2']),
+  note: dice.pick([null, 'Second gate']),
 });
 
 const onOrder =
@@ -78,7 +80,11 @@ export const MOVES = {
       table: 'offers',
     }),
   },
-  'change terms': { by: 'farmer', weight: 3, write: onOffer('active', terms) },
+  'change terms': {
+    by: 'farmer',
+    weight: 3,
+    write: onOffer('active', (dice) => ({ ...terms(dice), rejectPending: dice.pick([true, undefined]) })),
+  },
   'move date': {
     by: 'farmer',
     weight: 3,
@@ -98,7 +104,20 @@ export const MOVES = {
       reason: dice.pick([undefined, 'Not this week']),
     })),
   },
-  complete: { by: 'farmer', weight: 4, write: onOrder('complete', 'accepted') },
+  complete: {
+    by: 'farmer',
+    weight: 4,
+    write: onOrder('complete', 'accepted', (dice) => ({ loadedKg: dice.pick([undefined, 0, 104, 290]) })),
+  },
+  'correct a weight': {
+    by: 'farmer',
+    weight: 3,
+    async write({ dice, trader }) {
+      const order = dice.pick(await trader.all<Order>('/orders', { status: 'completed' }));
+      const body = { loadedKg: dice.pick([0, 96, 290]) };
+      return order && { method: 'PUT', path: `/orders/${order.id}/loaded-kg`, body, table: 'orders' };
+    },
+  },
   order: {
     by: 'wholesaler',
     weight: 26,

@@ -160,7 +160,13 @@ export class Run {
       ['completed', 'cancelled'],
       ['completed', 'rejected', 'cancelled'],
     ] as const);
-    const narrowing = dice.pick<Partial<BrowseFilters>>([{}, {}, { scale: 'farm_scale' }, { minKg: '2.20' }]);
+    const narrowing = dice.pick<Partial<BrowseFilters>>([
+      {},
+      {},
+      { scale: 'farm_scale' },
+      { minKg: '2.20' },
+      { minStockKg: 400 },
+    ]);
     const offerId = dice.pick(app.view().orders)?.offerId;
     const lists = [app.ordersList({ statuses }), app.inboxList];
     const ofRole =
@@ -169,7 +175,7 @@ export class Run {
             app.ownOffersList(dice.pick(['active', 'paused', 'closed'])),
             app.ordersList({ statuses, offerId }),
           ]
-        : [app.browseList({ region, ...narrowing, sort: dice.pick(['newest', 'price']) })];
+        : [app.browseList({ region: [region], ...narrowing, sort: dice.pick(['newest', 'price']) })];
     return dice.pick([...lists, ...ofRole]) as List<Row>;
   }
 
