@@ -58,3 +58,14 @@ test("one farmer's offers at 5 MAD do not move the price hint", async ({ open, m
   const phone = await open(farmer, '/offer/new');
   await expect(phone.screen).toShow('Typical price, Souss-Massa: 14.50 MAD/kg');
 });
+
+test('"ready by today" still means today the next morning', async ({ open, farmer, buyer }) => {
+  await farmer.offer({ availableFrom: dayFromNow(2) });
+  const phone = await open(buyer, '/', {
+    prepare: (context) => context.clock.install({ time: `${dayFromNow(1)}T18:00Z` }),
+  });
+  await phone.tap('More', 'Today', 'Show offers');
+  await expect(phone.screen).toShow('No offers match');
+  await phone.page.clock.fastForward('14:00:00');
+  await expect(phone.cards).toShow('Available now');
+});

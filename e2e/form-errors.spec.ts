@@ -144,3 +144,15 @@ test('Arabic digits typed in groups keep their order', async ({ open, buyer }) =
   await expect(field).toHaveValue('06 12 34 56 78');
   await expect(field).toHaveCSS('direction', 'ltr');
 });
+
+test("the quantity's error goes when another field removes its cause", async ({ open, farmer }) => {
+  const phone = await open(farmer, '/offer/new');
+  await phone.fill({ 'Total quantity': '40' });
+  await phone.tap('Save');
+  await expect(phone.screen).toShow('The quantity is in kg, from 50');
+  await phone.choose('birds');
+  await expect(phone.screen).toShow('Fill in the bird weight first');
+  await phone.fill({ 'Average bird weight': '2.2' });
+  await expect(phone.screen).toShow('88 kg ≈ 40 birds');
+  await expect(phone.screen).not.toShow('Fill in the bird weight first');
+});

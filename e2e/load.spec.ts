@@ -2,6 +2,8 @@
 import { ok } from '../apps/server/test/support/traders';
 import { asRead, expect, test } from './support/fixtures';
 import { expectInView } from './support/gestures';
+import { withoutLiveEvents } from './support/network';
+import { delayCall } from './support/weak-link';
 
 const WEIGHED = 'Weighed at loading (optional)';
 
@@ -75,7 +77,32 @@ test('birds not collected come back, and one tap offers them again', async ({ op
   await expect(farm.field('Total quantity')).toHaveValue('1000');
   await farm.tap('Save');
   await expect(farm.cards).toShow('House 2', '1,000 kg left');
+  await farm.page.goto(`/order/${order.id}`);
+  await farm.tap('Post these 1,000 kg again');
+  await expectInView(farm, 'The first offer stays on sale, with 1,000 kg');
 
   await expect(truck.wholeCards).toShow('Not collected');
   await expect(truck.screen).not.toShow('Completed', '14,500.00 MAD');
+});
+
+test('a weighing that has become a sell-out is asked again', async ({ open, farmer, buyer, rival }) => {
+  const offer = await farmer.offer();
+  const order = await ok(farmer.act(await buyer.order(offer, 1000), 'accept'));
+  const phone = await open(farmer, `/order/${order.id}`, { prepare: withoutLiveEvents });
+  const arrive = await delayCall(phone.page, `POST /orders/${order.id}/complete`);
+  await phone.tap('Mark completed');
+  await phone.fill({ [WEIGHED]: '1100' });
+  await phone.tap('Yes, completed');
+  await ok(farmer.act(await rival.order(offer, 1900), 'accept'));
+  await rival.order(offer, 100);
+  arrive();
+
+  await expect(phone.sheet).toShow(
+    'The stock has changed',
+    'This sells out the offer',
+    'Coq du Nord · 100 kg',
+  );
+  await phone.tap('Yes, completed');
+  await expect(phone.sheet).toHaveCount(0);
+  expect(await farmer.readOffer(offer)).toMatchObject({ status: 'closed' });
 });

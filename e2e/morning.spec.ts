@@ -106,3 +106,32 @@ test('an offer shows its age to buyers, and asks its farmer', async ({ open, far
   await farm.tap('No', 'Close offer');
   await expect(farm.screen).toShow('No active offers');
 });
+
+test('Update says when it closes the offer, confirms no paused one and stops at a closed one', async ({
+  open,
+  farmer,
+  buyer,
+}) => {
+  const offer = await farmer.offer();
+  await ok(farmer.act(await buyer.order(offer, 1000), 'accept'));
+  await buyer.order(offer, 500);
+  await ok(farmer.edit(offer, { status: 'paused' }));
+  const phone = await open(farmer, '/my-offers?tab=paused');
+  await phone.tap('Update', 'Save', 'Update');
+  expect(phone.calls.sent.filter((call) => call.url().endsWith('/confirm'))).toEqual([]);
+
+  await phone.fill({ Remaining: '0' });
+  await expect(phone.sheet).toShow('1 pending order will be rejected', 'Save and close the offer');
+  await expect(phone.sheet).not.toShow('can order again');
+  await ok(farmer.edit(offer, { status: 'closed' }));
+  await expect(phone.sheet).toShow('This offer is closed');
+  await expect(phone.field('Remaining')).not.toBeEditable();
+  await expect(phone.button(/^Save/)).toHaveCount(0);
+});
+
+test("an offer's kilos do not turn into as many birds", async ({ open, farmer }) => {
+  const phone = await open(farmer, `/offer/${(await farmer.offer()).id}/edit`);
+  await expect(phone.field('Total quantity')).toHaveValue('3000');
+  await phone.choose('birds');
+  await expect(phone.field('Total quantity')).toHaveValue('');
+});

@@ -110,3 +110,33 @@ test("a day's sum and statement hold every load, past the first page, latest clo
   expect(statement.filter((line) => line.includes('101 kg weighed · 14.50 MAD/kg'))).toHaveLength(44);
   expect(statement).toContain('Total: 4,544 kg · 65,888.00 MAD');
 });
+
+test('a truck that would come before the birds is pointed out, and is not overdue', async ({
+  open,
+  farmer,
+  buyer,
+}) => {
+  const offer = await farmer.offer();
+  await buyer.order(offer, 1000, { pickupAt: `${MORNING}T02:00:00Z` });
+  await ok(farmer.edit(offer, { availableFrom: dayFromNow(14) }));
+  const phone = await open(farmer, '/incoming-orders', { prepare: at(`${MORNING}T09:00Z`) });
+  await phone.tap('Accept');
+  await expect(phone.sheet).toShow('The birds are not ready until');
+  await phone.tap('Accept order');
+  await phone.openTab('Accepted');
+  await expect(phone.wholeCards).toShow('Last night 02:00', 'The birds are not ready until');
+  await expect(phone.wholeCards).not.toShow('How did it end?');
+});
+
+test('a pickup on another day goes by the calendar, and a slip in its year breaks nothing', async ({
+  open,
+  farmer,
+  buyer,
+}) => {
+  const phone = await open(buyer, `/offer/${(await farmer.offer()).id}/order`);
+  await phone.tap('1,000 kg', 'Another day');
+  for (const typed of ['20271-01-09', '0002-01-09', EVENING!])
+    await phone.screen.getByLabel('The evening of').fill(typed);
+  await phone.tap('02:00', 'Confirm order');
+  await expect(phone.cards).toShow(new RegExp(`Pickup: ${Number(MORNING!.slice(8))} [^,]+, 02:00`));
+});

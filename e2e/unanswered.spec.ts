@@ -268,3 +268,18 @@ test('a password change that the phone repeats by itself is one change', async (
   await expect(phone.page.getByRole('status')).toShow('Password changed');
   expect(await answerOf(market.anyone.login(buyer.me.identifier, 'four hens in the yard'))).toBe('200');
 });
+
+test("a post that never left does not fill in another batch's form", async ({ open, farmer }) => {
+  const [first, second] = [await farmer.offer({ totalKg: 9000 }), await farmer.offer({ pricePerKgMad: 17 })];
+  const phone = await open(farmer, `/offer/new?from=${first.id}`);
+  const signal = await loseSignalAt(phone.page, 'POST /offers', 'request');
+  await phone.tap('Save');
+  await expect(phone.screen).toShow(UNKNOWN);
+  await phone.page.goto(`/offer/new?from=${second.id}&kg=1000`);
+  await signal.restore();
+  await expect(phone.screen).toShow('Your offer was not posted', '9,000 kg');
+  await expect(phone.field('Total quantity')).toHaveValue('1000');
+  await expect(phone.field('Price per kg')).toHaveValue('17.00');
+  await phone.tap('Open');
+  await expect(phone.field('Total quantity')).toHaveValue('9000');
+});

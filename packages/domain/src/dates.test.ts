@@ -27,6 +27,7 @@ it.each([
   ['2027-01-08T00:00:00Z', '2027-01-08', undefined],
   ['2028-01-06T23:59:59Z', '2027-01-08', undefined],
   ['2028-01-07T00:00:00Z', '2027-01-08', 'date_range'],
+  ['9999-12-31T23:30:00-01:00', '2027-01-08', 'date_range'],
 ])('a pickup at %s of birds ready on %s has the problem %s', (pickupAt, availableFrom, problem) => {
   expect(pickupProblem(pickupAt, availableFrom, Date.parse('2027-01-06T23:00:00Z'))).toBe(problem);
 });

@@ -12,7 +12,12 @@ export function isAvailableDateAllowed(date: PlainDate, today: PlainDate, curren
   return date === current || (date >= shiftYears(today, -1) && date <= shiftYears(today, 1));
 }
 
-/** What is wrong with a pickup time, if anything. Days are counted in UTC, which Morocco keeps. */
+/** The truck would come before the birds are ready. Days are counted in UTC, which Morocco keeps. */
+export function comesTooEarly(pickupAt: string | null | undefined, availableFrom: PlainDate): boolean {
+  return !!pickupAt && Date.parse(pickupAt) < Date.parse(availableFrom);
+}
+
+/** What is wrong with a pickup time, if anything. */
 export function pickupProblem(
   pickupAt: string,
   availableFrom: PlainDate,
@@ -20,7 +25,8 @@ export function pickupProblem(
 ): FieldProblem | undefined {
   const at = Date.parse(pickupAt);
   if (at < now) return 'pickup_past';
-  if (at < Date.parse(availableFrom)) return 'pickup_early';
-  const dayOf = (instant: number): PlainDate => new Date(instant).toISOString().slice(0, 10);
-  return dayOf(at) > shiftYears(dayOf(now), 1) ? 'date_range' : undefined;
+  if (comesTooEarly(pickupAt, availableFrom)) return 'pickup_early';
+  const today = new Date(now);
+  const tooLate = Date.UTC(today.getUTCFullYear() + 1, today.getUTCMonth(), today.getUTCDate() + 1);
+  return at >= tooLate ? 'date_range' : undefined;
 }

@@ -21,7 +21,7 @@ export const ERRORS = {
   },
   total_below_sold: { status: 409, message: 'The total cannot be less than the kg already sold' },
   invalid_transition: { status: 409, message: 'The status of this order no longer allows that' },
-  stock_changed: { status: 409, message: 'The stock has changed: this order now takes all that is left' },
+  stock_changed: { status: 409, message: 'The stock has changed: this would now leave nothing on the offer' },
   request_abandoned: { status: 409, message: 'This request was given up before it arrived' },
   too_large: { status: 413, message: 'The request is too large' },
   idempotency_key_reused: { status: 422, message: 'This request was already sent with other details' },

@@ -31,7 +31,7 @@ const TERM_CHANGES: OfferPatch[] = [
 const BAD_DATE = { ok: false, code: 'invalid_input', fields: { availableFrom: 'date_range' } };
 
 function edit(patch: OfferPatch, pendingOrders = 0, offer = partlySold) {
-  return decideOfferChange({ ...offer, ...ids }, pendingOrders, patch, TODAY);
+  return decideOfferChange({ ...offer, ...ids }, ['a', 'b'].slice(0, pendingOrders), patch, TODAY);
 }
 
 function becomes(fields: Partial<OfferState>, rejectCode?: string, confirms = true) {
@@ -118,13 +118,24 @@ describe('correcting what remains', () => {
   });
 });
 
+it('blames no field that was not sent, though a heavy load took the offer past the largest total', () => {
+  const overweighed = {
+    ...partlySold,
+    totalKg: 100_000,
+    remainingKg: 0,
+    excessKg: 43,
+    status: 'closed',
+  } as const;
+  expect(edit({ note: 'Sold' }, 0, overweighed)).toEqual({ ok: false, code: 'offer_closed' });
+});
+
 describe('with pending orders', () => {
   it.each<OfferPatch>([
     ...TERM_CHANGES,
     { label: null },
     { totalKg: 3001 },
-    { totalKg: 3001, rejectAtMost: 1 },
-    { totalKg: 3001, rejectPending: true, rejectAtMost: 0 },
+    { totalKg: 3001, rejectOnly: ['a'] },
+    { totalKg: 3001, rejectPending: true, rejectOnly: ['gone'] },
     { totalKg: 999 },
     { remainingKg: 1999 },
     { totalKg: 50, status: 'closed' },
@@ -145,7 +156,7 @@ describe('with pending orders', () => {
 
   it('rejectPending rejects them with the new price, or else as changed terms', () => {
     const rejections = [{ pricePerKgMad: '15.00' }, { label: null }].map((patch) =>
-      edit({ ...patch, rejectPending: true, rejectAtMost: 2 }, 2),
+      edit({ ...patch, rejectPending: true, rejectOnly: ['b', 'gone', 'a'] }, 2),
     );
     expect(rejections).toMatchObject([
       {

@@ -12,7 +12,7 @@ import {
 } from './outcomes';
 import { patchBetween } from './patch';
 import type { NewOffer, OfferPatch } from './schemas/offers';
-import { correctionProblem, soldKg, statusWithStock, totalForRemaining } from './stock';
+import { correctionProblem, soldKg, statusWithStock, totalForRemaining, sellsOutUnseen } from './stock';
 import { OPEN_ORDER_STATUSES } from './vocabulary';
 
 /** What a buyer agrees to. A change to any of them raises `termsVersion`. */
@@ -56,7 +56,7 @@ function dateMoved(scope: OfferScope, availableFrom: PlainDate): OrderStep[] {
 
 export function decideOfferChange(
   offer: OfferRecord,
-  pendingOrders: number,
+  pendingIds: readonly string[],
   patch: OfferPatch,
   today: PlainDate,
 ): Decision<Outcome> {
@@ -75,18 +75,19 @@ export function decideOfferChange(
   if (!isAvailableDateAllowed(wanted.availableFrom, today, offer.availableFrom)) {
     return refuse('invalid_input', { availableFrom: 'date_range' });
   }
-  const fault = correctionProblem(offer, corrected);
+  const fault = patch.remainingKg !== undefined && correctionProblem(offer, corrected);
   if (fault) return refuse('invalid_input', { remainingKg: fault });
   if (offer.status === 'closed') return refuse('offer_closed');
 
   const changed = patchBetween(offer, wanted);
   const termsMove = changedTerms(offer, wanted).length > 0;
   const isLocked =
-    (termsMove || 'totalKg' in changed || 'label' in changed) && isLockedByOrders(pendingOrders);
-  const mayReject = patch.rejectPending && pendingOrders <= (patch.rejectAtMost ?? pendingOrders);
+    (termsMove || 'totalKg' in changed || 'label' in changed) && isLockedByOrders(pendingIds.length);
+  const mayReject = patch.rejectPending && pendingIds.every((id) => patch.rejectOnly?.includes(id) ?? true);
   if (isLocked && !mayReject) return refuse('offer_has_pending_orders');
   const remainingKg = wanted.totalKg - soldKg(offer);
   if (remainingKg < 0) return refuse('total_below_sold');
+  if (sellsOutUnseen(offer, remainingKg, patch.sellsOut)) return refuse('stock_changed');
   if (Object.keys(changed).length === 0) return allow({});
 
   const scope = { offerId: offer.id };

@@ -4,7 +4,6 @@ import {
   decideOrderAction,
   decidePlacement,
   decideWeighing,
-  hasTakenEffect,
   ORDER_ACTIONS,
 } from './order-rules';
 import { ORDER_STATUSES, type OrderStatus, ROLES } from './vocabulary';
@@ -65,15 +64,6 @@ describe('the transitions', () => {
       value ? { ok: true, value } : { ok: false, code: isOwnAction ? 'invalid_transition' : 'forbidden' },
     );
     expect(availableActions(status, role).includes(action)).toBe(value !== undefined);
-  });
-
-  it.each([
-    ['accept', ['accepted', 'completed']],
-    ['reject', ['rejected']],
-    ['cancel', ['cancelled']],
-    ['complete', ['completed']],
-  ] as const)('%s has taken effect in %j', (action, statuses) => {
-    expect(ORDER_STATUSES.filter((status) => hasTakenEffect(action, status))).toEqual(statuses);
   });
 });
 
@@ -159,7 +149,7 @@ describe('weighing', () => {
       ok: true,
       value: { offers, orders: [{ ...moves('accepted', 'completed', told.notice, load), ...told }] },
     });
-    expect(decideWeighing(completed, offer, 1043, NOW)).toEqual({
+    expect(decideWeighing(completed, offer, { loadedKg: 1043 }, NOW)).toEqual({
       ok: true,
       value: { offers, orders: [{ ...told, event: 'weighed', change: load }] },
     });
@@ -167,7 +157,7 @@ describe('weighing', () => {
 
   it('past the total keeps the excess, and sells out', () => {
     expect(
-      decideWeighing(completed, { totalKg: 1020, soldKg: 1000, remainingKg: 20 }, 1043, NOW),
+      decideWeighing(completed, { totalKg: 1020, soldKg: 1000, remainingKg: 20 }, { loadedKg: 1043 }, NOW),
     ).toMatchObject({
       value: {
         offers: [{ change: { remainingKg: 0, excessKg: 23, status: 'closed' } }],
@@ -178,11 +168,14 @@ describe('weighing', () => {
 
   it('refuses a figure out of range, then a late one, and passes over the same again', () => {
     const [weighed, late] = [{ ...completed, loadedKg: 0 }, NOW + 4 * 3_600_000];
-    expect(decideWeighing(weighed, offer, 2101, late)).toMatchObject({
+    expect(decideWeighing(weighed, offer, { loadedKg: 2101 }, late)).toMatchObject({
       fields: { loadedKg: 'loaded_range' },
     });
-    expect(decideWeighing(weighed, offer, 0, late)).toEqual({ ok: false, code: 'invalid_transition' });
-    expect(decideWeighing(weighed, offer, 0, NOW)).toEqual({ ok: true, value: {} });
+    expect(decideWeighing(weighed, offer, { loadedKg: 0 }, late)).toEqual({
+      ok: false,
+      code: 'invalid_transition',
+    });
+    expect(decideWeighing(weighed, offer, { loadedKg: 0 }, NOW)).toEqual({ ok: true, value: {} });
   });
 });
 

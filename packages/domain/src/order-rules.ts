@@ -15,9 +15,9 @@ import {
   together,
 } from './outcomes';
 import type { RejectCode, Rejection } from './rejections';
-import type { NewOrder, OrderActionInput, RejectInput } from './schemas/orders';
+import type { NewOrder, OrderActionInput, RejectInput, WeighInput } from './schemas/orders';
 import type { Order } from './schemas/shapes';
-import { fitsStock, stockAfterSale } from './stock';
+import { fitsStock, stockAfterSale, sellsOutUnseen } from './stock';
 import type { OrderEventType, OrderStatus, Role } from './vocabulary';
 
 export const ORDER_ACTIONS = ['accept', 'reject', 'cancel', 'complete'] as const;
@@ -57,11 +57,6 @@ export function availableActions(status: OrderStatus, role: Role): OrderAction[]
   return ORDER_ACTIONS.filter(
     (action) => ORDER_TRANSITIONS[action].from === status && ORDER_TRANSITIONS[action].by === role,
   );
-}
-
-/** Whether an order in this status has been through the action, so that a repeat of it is no failure. */
-export function hasTakenEffect(action: OrderAction, status: OrderStatus): boolean {
-  return action === 'accept' ? isDeal(status) : ORDER_TRANSITIONS[action].to === status;
 }
 
 function happening(event: OrderEventType): Happening {
@@ -138,14 +133,20 @@ function changeStock(offerId: string, stock: Partial<OfferState>, confirms?: boo
 }
 
 /** `step` with the figure on it, and the stock that follows. A closed offer stays closed. */
-function weigh(step: OrderStep, order: OrderState, offer: OfferStock, loadedKg: number): Outcome {
+function weigh(
+  step: OrderStep,
+  order: OrderState,
+  offer: OfferStock,
+  { loadedKg, sellsOut }: WeighInput,
+): Decision<Outcome> {
   const load: Load = { loadedKg, dueMad: orderTotal(loadedKg, order.unitPriceMad) };
   const weighed = { ...step, change: { ...step.change, ...load }, notice: EVENT_NOTICES.weighed, news: load };
   const stock = {
     remainingKg: remainingAfterWeighing(order, offer, loadedKg),
     excessKg: Math.max(0, offer.soldKg - dealKg(order) + loadedKg - offer.totalKg),
   };
-  return together({ orders: [weighed] }, changeStock(order.offerId, stock));
+  if (sellsOutUnseen(offer, stock.remainingKg, sellsOut)) return refuse('stock_changed');
+  return allow(together({ orders: [weighed] }, changeStock(order.offerId, stock)));
 }
 
 const TOO_HEAVY = refuse('invalid_input', { loadedKg: 'loaded_range' });
@@ -165,12 +166,12 @@ export function decideOrderAction(
 
   const details = action === 'reject' ? rejectionFor(input, offer) : undefined;
   const step = transition(action, { orderId: order.id }, details);
-  if (loadedKg !== null) return allow(weigh(step, order, offer, loadedKg));
+  if (loadedKg !== null) return weigh(step, order, offer, { ...input, loadedKg });
   if (action !== 'accept') return allow({ orders: [step] });
 
   if (!fitsStock(order.requestedKg, offer)) return refuse('not_enough_quantity');
-  const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, offer);
-  if (sellsOut && input.sellsOut === false) return refuse('stock_changed');
+  const { remainingKg } = stockAfterSale(order.requestedKg, offer);
+  if (sellsOutUnseen(offer, remainingKg, input.sellsOut)) return refuse('stock_changed');
   return allow(together({ orders: [step] }, changeStock(order.offerId, { remainingKg }, true)));
 }
 
@@ -178,11 +179,11 @@ export function decideOrderAction(
 export function decideWeighing(
   order: OrderState,
   offer: OfferStock,
-  loadedKg: number,
+  input: WeighInput,
   now: number,
 ): Decision<Outcome> {
-  if (loadedKg > mostLoadedKg(order.requestedKg)) return TOO_HEAVY;
+  if (input.loadedKg > mostLoadedKg(order.requestedKg)) return TOO_HEAVY;
   if (!canCorrectWeight(order, now)) return refuse('invalid_transition');
-  if (loadedKg === order.loadedKg) return allow({});
-  return allow(weigh({ scope: { orderId: order.id }, event: 'weighed' }, order, offer, loadedKg));
+  if (input.loadedKg === order.loadedKg) return allow({});
+  return weigh({ scope: { orderId: order.id }, event: 'weighed' }, order, offer, input);
 }

@@ -48,3 +48,12 @@ export function correctionProblem(stock: Stock, remainingKg: number): FieldProbl
   if (totalKg < LIMITS.totalKg.min) return 'correction_too_low';
   return totalKg > LIMITS.totalKg.max ? 'correction_too_high' : undefined;
 }
+
+/** A write would take the last kilo, though its farmer was shown that some would be left. */
+export function sellsOutUnseen(
+  offer: { readonly remainingKg: number },
+  leftKg: number,
+  shownAsSellOut: boolean | undefined,
+): boolean {
+  return shownAsSellOut === false && offer.remainingKg > 0 && leftKg === 0;
+}

@@ -29,7 +29,7 @@ export function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
     follows: true,
     checkedAgainst: sold,
     progress: write,
-    save: (wanted) => write.submit(patchBetween(offer, wanted)),
+    save: (wanted) => write.submit({ ...patchBetween(offer, wanted), sellsOut: wanted.totalKg === sold }),
   });
   const [totalKg, unit, avgWeightKg] = useWatch({
     control: form.control,

@@ -6,7 +6,7 @@ import { OrderGroups } from '@/components/orders/order-groups';
 import { OrderSheetHost } from '@/components/orders/order-sheet-host';
 import { ActionBar, UpdateBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { CopyPlus, Pause, Pencil, Play } from '@/components/ui/icons';
+import { CopyPlus, Pause, Pencil } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Notice, ProgressNotice } from '@/components/ui/notice';
 import { ScrollBody } from '@/components/ui/screen';
@@ -46,7 +46,6 @@ function ManageRow({ offer }: { offer: Offer }): ReactElement {
           // A new status is a new button, so a second tap cannot undo the change.
           key={offer.status}
           variant={paused ? 'tinted' : 'outline'}
-          icon={paused ? Play : Pause}
           label={t(paused ? 'offer.resume' : 'offer.pause')}
           submission={{
             ...toggle,

@@ -45,9 +45,10 @@ interface WatchingFieldProps {
 function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: number }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const [totalKg, avgWeightKg] = useWatch({ control: field.control, name: ['totalKg', 'avgWeightKg'] });
+  const avgWeightKg = useWatch({ control: field.control, name: 'avgWeightKg' });
+  const { field: quantity, fieldState } = useController({ control: field.control, name: 'totalKg' });
   const { field: unit } = useController({ control: field.control, name: 'unit' });
-  const reading = readQuantity({ totalKg, avgWeightKg, unit: unit.value });
+  const reading = readQuantity({ totalKg: quantity.value, avgWeightKg, unit: unit.value });
   const kg = 'value' in reading ? reading.value : undefined;
   const weight = typedBirdWeight.safeParse(avgWeightKg).data;
   const units = [
@@ -59,6 +60,13 @@ function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: numb
     kg && weight && words.kgInBirds(kg, weight),
     soldKg > 0 && words.t('offerForm.soldAndLeft', { sold, left: words.kg(Math.max(0, (kg ?? 0) - soldKg)) }),
   ];
+
+  function countIn(chosen: string): void {
+    if (field.locked || chosen === unit.value) return;
+    // A figure that the form came with is kilos, and must not turn into as many birds.
+    if (!fieldState.isDirty) quantity.onChange('');
+    unit.onChange(chosen);
+  }
   return (
     <TextField
       {...field}
@@ -71,7 +79,7 @@ function QuantityField({ soldKg, ...field }: WatchingFieldProps & { soldKg: numb
           label={t('offerForm.unit')}
           segments={units}
           selected={unit.value}
-          onSelect={field.locked ? () => undefined : unit.onChange}
+          onSelect={countIn}
         />
       }
       hint={hint.filter(Boolean).join('\n')}

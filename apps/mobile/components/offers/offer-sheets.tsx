@@ -18,8 +18,10 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
+import { useView } from '@/hooks/copy/use-view';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
+import { ordersList } from '@/lib/copy/lists';
 import { useMarketHint } from './market-hint';
 
 interface OfferSheetProps {
@@ -67,7 +69,10 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
   const { t } = words;
   const write = useWrite('updateOffer', offer.id, onClose);
   const confirmation = useWrite('confirmOffer', offer.id, onClose);
-  const count = offer.pendingOrders ?? 0;
+  const shownIds = useView(ordersList({ offerId: offer.id, statuses: ['pending'] }).select).map(
+    ({ id }) => id,
+  );
+  const count = shownIds.length;
   const schema = updateForm(offer);
   const form = useSchemaForm({
     schema,
@@ -82,10 +87,11 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
     save(wanted) {
       const patch = patchBetween(offer, wanted);
       // Saving yesterday's figures says that they still hold.
-      if (Object.keys(patch).length === 0) return confirmation.submit(undefined);
+      if (Object.keys(patch).length === 0)
+        return offer.status === 'active' ? confirmation.submit(undefined) : onClose();
       write.submit({
         ...patch,
-        ...(isLockedByOrders(count) && { rejectPending: true, rejectAtMost: count }),
+        ...(isLockedByOrders(count) && { rejectPending: true, rejectOnly: shownIds }),
       });
     },
   });
@@ -107,19 +113,21 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
 
   // The same window with other contents: iOS will not present one while another is leaving.
   if (closing) return <ConfirmSheet {...closeSheet} />;
+  const closed = offer.status === 'closed' && !form.locked;
+  const saveLabel = rejects ? t('offer.rejectAndSave', { count }) : t('common.save');
   const field = {
     control: form.control,
-    locked: form.locked,
+    locked: form.locked || closed,
     onSubmit: rejects || closes ? undefined : form.submit,
   };
   return (
     <ConfirmSheet
       title={words.offerTitle(offer)}
       icon={Pencil}
-      tone={rejects ? 'danger' : 'primary'}
-      confirmLabel={
-        rejects ? t('offer.rejectAndSave', { count }) : t(closes ? 'offerForm.saveAndClose' : 'common.save')
-      }
+      tone={rejects || closes ? 'danger' : 'primary'}
+      confirmLabel={closes ? t('offerForm.saveAndClose') : saveLabel}
+      terms={shownIds.join()}
+      frozenBy={closed && t('errors.offer_closed')}
       submission={{ ...form, canRetry: form.canRetry && !rejects }}
       dirty={form.dirty}
       onClose={onClose}
@@ -163,7 +171,11 @@ export function UpdateSheet(props: OfferSheetProps): ReactElement {
         />
       )}
       {isLockedByOrders(count) && (
-        <Notice tone="warning" title={t('offer.pendingOrders', { count })} text={t('offer.changeRejects')}>
+        <Notice
+          tone="warning"
+          title={t(closes ? 'closeOffer.rejects' : 'offer.pendingOrders', { count })}
+          text={closes ? undefined : t('offer.changeRejects')}
+        >
           <Button
             variant="outline"
             label={t('offer.answerFirst')}

@@ -1,4 +1,4 @@
-import { type Offer, orderTotal, TERM_FIELDS } from '@poultry-market/domain';
+import { isOneOf, type Offer, orderTotal, TERM_FIELDS } from '@poultry-market/domain';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { TriangleAlert } from '@/components/ui/icons';
@@ -11,6 +11,11 @@ import type { Wording } from '@/lib/i18n/wording';
 import { OrderTotals } from './order-totals';
 
 const AGREED = [...TERM_FIELDS, 'availableFrom'] as const;
+
+/** Those of a buyer's terms that an offer, or the draft of an order on it, holds. */
+export function termsIn(source: object = {}): Partial<Offer> {
+  return Object.fromEntries(Object.entries(source).filter(([field]) => isOneOf(AGREED, field)));
+}
 
 export interface MovedTerm {
   title: string;

@@ -90,7 +90,7 @@ export const OrderCard = memo(function OrderCard({ item: order }: { item: Order 
   const trouble =
     status === 'pending' && !fitsStock(order.requestedKg, offer)
       ? t('rejectReasons.not_enough_left', { kg: words.kg(offer.remainingKg) })
-      : words.rejection(order);
+      : words.rejection(order) || words.earlyTruck(order);
   const aside = words.list(
     status === 'pending' && pickupAt && words.pickup(pickupAt, now),
     order.loadedKg !== null && t('order.orderedWas', { kg: words.kg(order.requestedKg) }),

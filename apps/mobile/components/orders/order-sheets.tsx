@@ -80,6 +80,7 @@ export function AcceptSheet(props: OrderSheetProps): ReactElement {
   const { remainingKg, sellsOut } = stockAfterSale(order.requestedKg, order.offer);
   const [openedAsSellOut] = useState(sellsOut);
   const askedAgain = sellsOut && !openedAsSellOut;
+  const earlyTruck = words.earlyTruck(order);
 
   function consequence(): ReactElement | null {
     if (!fitsStock(order.requestedKg, order.offer))
@@ -107,6 +108,7 @@ export function AcceptSheet(props: OrderSheetProps): ReactElement {
       }}
     >
       {consequence()}
+      {earlyTruck !== '' && <Notice tone="warning" title={earlyTruck} />}
       {order.pickupAt && <FactRow label={t('pickup.title')} value={words.weekdayTime(order.pickupAt)} />}
       <Quote label={t('order.message')} text={order.message} />
       <Text>

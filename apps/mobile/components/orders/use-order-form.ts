@@ -1,4 +1,5 @@
 import {
+  comesTooEarly,
   fitsStock,
   type FormText,
   type Offer,
@@ -14,7 +15,7 @@ import { useView } from '@/hooks/copy/use-view';
 import { type SchemaForm, useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
 import { hasCode } from '@/lib/api/failures';
-import { type MovedTerm, movedTerms } from './moved-terms';
+import { type MovedTerm, movedTerms, termsIn } from './moved-terms';
 
 interface OrderFormState {
   form: SchemaForm<FormText<OrderRequest>, OrderRequest>;
@@ -39,28 +40,36 @@ function whatStillFits(earlier: Order | undefined, offer: Offer): FormText<Order
 
 export function useOrderForm(offer: Offer, earlierId?: string): OrderFormState {
   const earlier = useView(({ orders }) => orders.find(({ id }) => id === earlierId));
-  const write = useWrite('placeOrder', offer.id, ({ wasUnknown, resultId }) =>
-    // By now it may have its answer, and be in another tab.
-    wasUnknown ? router.replace(`/order/${resultId}`) : router.dismissTo('/my-orders?tab=underReview'),
+  const write = useWrite(
+    'placeOrder',
+    offer.id,
+    ({ wasUnknown, resultId }) =>
+      // By now it may have its answer, and be in another tab.
+      wasUnknown ? router.replace(`/order/${resultId}`) : router.dismissTo('/my-orders?tab=underReview'),
+    termsIn(offer),
   );
-  const [seen, setSeen] = useState(offer);
+  const [seen, setSeen] = useState<Offer>({ ...offer, ...termsIn(write.draft) });
   const moved = movedTerms(seen, offer, useWords());
-  const [confirmedKg, setConfirmedKg] = useState<number | null>(null);
+  const [confirmed, setConfirmed] = useState<OrderRequest | null>(null);
   const [asking, setAsking] = useState(false);
 
   // The question is only worth asking while the order could follow it. Otherwise the form says why not.
   const canAsk =
-    moved.length > 0 && confirmedKg !== null && offer.status === 'active' && fitsStock(confirmedKg, offer);
-  const askingKg = canAsk && (asking || hasCode(write.error, 'offer_changed')) ? confirmedKg : null;
+    moved.length > 0 &&
+    confirmed !== null &&
+    offer.status === 'active' &&
+    fitsStock(confirmed.requestedKg, offer) &&
+    !comesTooEarly(confirmed.pickupAt, offer.availableFrom);
+  const askingKg = canAsk && (asking || hasCode(write.error, 'offer_changed')) ? confirmed.requestedKg : null;
   if (asking !== (askingKg !== null)) setAsking(!asking);
 
   const form = useSchemaForm({
     schema: orderForm(offer, Date.now),
     initial: whatStillFits(earlier, offer),
-    checkedAgainst: offer.remainingKg,
+    checkedAgainst: `${offer.remainingKg} ${offer.availableFrom}`,
     progress: write,
     save(request) {
-      setConfirmedKg(request.requestedKg);
+      setConfirmed(request);
       if (moved.length > 0 && askingKg === null) return setAsking(true);
       const { id: offerId, termsVersion, availableFrom } = offer;
       write.submit({ ...request, offerId, termsVersion, availableFrom });

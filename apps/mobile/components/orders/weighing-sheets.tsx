@@ -1,6 +1,7 @@
 import {
   dealKg,
   isFarFromOrder,
+  type Offer,
   type Order,
   orderTotal,
   remainingAfterWeighing,
@@ -18,13 +19,21 @@ import { useSchemaForm } from '@/hooks/writes/use-schema-form';
 import { useWrite } from '@/hooks/writes/use-write';
 import { OrderQuestion, type OrderSheetProps, SellsOut } from './order-sheets';
 
+function useOfferOf(order: Order): Offer | undefined {
+  return useView(({ offers }) => offers.find(({ id }) => id === order.offerId));
+}
+
+function leftAfter(order: Order, offer: Offer, loadedKg: number): number {
+  return remainingAfterWeighing(order, { ...offer, soldKg: soldKg(offer) }, loadedKg);
+}
+
 /** What the figure would do to the stock, by the rule that the server will apply. */
 function StockEffect({ order, loadedKg }: { order: Order; loadedKg: number }): ReactElement | null {
   const words = useWords();
   const { t } = words;
-  const offer = useView(({ offers }) => offers.find(({ id }) => id === order.offerId));
+  const offer = useOfferOf(order);
   if (!offer || loadedKg === dealKg(order)) return null;
-  const remainingKg = remainingAfterWeighing(order, { ...offer, soldKg: soldKg(offer) }, loadedKg);
+  const remainingKg = leftAfter(order, offer, loadedKg);
   if (offer.status === 'closed')
     return remainingKg > offer.remainingKg ? (
       <Notice
@@ -49,6 +58,9 @@ export function WeighingSheet(props: OrderSheetProps): ReactElement {
   const correcting = name === 'correctWeight';
   const write = useWrite(correcting ? 'correctWeight' : 'complete', order.id);
   const [questionedKg, setQuestionedKg] = useState<number | null>(null);
+  const offer = useOfferOf(order);
+  const sellsOut = (kg?: number | null): boolean | undefined =>
+    offer && kg != null ? leftAfter(order, offer, kg) === 0 : undefined;
   const schema = weighingForm(order.requestedKg, { required: correcting });
   const form = useSchemaForm({
     schema,
@@ -56,7 +68,7 @@ export function WeighingSheet(props: OrderSheetProps): ReactElement {
     progress: write,
     save({ loadedKg }) {
       if (loadedKg == null || loadedKg === questionedKg || !isFarFromOrder(order.requestedKg, loadedKg))
-        write.submit({ loadedKg });
+        write.submit({ loadedKg, sellsOut: sellsOut(loadedKg) });
       else setQuestionedKg(loadedKg);
     },
   });
@@ -69,6 +81,7 @@ export function WeighingSheet(props: OrderSheetProps): ReactElement {
       {...props}
       order={{ ...order, loadedKg, dueMad }}
       confirmLabel={questioned ? t('weighing.confirmFar', { kg: words.kg(loadedKg) }) : undefined}
+      terms={String(sellsOut(loadedKg) ?? false)}
       submission={form}
       dirty={form.dirty}
       warning={

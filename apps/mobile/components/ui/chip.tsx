@@ -28,7 +28,7 @@ export function Chip({ label, subject, selected, disabled, icon, narrow, onPress
       className={cn(
         'min-h-12 min-w-12 max-w-full grow flex-row items-center justify-center gap-1 rounded-4xl border px-3 py-1 active:opacity-70',
         selected ? 'border-primary bg-primary' : 'border-outline bg-card',
-        narrow && 'min-w-[18%] grow-0 px-1',
+        narrow && 'min-w-[17%] grow-0 px-1',
       )}
     >
       <Text variant="label" color={color} centered className="shrink">

@@ -3,6 +3,7 @@ import { useWords } from '@/context/language';
 import type { Submission } from '@/hooks/writes/submission';
 import { ActionBar } from './action-bar';
 import { Button } from './button';
+import { Notice } from './notice';
 import { Sheet, type SheetProps } from './sheet';
 import { SubmitButton } from './submit-button';
 
@@ -14,13 +15,15 @@ export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'held'> {
   terms?: string;
   /** Stays in view with the buttons. */
   warning?: ReactElement | false;
+  /** Why it can no longer be confirmed. */
+  frozenBy?: string | false;
   /** It needs no signal. */
   local?: boolean;
 }
 
 /** Every confirmation: a consequence or some fields, then the way out and the way on. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
-  const { confirmLabel, declineLabel, submission, terms, warning, local, ...sheet } = props;
+  const { confirmLabel, declineLabel, submission, terms, warning, frozenBy, local, ...sheet } = props;
   const { t } = useWords();
   const sending = submission.state === 'sending';
   // What has been sent cannot be called back, so nothing may look as if it could.
@@ -31,15 +34,21 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
       {...sheet}
       held={sending}
       footer={
-        <ActionBar writes={!local} progress={submission} summary={warning}>
+        <ActionBar
+          writes={!local}
+          progress={submission}
+          summary={frozenBy ? <Notice tone="muted" title={frozenBy} urgent /> : warning}
+        >
           <Button variant="outline" label={decline} disabled={sending} onPress={sheet.onClose} />
-          <SubmitButton
-            key={`${confirmLabel} ${terms}`}
-            label={confirmLabel}
-            variant={sheet.tone === 'danger' ? 'danger' : 'primary'}
-            writes={!local}
-            submission={submission}
-          />
+          {!frozenBy && (
+            <SubmitButton
+              key={`${confirmLabel} ${terms}`}
+              label={confirmLabel}
+              variant={sheet.tone === 'danger' ? 'danger' : 'primary'}
+              writes={!local}
+              submission={submission}
+            />
+          )}
         </ActionBar>
       }
     />

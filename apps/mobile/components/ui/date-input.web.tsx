@@ -31,8 +31,9 @@ export function DateInput({
         aria-invalid={invalid}
         value={value}
         min={earliest}
+        max="9999-12-31"
         disabled={locked}
-        onChange={(event) => onChange(event.target.value)}
+        onChange={({ target }) => target.validity.rangeOverflow || onChange(target.value)}
         onClick={(event) => event.currentTarget.showPicker()}
         className="absolute -inset-px h-[calc(100%+2px)] w-[calc(100%+2px)] cursor-pointer opacity-0"
       />

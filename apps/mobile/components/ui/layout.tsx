@@ -99,5 +99,5 @@ export function IconLine({ icon, text }: { icon: LucideIcon; text: string }): Re
 
 /** One of a pair of fields in a Row. */
 export function Half({ children }: PropsWithChildren): ReactElement {
-  return <View className="shrink grow basis-[130px]">{children}</View>;
+  return <View className="shrink grow basis-[8rem]">{children}</View>;
 }

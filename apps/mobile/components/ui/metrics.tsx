@@ -31,7 +31,7 @@ export function Metric({
     <View
       className={cn(
         'max-w-full items-center rounded-lg border px-1',
-        wide ? 'min-w-[128px]' : 'min-w-[32.4%]',
+        wide ? 'min-w-[128px]' : 'min-w-[32%] grow',
         look.box,
       )}
     >
@@ -46,7 +46,7 @@ export function Metric({
 }
 
 export function MetricStrip({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-row flex-wrap justify-between gap-y-1">{children}</View>;
+  return <View className="flex-row flex-wrap gap-1">{children}</View>;
 }
 
 interface BigFigureProps {

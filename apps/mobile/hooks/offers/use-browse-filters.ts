@@ -1,6 +1,8 @@
 import { type BrowseFilters, browseQuery } from '@poultry-market/domain';
 import { useState } from 'react';
+import { useNow } from '@/context/clock';
 import { browseParameters } from '@/lib/copy/lists';
+import { toPlainDate } from '@/lib/device/plain-date';
 import { parseJson } from '@/lib/runtime/json';
 import { readAccountValue, writeAccountValue } from '@/lib/storage/preferences';
 
@@ -20,7 +22,10 @@ export interface BrowseControls {
 }
 
 export function useBrowseFilters(): BrowseControls {
-  const [filters, setFilters] = useState(remembered);
+  const [chosen, setFilters] = useState(remembered);
+  const today = toPlainDate(new Date(useNow()));
+  // Yesterday's "ready by today" must not hide this morning's offers.
+  const filters = (chosen.availableBy ?? today) < today ? { ...chosen, availableBy: today } : chosen;
   const { sort, ...narrowing } = filters;
 
   function replace(next: BrowseFilters): void {

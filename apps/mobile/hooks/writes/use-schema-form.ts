@@ -19,8 +19,8 @@ interface FormOptions<Values extends FieldValues, Output> {
   initial: Values;
   /** Fields that the user has not touched keep up with `initial`. */
   follows?: boolean;
-  /** A figure that the schema depends on. When it moves, a form that was submitted is checked again. */
-  checkedAgainst?: number;
+  /** What the schema depends on. When it moves, a form that was submitted is checked again. */
+  checkedAgainst?: number | string;
   save: (output: Output) => void;
   /** Of what `save` starts. */
   progress?: Progress;
@@ -53,11 +53,13 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     });
   const { error, draft } = progress;
   const locked = isBusy(progress);
-  const { isSubmitted, dirtyFields } = formState;
+  const { isSubmitted, dirtyFields, errors } = formState;
+  // What the server said of a field has no type, and the schema cannot tell when it is mended.
+  const faulty = Object.keys(errors).filter((field) => errors[field]?.type) as Path<Values>[];
 
-  const latest = useRef({ initial, progress, checkable: false });
+  const latest = useRef({ initial, progress, faulty, checkable: false });
   useEffect(() => {
-    latest.current = { initial, progress, checkable: isSubmitted && !locked };
+    latest.current = { initial, progress, faulty, checkable: isSubmitted && !locked };
   });
 
   useEffect(() => {
@@ -67,9 +69,15 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     }
     return subscribe({
       formState: { values: true },
-      callback: ({ name }) => name && latest.current.progress.clear(),
+      callback({ name }) {
+        if (!name) return;
+        latest.current.progress.clear();
+        // One field's error may have its cause in another.
+        const faulty = latest.current.faulty.filter((field) => field !== name);
+        if (faulty.length > 0) void trigger(faulty);
+      },
     });
-  }, [draft, setValue, subscribe]);
+  }, [draft, setValue, subscribe, trigger]);
 
   useEffect(() => {
     problemsIn(error, latest.current.initial).forEach(([field, message], index) =>

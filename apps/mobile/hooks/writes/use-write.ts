@@ -27,6 +27,7 @@ export function useWrite<Kind extends WriteKind>(
   kind: Kind,
   subject = '',
   onDone?: (write: Write) => void,
+  onScreen?: object,
 ): Submission<Bodies[Kind]> {
   const write = useWriteIn({ kind, subject });
   const focused = useIsFocused();
@@ -58,7 +59,7 @@ export function useWrite<Kind extends WriteKind>(
     submit(body) {
       raiseShield();
       setSentHere(true);
-      void sendWrite(kind, subject, body);
+      void sendWrite(kind, subject, body, onScreen);
     },
     state: (done ?? shown)?.state ?? 'idle',
     error: shown?.error ?? null,

@@ -20,7 +20,8 @@ import { api } from '../api';
 import type { QueryParameters } from '../api/transport';
 import { HISTORY } from './catch-up';
 import { type HeldOffer, type Table, unlisting } from './copy';
-import { absorb, changeCopy } from './store';
+import { queryClient } from './query-client';
+import { absorb, changeCopy, currentCopy } from './store';
 import type { View } from './view';
 
 export interface List<Row> {
@@ -40,6 +41,7 @@ export interface List<Row> {
 /** Where a page ended, or null after the last. */
 type Edge<Row> = { cursor: string; row: Row } | null;
 
+const MARKET = 'market';
 /** No event announces another farmer's offer, so a Browse this old is fetched again on return. */
 const BROWSE_FRESH_MS = 15_000;
 /** Further down, that would cost a request for every page. The reader refreshes instead. */
@@ -50,7 +52,7 @@ export function pagesQuery<Row extends { id: string }>(
 ): UseInfiniteQueryOptions<Edge<Row>, Error, InfiniteData<Edge<Row>>, QueryKey, Edge<Row>> {
   const { table, path, query, compare } = list;
   return {
-    queryKey: [list.isWhole ? HISTORY : 'market', path, query],
+    queryKey: [list.isWhole ? HISTORY : MARKET, path, query],
     initialPageParam: null,
     getNextPageParam: (edge) => edge,
     staleTime: ({ state }) =>
@@ -79,15 +81,23 @@ export function browseParameters(filters: BrowseFilters): QueryParameters {
 
 export function browseList(filters: BrowseFilters): List<HeldOffer> {
   const compare = OFFER_ORDERS[filters.sort];
+  const isListed = (offer: HeldOffer): boolean => !offer.unlisted && matchesBrowse(offer, filters);
   return {
     table: 'offers',
     path: '/offers',
     query: browseParameters(filters),
     compare,
-    select: ({ offers }) =>
-      offers.filter((offer) => !offer.unlisted && matchesBrowse(offer, filters)).sort(compare),
-    onPage: (isMissing) =>
-      changeCopy((copy) => unlisting(copy, (offer) => matchesBrowse(offer, filters) && isMissing(offer))),
+    select: ({ offers }) => offers.filter(isListed).sort(compare),
+    onPage(isMissing) {
+      const isGone = (offer: HeldOffer): boolean => isListed(offer) && isMissing(offer);
+      if (!Object.values(currentCopy().offers).some(isGone)) return;
+      changeCopy((copy) => unlisting(copy, isGone));
+      // It may only have changed, and still belong under other filters. Their pages no longer tell.
+      queryClient.removeQueries({
+        queryKey: [MARKET],
+        predicate: (query) => query.getObserversCount() === 0,
+      });
+    },
     seenAt: (rows) => rows.reduce((oldest, { seenAt }) => Math.min(oldest || seenAt, seenAt), 0),
   };
 }

@@ -1,5 +1,5 @@
 // Birds are loaded at night, and a night goes by the date of its evening. All of it is in the phone's own time.
-import type { Order, PlainDate } from '@poultry-market/domain';
+import { comesTooEarly, type Order, type PlainDate } from '@poultry-market/domain';
 import { fromPlainDate, toPlainDate } from './plain-date';
 
 const HOUR_MS = 3_600_000;
@@ -30,6 +30,7 @@ const UNPLANNED_WAIT_MS = 48 * HOUR_MS;
 /** An accepted order whose truck should have come and gone. */
 export function isOverdue({ status, pickupAt, decidedAt, offer }: Order, now: number): boolean {
   if (status !== 'accepted') return false;
-  if (pickupAt) return now > Date.parse(pickupAt) + LOADING_TAKES_MS;
+  if (pickupAt && !comesTooEarly(pickupAt, offer.availableFrom))
+    return now > Date.parse(pickupAt) + LOADING_TAKES_MS;
   return now > Math.max(Date.parse(decidedAt ?? ''), Date.parse(offer.availableFrom)) + UNPLANNED_WAIT_MS;
 }

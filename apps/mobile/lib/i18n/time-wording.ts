@@ -83,15 +83,22 @@ export class TimeWording {
     return this.t('pickup.nightOf', { date: this.shortDate(night) });
   }
 
-  night(night: PlainDate, now: number): string {
-    const tonight = nightOf(now);
-    if (night === tonight) return this.t('pickup.tonight');
-    if (night === daysAfter(tonight, 1)) return this.t('pickup.tomorrowNight');
-    return night === daysAfter(tonight, -1) ? this.t('pickup.lastNight') : this.datedNight(night);
+  private nearNight(night: PlainDate, now: number): string | undefined {
+    const names = { [-1]: 'lastNight', 0: 'tonight', 1: 'tomorrowNight' } as const;
+    const days = ([-1, 0, 1] as const).find((each) => night === daysAfter(nightOf(now), each));
+    return days === undefined ? undefined : this.t(`pickup.${names[days]}`);
   }
 
+  night(night: PlainDate, now: number): string {
+    return this.nearNight(night, now) ?? this.datedNight(night);
+  }
+
+  /** Further off it goes by the calendar: an evening's date beside 02:00 would read as a day early. */
   pickup(instant: string, now: number): string {
-    return `${this.night(nightOf(instant), now)} ${this.clock(instant)}`;
+    const night = this.nearNight(nightOf(instant), now);
+    return night
+      ? `${night} ${this.clock(instant)}`
+      : this.t('pickup.dated', { time: this.shortTime(instant) });
   }
 
   waited(since: string, now: number): string {

@@ -1,4 +1,5 @@
 import {
+  comesTooEarly,
   type Decimal,
   estimateBirds,
   formatNumber,
@@ -9,6 +10,7 @@ import {
   type MarketSummary,
   OFFER_STATUSES,
   type OfferStatus,
+  OPEN_ORDER_STATUSES,
   ORDER_STATUSES,
   type OrderStatus,
   type Offer,
@@ -154,6 +156,13 @@ export class Wording extends TimeWording {
   /** The other party, the kilos and the amount. */
   orderLine(order: Order, role: Role | null): string {
     return this.list(this.name(role === 'farmer' ? order.buyer : order.farmer), this.sum(sumOrders([order])));
+  }
+
+  /** For an open order whose offer's date has moved past its pickup. */
+  earlyTruck({ status, pickupAt, offer }: Order): string {
+    return isOneOf(OPEN_ORDER_STATUSES, status) && comesTooEarly(pickupAt, offer.availableFrom)
+      ? this.t('pickup.tooEarly', { date: this.shortDate(offer.availableFrom) })
+      : '';
   }
 
   phone(e164: string): string {

@@ -2,7 +2,7 @@
 import type { Me, Settled } from '@poultry-market/domain';
 import { api } from '../api';
 import { ApiError, hasCode, isOutcomeUnknown } from '../api/failures';
-import { catchUp } from '../copy/catch-up';
+import { catchUp, HISTORY } from '../copy/catch-up';
 import { fetchDetail } from '../copy/details';
 import { queryClient } from '../copy/query-client';
 import { absorb, currentCopy } from '../copy/store';
@@ -89,18 +89,25 @@ function settle(write: Write): void {
 async function refuse(write: Write, error: Error): Promise<void> {
   if (!(error instanceof ApiError && error.status === 409)) return end(write, { state: 'refused', error });
   // A conflict means that the screen is out of date, so the refusal comes together with the truth.
-  await Promise.allSettled([catchUp(), write.kind === 'placeOrder' && fetchDetail('offers', write.subject)]);
+  await Promise.allSettled([
+    catchUp(),
+    queryClient.refetchQueries({ queryKey: [HISTORY, 'offers', write.subject] }),
+  ]);
   end(write, { state: 'refused', error, standing: standingOf(viewOf(currentCopy()), write.subject) });
 }
 
-/** Does nothing while the same write is under way. It never rejects: the outcome goes to the store. */
+/**
+ * Does nothing while the same write is under way. It never rejects: the outcome goes to the store.
+ * `shown` is not sent, but comes back with the draft if the write fails.
+ */
 export async function sendWrite<Kind extends WriteKind>(
   kind: Kind,
   subject: string,
   body: Bodies[Kind],
+  shown?: object,
 ): Promise<void> {
   if (isUnderWay(writeIn({ kind, subject }))) return;
-  const kept = WRITES[kind].secret ? undefined : body;
+  const kept = WRITES[kind].secret ? undefined : body && { ...shown, ...body };
   const write: Write = { kind, subject, key: newId(), body: kept, madeAt: Date.now(), state: 'sending' };
   // The user has moved on from any earlier good news.
   setWrites({ all: currentWrites().all.filter(({ state }) => state !== 'done') });

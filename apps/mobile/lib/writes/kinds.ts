@@ -52,7 +52,8 @@ const ORDER_ACTION = { method: 'POST', gives: 'orders', screen: '/order/:id' } a
 
 /** Every write that a signed-in user can ask for. */
 export const WRITES: Record<WriteKind, Route> = {
-  postOffer: { method: 'POST', path: '/offers', gives: 'offers', screen: '/offer/new' },
+  // Its subject is the query that filled the form in, so that a draft returns to that form alone.
+  postOffer: { method: 'POST', path: '/offers', gives: 'offers', screen: '/offer/new?:id' },
   editOffer: { ...OFFER_CHANGE, screen: '/offer/:id/edit' },
   updateOffer: OFFER_CHANGE,
   confirmOffer: { ...OFFER_CHANGE, method: 'POST', path: '/offers/:id/confirm' },

@@ -135,6 +135,21 @@ describe('Browse', () => {
     expect(idsOf(narrowed().items)).toEqual([offers[22].id]);
   });
 
+  it('shows again an offer that only stopped matching another filter', async () => {
+    const { app, offers, list, edit } = await browsing(2);
+    const region = [offers[0].region];
+    await edit(offers[0], { remainingKg: 1500 });
+    list.leave();
+    const narrowed = app.showList(app.browseList({ region, minStockKg: 2000, sort: 'price' }));
+    await settle();
+    expect(idsOf(narrowed().items)).toEqual([offers[1].id]);
+
+    narrowed.leave();
+    const cleared = app.showList(app.browseList({ region, sort: 'price' }));
+    await settle();
+    expect(cleared().items).toMatchObject([{ remainingKg: 1500 }, { remainingKg: 3000 }]);
+  });
+
   it('drops an offer that proves gone when it is opened, and does not ask twice', async () => {
     const { app, offers, list, edit } = await browsing(2);
     await edit(offers[0], { status: 'paused' });

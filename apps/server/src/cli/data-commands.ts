@@ -52,7 +52,7 @@ async function saveAndRestore(
   place: Place,
   database: Database,
   backup: Backup,
-  sessions: { keepSessions: boolean },
+  sessions: RestoreOptions,
 ): Promise<void> {
   if (await hasTables(database)) {
     const safety = await newBackupPath(place.dataDir, 'replaced');
@@ -65,13 +65,18 @@ async function saveAndRestore(
   console.log(`Restored ${backup.totalRows} rows, as of ${backup.createdAt}, into ${nameOf(place)}`);
 }
 
-export async function restoreCommand(place: Place, file: string, options: ReplaceOption): Promise<void> {
+export interface RestoreOptions extends ReplaceOption {
+  readonly keepSessions?: boolean;
+}
+
+export async function restoreCommand(place: Place, file: string, options: RestoreOptions): Promise<void> {
   const backup = await verifyBackup(file);
   await withDatabase(place, async (database) => {
     await refuseUnlessFree(place, database, options);
-    await saveAndRestore(place, database, backup, { keepSessions: false });
+    await saveAndRestore(place, database, backup, options);
   });
-  console.log('Everyone must sign in again, with the password that they had at that time.');
+  if (!options.keepSessions)
+    console.log('Everyone must sign in again, with the password that they had at that time.');
 }
 
 export async function moveCommand(place: Place, options: ReplaceOption): Promise<void> {

@@ -2,7 +2,13 @@ import { Command } from 'commander';
 
 import { type Config, readConfig } from '../config';
 import { version } from '../paths';
-import { backupCommand, moveCommand, type ReplaceOption, restoreCommand } from './data-commands';
+import {
+  backupCommand,
+  moveCommand,
+  type ReplaceOption,
+  restoreCommand,
+  type RestoreOptions,
+} from './data-commands';
 import { demo } from './demo';
 import { checkCommand, resetPasswordCommand } from './market-commands';
 import { serve } from './serve';
@@ -48,7 +54,8 @@ export function createProgram(env: NodeJS.ProcessEnv): Command {
     .description('load a backup into the embedded database, or into DATABASE_URL')
     .argument('<file>', 'a backup of this release or of an earlier one')
     .option(...REPLACE)
-    .action((file: string, options: ReplaceOption) => restoreCommand(config(), file, options));
+    .option('--keep-sessions', 'keep its users signed in, if nothing was served since it was taken')
+    .action((file: string, options: RestoreOptions) => restoreCommand(config(), file, options));
   program
     .command('move-to-postgres')
     .description('copy the embedded database in DATA_DIR into DATABASE_URL')

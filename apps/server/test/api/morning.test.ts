@@ -6,7 +6,7 @@ import { ageOffer, pauseForgotten } from '../support/aging';
 import { onBothDatabases } from '../support/both-databases';
 import { openEvents, PATIENTLY } from '../support/event-stream';
 import { TEST_SETTINGS } from '../support/stand-in';
-import { answerOf, dayFromNow, ok, type Trader } from '../support/traders';
+import { answerOf, dayFromNow, ok, type Trader, UNKNOWN_ID } from '../support/traders';
 
 const WEEK_HOURS = 7 * 24;
 
@@ -35,7 +35,10 @@ onBothDatabases((server) => {
       [{ label: 'House 2' }, 'terms_changed', null],
       [{ status: 'closed' }, 'offer_closed', null],
     ])('of %j rejects with %s', async (patch, rejectCode, rejectPriceMad) => {
-      expect(await ok(edit({ ...patch, rejectAtMost: 1 }))).toMatchObject({ ...patch, pendingOrders: 0 });
+      expect(await ok(edit({ ...patch, rejectOnly: [pending.id] }))).toMatchObject({
+        ...patch,
+        pendingOrders: 0,
+      });
       expect(await buyer.readOrder(pending)).toMatchObject({
         status: 'rejected',
         rejectCode,
@@ -46,14 +49,14 @@ onBothDatabases((server) => {
     });
 
     test('that is not locked rejects nothing', async () => {
-      const patch = { note: 'Later', status: 'paused', pricePerKgMad: '14.50', rejectAtMost: 0 };
+      const patch = { note: 'Later', status: 'paused', pricePerKgMad: '14.50', rejectOnly: [] };
       expect(await ok(edit(patch))).toMatchObject({ note: 'Later', pendingOrders: 1 });
     });
 
     test.each([
       [{ totalKg: 999 }, '409 total_below_sold'],
       [{ availableFrom: dayFromNow(400) }, '400 invalid_input'],
-      [{ rejectAtMost: 0 }, '409 offer_has_pending_orders'],
+      [{ rejectOnly: [UNKNOWN_ID] }, '409 offer_has_pending_orders'],
     ])('that is refused changes nothing, case %#', async (patch, answer) => {
       const before = await contentsOf(server.database);
       expect(await answerOf(edit({ pricePerKgMad: 15, ...patch }))).toBe(answer);

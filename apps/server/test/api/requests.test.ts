@@ -111,13 +111,14 @@ onBothDatabases((server) => {
       expect(await answerOf(farmer.act(order, 'accept', {}, KEY))).toBe('200');
     });
 
-    test('is settled for its own user only, whatever characters it holds', async () => {
-      const [farmer, newcomer, key] = [await server.farmer(), await server.newcomer(), 'a/b ?#%é'];
+    test('is settled for its own user only, whatever ASCII it holds', async () => {
+      const [farmer, newcomer, key] = [await server.farmer(), await server.newcomer(), 'a/b ?#%~'];
       expect(await answerOf(newcomer.settle(key))).toBe('204');
       const { id } = await ok(farmer.tryOffer({}, withKey(key)));
 
       expect(await answerOf(newcomer.settle(key))).toBe('204');
       expect(await ok(farmer.settle(key))).toEqual({ kind: 'offer', id });
+      expect(await answerOf(farmer.settle('طلب-1'))).toBe('400 invalid_input');
     });
 
     test('that was given up is forgotten after 30 days', async () => {
@@ -312,6 +313,24 @@ onBothDatabases((server) => {
 
       expect(await answerOf(farmer.act(last, 'accept', { sellsOut: false }))).toBe('409 stock_changed');
       expect((await ok(farmer.act(last, 'accept', { sellsOut: true }))).offer.status).toBe('closed');
+    });
+
+    test.each([
+      ['POST', '/orders/:order/complete', { loadedKg: 1100 }],
+      ['PUT', '/orders/:order/loaded-kg', { loadedKg: 1200 }],
+      ['PATCH', '/offers/:offer', { totalKg: 1000 }],
+    ] as const)('%s %s takes the last kilo only if that was shown', async (method, route, body) => {
+      const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
+      const offer = await farmer.offer({ totalKg: 1100 });
+      const order = await ok(farmer.act(await buyer.order(offer, 1000), 'accept'));
+      if (method === 'PUT') await ok(farmer.act(order, 'complete', { loadedKg: 1099, sellsOut: false }));
+      const path = route.replace(':order', order.id).replace(':offer', offer.id);
+
+      expect(await answerOf(farmer.send(method, path, { ...body, sellsOut: false }))).toBe(
+        '409 stock_changed',
+      );
+      await ok(farmer.send(method, path, { ...body, sellsOut: true }));
+      expect(await farmer.readOffer(offer)).toMatchObject({ status: 'closed' });
     });
   });
 });

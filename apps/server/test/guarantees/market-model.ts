@@ -175,11 +175,11 @@ export class MarketModel {
       status?: string;
       remainingKg?: number;
       rejectPending?: boolean;
-      rejectAtMost?: number;
+      rejectOnly?: string[];
     },
   ): Outcome {
     if (offer.farmer !== user) return 'not_found';
-    const { remainingKg: left, rejectPending, rejectAtMost = Infinity, ...patch } = asked;
+    const { remainingKg: left, rejectPending, rejectOnly, ...patch } = asked;
     if (left !== undefined) patch.totalKg = soldKg(offer) + left;
     if (patch.totalKg !== undefined && (patch.totalKg < 50 || patch.totalKg > 100_000))
       return 'invalid_input';
@@ -194,7 +194,8 @@ export class MarketModel {
     const inTheWay = changed.every((field) => ['note', 'availableFrom', 'status'].includes(field))
       ? []
       : pending;
-    if (inTheWay.length > (rejectPending ? rejectAtMost : 0)) return 'offer_has_pending_orders';
+    if (inTheWay.some(({ id }) => !rejectPending || rejectOnly?.includes(id) === false))
+      return 'offer_has_pending_orders';
     if (edited.totalKg < soldKg(offer)) return 'total_below_sold';
 
     for (const order of inTheWay) {

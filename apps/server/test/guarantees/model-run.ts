@@ -12,6 +12,7 @@ import {
   type Notice,
   type Outcome,
   outcomeOf,
+  pendingOn,
   remainingKg,
   settle,
   soldKg,
@@ -181,7 +182,15 @@ export class ModelRun {
           ? { remainingKg: pick([0, 20, 500, 100_000], step.who) }
           : { totalKg: Math.min(Math.max(50, soldKg(offer) + (step.who % 3) - 1), 100_000) },
       }[kind];
-      const patch = { ...fields, ...step.rejecting };
+      const rejectOnly = pendingOn(offer)
+        .slice(0, 1)
+        .map(({ id }) => id);
+      const rejecting = {
+        none: {},
+        all: { rejectPending: true },
+        first: { rejectPending: true, rejectOnly },
+      };
+      const patch = { ...fields, ...rejecting[step.rejecting] };
       return {
         user,
         role: 'farmer',

@@ -58,12 +58,7 @@ const step = fc.record({
   pickupAt: fc.constantFrom(null, null, ...[2, 6, 6, 6].map((days) => `${dayFromNow(days)}T02:00:00.000Z`)),
   /** Of the kilos ordered. Three times as many must be refused, but for the smallest orders. */
   load: fc.constantFrom(undefined, 0, 0.9, 1, 1.04, 2, 3),
-  rejecting: fc.constantFrom(
-    {},
-    { rejectPending: true },
-    { rejectPending: true },
-    { rejectPending: true, rejectAtMost: 1 },
-  ),
+  rejecting: weighted({ none: 1, all: 2, first: 1 }),
   sellsOut: fc.constantFrom(undefined, true, true, false),
   /** Whether a correction gives the kilos left in place of the total, and a profile only one of its fields. */
   isPartial: fc.boolean(),

@@ -16,6 +16,7 @@ import {
   dayFromNow,
   newEmail,
   ok,
+  orderIn,
   overHttp,
   PASSWORD,
   type Reply,
@@ -399,11 +400,26 @@ eachRound(
   },
 );
 
-eachRound('a repricing rejects no more orders than its farmer saw', async () => {
+eachRound("a correction that meets the buyer's deletion leaves them no inbox", async () => {
+  const [farmer, buyer] = [await join('farmer'), await join('wholesaler')];
+  const order = await orderIn('completed', farmer, buyer);
+  const replies = await race([
+    [buyer, leave],
+    [farmer, (who) => who.weigh(order, 104)],
+  ]);
+
+  expect(answersOf(replies)).toEqual(['200', '204']);
+  expect(
+    (await database.pool.query('select from notifications where user_id = $1', [buyer.id])).rowCount,
+  ).toBe(0);
+});
+
+eachRound('a repricing rejects only the orders that its farmer saw', async () => {
   const { farmer, offer } = await stage(3000, 1000);
+  const rejectOnly = (await farmer.all<Order>('/orders')).map(({ id }) => id);
   const latecomer = await join('wholesaler');
   const [edited, placed] = await race([
-    [farmer, (who) => who.edit(offer, { pricePerKgMad: 16, rejectPending: true, rejectAtMost: 1 })],
+    [farmer, (who) => who.edit(offer, { pricePerKgMad: 16, rejectPending: true, rejectOnly })],
     [latecomer, (who) => who.tryOrder(offer, 500)],
   ]);
 

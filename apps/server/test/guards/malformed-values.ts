@@ -122,7 +122,7 @@ export const MALFORMED: Record<string, Values> = {
   // The sample orders are of 100 kg.
   loadedKg: whole(0, 300),
   minStockKg: fc.oneof(nonsense, fc.constantFrom('', -1, 1.5, '1e3', 2 ** 31, [1, 2])),
-  rejectAtMost: fc.oneof(nonsense, structures, fc.constantFrom(-1, 1.5, 1e308, null)),
+  rejectOnly: fc.constantFrom('id', 1, null, {}, [1], [null], [['id']]),
   rejectPending: fc.oneof(nonsense, numbers, fc.constantFrom(false, 'true', null, [true], {})),
   availableBy: fc.oneof(notADate, fc.constant('0000-01-01')),
   pickupAt: fc.oneof(

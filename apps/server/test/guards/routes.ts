@@ -118,7 +118,7 @@ const ROWS: Row[] = [
         remainingKg: undefined,
         label: 'House 2',
         rejectPending: true,
-        rejectAtMost: 0,
+        rejectOnly: [],
       }),
     }),
   ],

@@ -17,6 +17,8 @@ import { SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { envOf, newDataFolder, newPostgres, signIn, whileServing } from './places';
 
 const STARTED_AT = new Date().toISOString();
+/** Or they would lapse as the sample ages. */
+const RENEW = 'update sessions set refreshed_at = now(); update idempotency_keys set created_at = now()';
 
 /** The database as the sample's release left it: its own migrations, and no later one. */
 async function leaveAsReleased(sample: string, place: Place) {
@@ -25,10 +27,7 @@ async function leaveAsReleased(sample: string, place: Place) {
     inTransaction(pool, READ_COMMITTED, async (client) => {
       await applyMigrations(client, backup.migrations);
       await load(client, backup);
-      // Or they would lapse as the sample ages.
-      await client.query(
-        'update sessions set refreshed_at = now(); update idempotency_keys set created_at = now()',
-      );
+      await client.query(RENEW);
     }),
   );
 }
@@ -94,6 +93,13 @@ describe.each(SAMPLE_NAMES)('the data of %s', (name) => {
   it('opens whole as a PostgreSQL database, and its users stay signed in', async () => {
     const place = await newPostgres();
     await leaveAsReleased(sample, place);
+    await expectSignedInAndWhole(place);
+  });
+
+  it('opens whole as a backup whose sessions are kept, and its users stay signed in', async () => {
+    const place = await newPostgres();
+    await succeeds(['restore', sample, '--keep-sessions'], envOf(place));
+    await withDatabase(place, ({ pool }) => pool.query(RENEW));
     await expectSignedInAndWhole(place);
   });
 

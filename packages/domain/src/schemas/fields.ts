@@ -3,6 +3,7 @@ import { isWithin, LIMITS, DEFAULT_PAGE_SIZE, type Range } from '../limits';
 import { type Decimal, DECIMAL_PATTERN, fromHundredths, toHundredths } from '../money';
 import type { FieldProblem } from '../problems';
 import { REGION_CODES } from '../regions';
+import { hasVisibleCharacter } from '../typing/normalise';
 
 /** Zod carries a problem's key as the issue's message. This keeps the key type-checked. */
 export function problem(key: FieldProblem): { error: FieldProblem } {
@@ -64,12 +65,14 @@ export const freeText = writtenText
   .nullable()
   .describe('Blank means none');
 
+const LINE_BREAKS = /[\t-\r\u0085\u2028\u2029]\s*/g;
+
 /** One line. Blank means none. */
 export const labelText = z
   .string(problem('required'))
-  .transform((text) => text.replace(/\s+/g, ' '))
+  .transform((text) => text.replace(LINE_BREAKS, ' '))
   .pipe(trimmedText(LIMITS.label, 'label_too_long'))
-  .transform((text) => text || null);
+  .transform((text) => (hasVisibleCharacter(text) ? text : null));
 
 /** A query parameter that holds one or more values, with commas. */
 export function commaList<Value extends string>(
@@ -81,6 +84,11 @@ export function commaList<Value extends string>(
     .pipe(z.array(z.enum(values)))
     .meta({ description: `One or more of ${values.join(', ')}, with commas` });
 }
+
+export const sellsOutField = z
+  .boolean()
+  .optional()
+  .describe('False refuses a write that would take the last kilo');
 
 export const regionField = z.enum(REGION_CODES, problem('region_invalid'));
 

@@ -122,7 +122,7 @@ export function orderForm(
 export function weighingForm(
   requestedKg: number,
   { required }: { required: boolean },
-): FormSchema<CompleteInput> {
+): FormSchema<Pick<CompleteInput, 'loadedKg'>> {
   const loadedKg = typedKilos.refine((kg) => kg <= mostLoadedKg(requestedKg), problem('loaded_range'));
   return z.object({ loadedKg: required ? loadedKg : optional(loadedKg) });
 }

@@ -14,6 +14,7 @@ import {
   pageQuery,
   problem,
   regionField,
+  sellsOutField,
 } from './fields';
 
 export const offerFields = {
@@ -41,8 +42,11 @@ export const offerPatchBody = z
       .max(LIMITS.totalKg.max, problem('correction_too_high'))
       .int(),
     status: z.enum(OFFER_STATUSES),
+    sellsOut: sellsOutField,
     rejectPending: z.literal(true).describe('Rejects the pending orders if they lock this edit'),
-    rejectAtMost: z.int().nonnegative().describe('With rejectPending: refuses the edit if more are pending'),
+    rejectOnly: z
+      .array(z.string())
+      .describe('With rejectPending: refuses the edit if an order with another id is pending'),
   })
   .partial()
   .refine((patch) => patch.totalKg === undefined || patch.remainingKg === undefined, {

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { mostLoadedKg } from '../load';
 import { READY_REASONS } from '../rejections';
 import { CLOSED_ORDER_STATUSES, isOneOf, ORDER_SORTS, ORDER_STATUSES } from '../vocabulary';
-import { commaList, freeText, kilosField, pageQuery, problem } from './fields';
+import { commaList, freeText, kilosField, pageQuery, problem, sellsOutField } from './fields';
 import { offerFields } from './offers';
 
 export const pickupField = z.iso.datetime({ offset: true, ...problem('pickup_invalid') });
@@ -18,13 +18,15 @@ export const newOrderBody = z.strictObject({
   pickupAt: pickupField.nullish(),
 });
 
-export const acceptBody = z.strictObject({
-  sellsOut: z.boolean().optional().describe('False refuses an acceptance that would take the last kilo'),
-});
+export const acceptBody = z.strictObject({ sellsOut: sellsOutField });
 
-const loadedKg = kilosField({ min: 0, max: mostLoadedKg(LIMITS.requestedKg.max) }, 'loaded_range');
-export const completeBody = z.strictObject({ loadedKg: loadedKg.nullish() });
-export const weighBody = z.strictObject({ loadedKg });
+const loadedKg = z
+  .number(problem('kg_unreadable'))
+  .min(0)
+  .max(mostLoadedKg(LIMITS.requestedKg.max), problem('loaded_range'))
+  .int(problem('kg_whole'));
+export const completeBody = z.strictObject({ loadedKg: loadedKg.nullish(), sellsOut: sellsOutField });
+export const weighBody = z.strictObject({ loadedKg, sellsOut: sellsOutField });
 
 export const rejectBody = z.strictObject({
   reason: freeText.optional(),

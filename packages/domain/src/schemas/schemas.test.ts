@@ -59,6 +59,8 @@ describeFields('a new offer', newOfferBody, offer, [
   ['availableFrom', '2027-01-06T00:00:00Z', 'date_invalid'],
   ['label', undefined, null],
   ['label', ' \n ', null],
+  ['label', '\u200f \u200b', null],
+  ['label', 'Lot  3\u00a0000', 'Lot  3\u00a0000'],
   ['label', ' House 2,\n Ouled Saïd ', 'House 2, Ouled Saïd'],
   ['label', 'a\0b', 'text_invalid'],
   ['note', undefined, null],

@@ -10,7 +10,7 @@ export default function NewOfferRoute(): ReactElement {
   const title = useWords().t('myOffers.new');
   return from ? (
     <OfferScreen form id={from} title={title}>
-      {(earlier) => <NewOfferForm earlier={kg ? { ...earlier, totalKg: Number(kg) || 0 } : earlier} />}
+      {(earlier) => <NewOfferForm key={kg} earlier={earlier} kg={Number(kg) || undefined} />}
     </OfferScreen>
   ) : (
     <Screen title={title} back>

@@ -10,7 +10,8 @@ const keyField = z
   .refine((key) => !key.includes('\0'));
 
 export const keyHeader = z.looseObject({ 'idempotency-key': keyField.optional() });
-export const keyParams = z.object({ key: keyField });
+/** A header and a path spell other characters differently, and a key that is not found means "not sent". */
+export const keyParams = z.object({ key: keyField.regex(/^[ -~]+$/, 'Use printable ASCII') });
 
 export interface RequestKey {
   readonly key: string;

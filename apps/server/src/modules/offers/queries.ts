@@ -1,16 +1,5 @@
-import { OPEN_ORDER_STATUSES, type RegionCode, type Role, SCALE_TYPES } from '@poultry-market/domain';
-import {
-  and,
-  eq,
-  getTableColumns,
-  inArray,
-  isNotNull,
-  lte,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { type RegionCode, type Role, SCALE_TYPES } from '@poultry-market/domain';
+import { and, eq, getTableColumns, inArray, lte, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   COUNT,
   isAmong,
@@ -195,16 +184,15 @@ export const lockForgottenOffers = rows((v: Slots<{ since: string; most: number 
   return lockingAll(and(isAmong(offers.id, some), unindexed(sql`${isForgotten}`)));
 });
 
-/** Those under the orders that the buyer's deletion will cancel, give notice of or erase a message from. */
-export const lockOffersTouchedByBuyer = command((v: Slots<OfUser>) => {
-  const touched = db
-    .select({ id: orders.offerId })
-    .from(orders)
-    .where(
-      and(
-        eq(orders.buyerId, v.userId),
-        or(inArray(orders.status, [...OPEN_ORDER_STATUSES]), isNotNull(orders.message)),
-      ),
-    );
-  return lockingAll(inArray(offers.id, touched));
+/** A change to any of them may write to the buyer's inbox, even once their order on it is over. */
+export const lockOffersOfBuyer = command((v: Slots<OfUser>) => {
+  const ordered = db.select({ id: orders.offerId }).from(orders).where(eq(orders.buyerId, v.userId));
+  return lockingAll(inArray(offers.id, ordered));
 });
+
+export const listPendingOn = rows((v: Slots<OfOffer>) =>
+  db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.offerId, v.offerId), eq(orders.status, 'pending'))),
+);

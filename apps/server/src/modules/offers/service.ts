@@ -30,7 +30,14 @@ import { storeOutcome } from '../outcomes/service';
 import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
 import { BROWSE_FILTERS, browseOffers } from './browse-queries';
-import { findOfferForBuyer, findOwnOffer, listOwnOffers, lockForgottenOffers, lockOffer } from './queries';
+import {
+  findOfferForBuyer,
+  findOwnOffer,
+  listOwnOffers,
+  listPendingOn,
+  lockForgottenOffers,
+  lockOffer,
+} from './queries';
 import { offerView } from './views';
 
 export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
@@ -90,7 +97,7 @@ async function writeOffer(
   userId: string,
   offerId: string,
   key: RequestKey | undefined,
-  decide: (offer: Awaited<ReturnType<typeof findOwnOffer>>) => Decision<Outcome>,
+  decide: (offer: Awaited<ReturnType<typeof findOwnOffer>>, pendingIds: string[]) => Decision<Outcome>,
 ): Promise<Offer> {
   const own = { offerId, userId };
   const row = await writeOnce(store, {
@@ -99,12 +106,14 @@ async function writeOffer(
     repeat: () => findOwnOffer(store, own),
     write: (useKey) =>
       store.transaction(async (tx) => {
-        const [, , loaded] = await Promise.all([
+        const [, , loaded, pending] = await Promise.all([
           holdUser(tx, userId),
           lockOffer(tx, own),
           findOwnOffer(tx, own),
+          listPendingOn(tx, own),
         ]);
-        const outcome = allowed(decide(loaded));
+        const pendingIds = pending.map(({ id }) => id);
+        const outcome = allowed(decide(loaded, pendingIds));
         const [, marks, changed] = await tx.commitWith([
           useKey(tx, offerId),
           storeOutcome(tx, outcome),
@@ -124,13 +133,12 @@ export function changeOffer(
   patch: OfferPatch,
   key?: RequestKey,
 ): Promise<Offer> {
-  return writeOffer(market, userId, offerId, key, (loaded) => {
+  return writeOffer(market, userId, offerId, key, (loaded, pendingIds) => {
     if (!loaded && !isAvailableDateAllowed(patch.availableFrom ?? today(), today())) {
       // Bad input is answered before a missing offer.
       throw new ApiError('invalid_input', { fields: { availableFrom: 'date_range' } });
     }
-    const offer = found(loaded);
-    return decideOfferChange(offer, offer.pendingOrders, patch, today());
+    return decideOfferChange(found(loaded), pendingIds, patch, today());
   });
 }
 

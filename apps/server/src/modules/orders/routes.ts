@@ -101,6 +101,6 @@ export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
         ...oneOrder,
       },
     },
-    (request) => weighOrder(market, request.trader, request.params.id, request.body.loadedKg, keyOf(request)),
+    (request) => weighOrder(market, request.trader, request.params.id, request.body, keyOf(request)),
   );
 };

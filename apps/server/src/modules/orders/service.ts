@@ -18,6 +18,7 @@ import {
   type Outcome,
   type Page,
   pickupProblem,
+  type WeighInput,
 } from '@poultry-market/domain';
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
@@ -130,11 +131,11 @@ export function weighOrder(
   market: Market,
   farmer: Trader,
   orderId: string,
-  loadedKg: number,
+  input: WeighInput,
   key?: RequestKey,
 ): Promise<Order> {
   return writeOrder(market, farmer, orderId, key, (order, offer) =>
-    decideWeighing(order, offer, loadedKg, Date.now()),
+    decideWeighing(order, offer, input, Date.now()),
   );
 }
 

@@ -13,7 +13,7 @@ import { deleteKeysOf } from '../idempotency/queries';
 import { writeOnce } from '../idempotency/service';
 import { deleteMarksOf } from '../marks/queries';
 import { deleteInboxOf } from '../notifications/queries';
-import { lockOffersOfFarmer, lockOffersTouchedByBuyer } from '../offers/queries';
+import { lockOffersOfFarmer, lockOffersOfBuyer } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
 import { markProfile } from './queries';
 
@@ -60,7 +60,7 @@ export function deleteAccount({ store, announce }: Market, userId: string, key?:
         const [account] = await Promise.all([
           takeUser(tx, userId),
           lockOffersOfFarmer(tx, { userId }),
-          lockOffersTouchedByBuyer(tx, { userId }),
+          lockOffersOfBuyer(tx, { userId }),
         ]);
         const { role } = account;
         const [, ofTrade, ofProfile] = await tx.commitWith([
