@@ -89,10 +89,9 @@ function settle(write: Write): void {
 async function refuse(write: Write, error: Error): Promise<void> {
   if (!(error instanceof ApiError && error.status === 409)) return end(write, { state: 'refused', error });
   // A conflict means that the screen is out of date, so the refusal comes together with the truth.
-  await Promise.allSettled([
-    catchUp(),
-    queryClient.refetchQueries({ queryKey: [HISTORY, 'offers', write.subject] }),
-  ]);
+  // The offer comes first: if it is gone its form closes, and the refusal is news.
+  await queryClient.refetchQueries({ queryKey: [HISTORY, 'offers', write.subject] });
+  await catchUp();
   end(write, { state: 'refused', error, standing: standingOf(viewOf(currentCopy()), write.subject) });
 }
 

@@ -136,16 +136,15 @@ describe('Browse', () => {
   });
 
   it('shows again an offer that only stopped matching another filter', async () => {
-    const { app, offers, list, edit } = await browsing(2);
-    const region = [offers[0].region];
+    const { app, offers, filters, list, edit } = await browsing(2);
     await edit(offers[0], { remainingKg: 1500 });
     list.leave();
-    const narrowed = app.showList(app.browseList({ region, minStockKg: 2000, sort: 'price' }));
+    const narrowed = app.showList(app.browseList({ ...filters, minStockKg: 2000 }));
     await settle();
     expect(idsOf(narrowed().items)).toEqual([offers[1].id]);
 
     narrowed.leave();
-    const cleared = app.showList(app.browseList({ region, sort: 'price' }));
+    const cleared = app.showList(app.browseList(filters));
     await settle();
     expect(cleared().items).toMatchObject([{ remainingKg: 1500 }, { remainingKg: 3000 }]);
   });
