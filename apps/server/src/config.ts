@@ -50,6 +50,18 @@ const settings = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'must be three numbers with dots. Example: 1.4.0')
     .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((text) => text.split(',').map((item) => item.trim().toUpperCase()))
+    .refine(
+      (items) => items.every((item) => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(item)),
+      'must list SHA-256 fingerprints as keytool prints them, with commas',
+    )
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'must have 10 capital letters or digits')
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
@@ -64,6 +76,8 @@ export interface Config {
   readonly trustProxy: string | false;
   readonly supportContact: string | null;
   readonly minAppVersion?: string;
+  readonly androidCertificates?: readonly string[];
+  readonly appleTeamId?: string;
   readonly logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -87,6 +101,8 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     trustProxy: data.TRUST_PROXY.length > 0 && data.TRUST_PROXY.join(),
     supportContact: data.SUPPORT_CONTACT ?? null,
     minAppVersion: data.MIN_APP_VERSION,
+    androidCertificates: data.ANDROID_CERT_SHA256,
+    appleTeamId: data.APPLE_TEAM_ID,
     logLevel: data.LOG_LEVEL,
   };
 }
