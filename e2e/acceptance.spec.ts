@@ -71,7 +71,7 @@ test('5. an order shows its total, goes under review and rings the farmer', asyn
   await expect(farm.cards).toShow(news);
   await expect(farm.cards.getByRole('img', { name: 'Unread' })).toBeVisible();
 
-  await farm.page.evaluate(() => window.rung[0]!.dispatchEvent(new Event('click')));
+  await farm.tapNotification();
   await expect(farm.button('Accept')).toBeVisible();
   await expect.poll(async () => (await farmer.inbox()).unread).toBe(0);
   expect(await farm.rung()).toHaveLength(1);

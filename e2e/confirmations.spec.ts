@@ -43,7 +43,7 @@ for (const opener of ['Accept', 'Reject']) {
     await expect(phone.sheet).toShow('Volailles du Sud');
     const second = await rival.order(offer, 500);
     await expect.poll(() => phone.rung()).toContainEqual(expect.stringContaining('Coq du Nord'));
-    await phone.page.evaluate(() => window.rung.at(-1)!.dispatchEvent(new Event('click')));
+    await phone.tapNotification();
 
     await expect(phone.page).toHaveURL(`/order/${second.id}`);
     await expect(phone.sheet).toHaveCount(0);

@@ -1,5 +1,8 @@
-import { UNKNOWN_ID } from '../apps/server/test/support/traders';
+import { newPhone, ok, PASSWORD, UNKNOWN_ID } from '../apps/server/test/support/traders';
 import { expect, test } from './support/fixtures';
+import { inspect } from './support/inspection';
+
+const addressIn = (shared: string) => shared.split('\n').at(-1)!;
 
 test('a link to an order holds through sign-in, reload and Back', async ({ open, farmer, buyer }) => {
   const order = await buyer.order(await farmer.offer(), 1000);
@@ -30,4 +33,81 @@ test('a link to an offer holds through sign-in and onboarding', async ({ open, f
   await expect(phone.button('Order')).toBeEnabled();
   await phone.back();
   await expect(phone.title).toHaveText('Browse offers');
+});
+
+test('a stranger goes from a shared offer to an order, and reads the price before the app has come', async ({
+  open,
+  farmer,
+}) => {
+  const offer = await farmer.offer({ label: 'House 2', note: 'Second gate' });
+  const address = addressIn(await (await open(farmer, `/offer/${offer.id}`)).share());
+  let sendApp!: () => void;
+  const appSent = new Promise<void>((resolve) => (sendApp = resolve));
+  const phone = await open(null, '/icon-192.png', {
+    prepare: (context) => context.route('**/_expo/**/*.js', (route) => appSent.then(() => route.fallback())),
+  });
+  await phone.page.goto(address, { waitUntil: 'commit' });
+  await expect(phone.screen).toShow(
+    '14.50 MAD/kg',
+    '3,000 kg',
+    '2.2 kg',
+    'Souss-Massa',
+    'Public weighbridge',
+  );
+  await expect(phone.screen).not.toShow('Ferme Atlas', 'House 2', 'Second gate');
+  await phone.screen.getByRole('link', { name: 'Create an account to order' }).click();
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  sendApp();
+
+  await phone.submitCredentials(newPhone(), PASSWORD, 'createAccount');
+  await expect(phone.title).toHaveText('About you');
+  await phone.page.reload();
+  await phone.fill({ Name: 'Hassan' });
+  await phone.choose('Wholesaler');
+  await phone.pick('Home region', 'Souss-Massa');
+  await phone.tap('Start');
+  await expect(phone.screen).toShow('House 2', 'Ferme Atlas');
+  await phone.order('1000');
+  await expect(phone.cards).toShow('14,500.00 MAD');
+});
+
+test('once the app has come it still shows the offer, and no terms of one that has closed', async ({
+  open,
+  farmer,
+}) => {
+  const offer = await farmer.offer();
+  const phone = await open(null, `/offer/${offer.id}`, { language: 'ar' });
+  await expect(phone.button(phone.words.link.signUp)).toBeVisible();
+  await expect(phone.screen).toShow('14,50');
+  await inspect(phone, "an offer's link");
+
+  await ok(farmer.edit(offer, { status: 'closed' }));
+  await phone.page.goto(`/offer/${offer.id}`);
+  await phone.expectWelcome();
+  await expect(phone.screen).not.toShow('14,50');
+});
+
+test("a farmer who opens another's link is told who can order", async ({ open, market, farmer }) => {
+  const offer = await farmer.offer();
+  const phone = await open(await market.farmer(), `/offer/${offer.id}`);
+  await expect(phone.screen).toShow('Ordering is for wholesalers', '14.50 MAD/kg');
+  await ok(farmer.edit(offer, { status: 'paused' }));
+  await phone.page.reload();
+  await expect(phone.screen).toShow('This offer is no longer available');
+
+  const own = await open(farmer, `/offer/${offer.id}`);
+  await expect(own.button('Update')).toBeVisible();
+  await expect(own.button('Share')).toHaveCount(0);
+});
+
+test("a buyer's reminder opens for the farmer, and for nobody else", async ({
+  open,
+  farmer,
+  buyer,
+  rival,
+}) => {
+  const order = await buyer.order(await farmer.offer(), 1000);
+  const address = addressIn(await (await open(buyer, `/order/${order.id}`)).share('Remind the farmer'));
+  await expect((await open(farmer, address)).button('Accept')).toBeVisible();
+  await expect((await open(rival, address)).screen).toShow('This order was not found');
 });

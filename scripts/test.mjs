@@ -8,7 +8,7 @@ import { findChromium, findPostgresBin } from './lib/tools.mjs';
 
 /** @typedef {(output: import('node:child_process').SpawnOptions) => Promise<void>} Step */
 
-const PROJECTS = ['packages/domain', 'apps/mobile', 'e2e', '.'];
+const PROJECTS = ['packages/domain', 'apps/mobile', 'apps/mobile/worker', 'e2e', '.'];
 // TypeScript 7 checks five times faster. ESLint and Expo need the API of 5, so both are installed.
 const TSC = inRoot('node_modules/typescript-native/bin/tsc');
 const SCRATCH = inRoot('.cache/test');

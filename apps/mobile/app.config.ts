@@ -1,8 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withMainApplication } from 'expo/config-plugins';
 import { version } from '../../package.json';
 
-const IDENTIFIER = 'ma.poultrymarket.app';
+/** The server takes the same setting, to name the app that may open its links. */
+const IDENTIFIER = process.env.APP_ID || 'ma.poultrymarket.app';
 /** Raise it for each upload to a store. */
 const BUILD_NUMBER = 1;
 const GREEN = '#117D39';
@@ -17,9 +18,9 @@ const UNUSED_PERMISSIONS = [
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-  // expo-notifications: remote push, scheduled notifications and launcher badges.
-  'android.permission.WAKE_LOCK',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
+  // WorkManager: work that shows a lasting notification.
+  'android.permission.FOREGROUND_SERVICE',
+  // expo-notifications: remote push and launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
@@ -61,6 +62,19 @@ function checkServerAddress(): void {
 
 checkServerAddress();
 
+/** Phones hand a site's links to an app only over HTTPS. */
+const LINKED_HOSTS = [process.env.EXPO_PUBLIC_API_URL ?? '']
+  .filter((address) => address.startsWith('https://'))
+  .map((address) => new URL(address).hostname);
+
+/** OkHttp keeps a silenced HTTP/2 connection for every later request. Aborting an HTTP/1.1 request closes its own. */
+const HTTP_1_ONLY = `
+    com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
+        .protocols(listOf(okhttp3.Protocol.HTTP_1_1))
+        .build()
+    }`;
+
 const config: ExpoConfig = {
   name: NAMES.en,
   slug: 'poultry-market',
@@ -85,27 +99,50 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: GREEN,
     },
-    permissions: ['INTERNET', 'ACCESS_NETWORK_STATE', 'POST_NOTIFICATIONS', 'VIBRATE'],
+    // The last two let WorkManager finish a check for news, and take the checks up again after a reboot.
+    permissions: [
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'POST_NOTIFICATIONS',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'RECEIVE_BOOT_COMPLETED',
+    ],
+    intentFilters: LINKED_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/offer/', '/order/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   ios: {
     bundleIdentifier: IDENTIFIER,
     buildNumber: String(BUILD_NUMBER),
+    associatedDomains: LINKED_HOSTS.length > 0 ? LINKED_HOSTS.map((host) => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
   },
   web: { output: 'single', name: NAMES.ar, lang: 'ar', themeColor: GREEN, favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-localization',
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: GREEN }],
   ],
 };
 
+const withHttp1 = withMainApplication(config, (project) => {
+  project.modResults.contents = project.modResults.contents
+    .replace(HTTP_1_ONLY, '')
+    .replace('super.onCreate()', `$&${HTTP_1_ONLY}`);
+  return project;
+});
+
 // expo-notifications asks for remote push, which needs a paid certificate and is not used. Changes to
 // the entitlements run in reverse order, so this one, added first, has the last word.
-export default withEntitlementsPlist(config, (withEntitlements) => {
+export default withEntitlementsPlist(withHttp1, (withEntitlements) => {
   delete withEntitlements.modResults['aps-environment'];
   return withEntitlements;
 });

@@ -61,7 +61,7 @@ function nativeProject(platform) {
     moduleNameMapper: {
       // Nothing under test uses Reanimated, yet expo-router's test helper would compile all of it.
       '\\.css$|^react-native-reanimated(/mock)?$': '<rootDir>/test/support/native/nothing.ts',
-      '^(expo-sqlite|expo-secure-store|expo-network|expo-notifications)$':
+      '^(expo-sqlite|expo-secure-store|expo-network|expo-notifications|expo-background-task|expo-task-manager)$':
         '<rootDir>/test/support/native/$1.ts',
       ...preset.moduleNameMapper,
     },

@@ -16,10 +16,10 @@ const PROFILES = {
 
 export const emptyDataDir = () => path.join(process.env.TEST_SCRATCH_DIR!, 'empty');
 
-export async function openMarket(settings: Record<string, string> = {}) {
+export async function openMarket(settings: Record<string, string> = {}, root?: string) {
   const dataDir = tempDir();
   await cp(emptyDataDir(), dataDir, { recursive: true });
-  const server = await startServer({ DATA_DIR: dataDir, SUPPORT_CONTACT, ...settings });
+  const server = await startServer({ DATA_DIR: dataDir, SUPPORT_CONTACT, ...settings }, ['serve'], root);
   const transport = overHttp(server.url);
   const farmers: Trader[] = [];
 

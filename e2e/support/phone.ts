@@ -8,23 +8,22 @@ import { Calls } from './network';
 
 declare global {
   interface Window {
-    rung: Notification[];
+    rung: string[];
     taps: number;
   }
 }
 
 /** Runs in the page. Notifications are still the browser's own; they are only remembered too. */
 export function observeDevice() {
+  if (!isSecureContext) return;
   window.taps = 0;
   addEventListener('pointerdown', () => window.taps++, true);
   window.rung = [];
-  window.Notification = new Proxy(Notification, {
-    construct(Native, [title, options]) {
-      const notification = new Native(title, options);
-      window.rung.push(notification);
-      return notification;
-    },
-  });
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    window.rung.push(`${title}\n${options?.body}`);
+  };
 }
 
 /** The app as one person holds it. Controls are found by role and name, in that person's language. */
@@ -139,7 +138,17 @@ export class Phone {
   }
 
   rung() {
-    return this.page.evaluate(() => window.rung.map(({ title, body }) => `${title}\n${body}`));
+    return this.page.evaluate(() => window.rung);
+  }
+
+  /** The one notification in the tray. The browser hands its tap to the service worker. */
+  tapNotification() {
+    return this.page.context().serviceWorkers()[0]!
+      .evaluate(`registration.getNotifications().then(([notification]) => {
+      const tap = new NotificationEvent('notificationclick', { notification });
+      // A script's tap may neither keep the worker alive nor raise a window.
+      dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }));
+    })`);
   }
 
   taps() {

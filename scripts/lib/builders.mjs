@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -7,6 +8,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { inRoot, run, tool } from './run.mjs';
 
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
+const KEPT_OFFLINE = /^[^/]+\.(html|webmanifest|ico|png)$|\/.+\.(js|css|ttf)$/;
 
 /** @type {(outDir: string) => Promise<void>} One file, with all but the root package's own dependencies inside. */
 export async function server(outDir) {
@@ -48,9 +50,31 @@ export async function expoExport(args, outDir, options) {
   });
 }
 
+/** @type {(outDir: string) => Promise<void>} The service worker, with the list of the files that it keeps. */
+export async function worker(outDir) {
+  const { build } = await import('esbuild');
+  const names = (await readdir(outDir, { recursive: true })).filter((name) => KEPT_OFFLINE.test(name));
+  const files = await Promise.all(
+    names.sort().map(async (name) => {
+      const content = await readFile(path.join(outDir, name));
+      // A name in a folder has its hash in it. With no revision, the browser's own copy saves a second download.
+      const revision = name.includes('/') ? null : createHash('sha256').update(content).digest('hex');
+      return { url: `/${name}`, revision };
+    }),
+  );
+  await build({
+    entryPoints: [inRoot('apps/mobile/worker/index.ts')],
+    outfile: path.join(outDir, 'worker.js'),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+  });
+}
+
 /** @type {(outDir: string) => Promise<void>} */
 export async function web(outDir) {
   await expoExport(['--platform', 'web'], outDir);
+  await worker(outDir);
   const files = (await readdir(outDir, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(
     files.map(async (name) => {

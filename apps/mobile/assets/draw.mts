@@ -11,6 +11,8 @@ const PICTURES: { file: string; pixels: number; hen: number; corner?: number }[]
   { file: 'adaptive-icon.png', pixels: 1024, hen: 0.5 },
   { file: 'notification-icon.png', pixels: 96, hen: 0.96 },
   { file: 'favicon.png', pixels: 48, hen: 0.82, corner: 20 },
+  { file: '../public/icon-192.png', pixels: 192, hen: 0.72, corner: 20 },
+  { file: '../public/icon-512.png', pixels: 512, hen: 0.6, corner: 0 },
 ];
 
 const browser = await chromium.launch({

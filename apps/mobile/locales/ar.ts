@@ -1,8 +1,11 @@
+import { OFFER_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
+
+const shared = OFFER_WORDS.ar;
 
 export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = {
   common: {
-    appName: 'سوق الدواجن',
+    appName: shared.appName,
     back: 'رجوع',
     choose: 'اختر',
     colon: ':',
@@ -21,9 +24,8 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     open: 'افتح',
   },
   units: {
-    kg: 'كلغ',
+    ...shared.units,
     mad: 'درهم',
-    madPerKg: 'درهم/كلغ',
     birds_zero: '≈ {{count, number}} دجاجة',
     birds_one: '≈ دجاجة واحدة',
     birds_two: '≈ دجاجتان',
@@ -35,11 +37,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
   ranges: { between: 'من {{low}} إلى {{high}}', atLeast: '{{low}} فأكثر', atMost: 'حتى {{high}}' },
   time: { at: '{{day}}، {{time}}', today: 'اليوم', tomorrow: 'غداً' },
   roles: { farmer: 'مربي الدواجن', wholesaler: 'تاجر الجملة' },
-  scales: {
-    farm_scale: 'ميزان الضيعة',
-    public_weighbridge: 'الباسكيل العمومي',
-    buyer_scale: 'ميزان المشتري',
-  },
+  scales: shared.scales,
   weightClasses: {
     light: 'خفيف: أقل من {{low}}\u00a0كلغ',
     standard: 'متوسط: من {{low}} إلى {{high}}\u00a0كلغ',
@@ -79,7 +77,7 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     noFees: 'بدون رسوم وبدون عمولة.',
   },
   auth: {
-    signIn: 'تسجيل الدخول',
+    signIn: shared.signIn,
     createAccount: 'إنشاء حساب',
     identifierHint: 'مثال: 0612345678',
     password: 'كلمة السر',
@@ -233,15 +231,10 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     needs: 'المزيد',
   },
   offer: {
+    ...shared.facts,
     title: 'العرض',
     missing: 'هذا العرض لم يعد متوفراً',
-    avgWeight: 'وزن الدجاجة',
     total: 'الكمية كلها',
-    remaining: 'الكمية المتبقية',
-    price: 'ثمن الكيلو',
-    scale: 'الميزان',
-    region: 'الجهة',
-    availableFrom: 'متوفر ابتداءً من',
     availableNow: 'متوفر الآن',
     availableOn: 'متوفر ابتداءً من {{date}}',
     posted: 'تاريخ النشر',
@@ -452,6 +445,11 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     off: 'الإشعارات متوقفة',
     offAdvice: 'الأخبار تصل إلى هنا، لكن هاتفك لن يرن.',
     offAdviceBrowser: 'الأخبار تصل إلى هنا. لتصلك التنبيهات، اسمح بالإشعارات لهذا الموقع في إعدادات المتصفح.',
+    hide: 'أخفِ هذا الخبر',
+    closed: 'عندما يكون التطبيق مغلقاً',
+    closedAdvice:
+      'يبحث الهاتف عن الأخبار كل 15 دقيقة في أحسن الأحوال، وقد يتأخر ساعات لتوفير البطارية. للطلب المستعجل اترك التطبيق مفتوحاً.',
+    closedAdviceBrowser: 'الصفحة المغلقة لا تصلها الأخبار. للطلب المستعجل اتركها مفتوحة.',
     openSettings: 'افتح الإعدادات',
     types: {
       order_created: 'طلب جديد',
@@ -465,10 +463,12 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     },
     pausedAdvice: 'لم يُؤكَّد منذ {{days}} أيام. أعده للبيع إن كان ما زال متوفراً.',
   },
+  link: { ...shared.link, forWholesalers: 'هذا عرض مربٍّ آخر. الطلب لتجار الجملة فقط.' },
   share: {
+    remind: 'ذكّر المربي',
+    reminderHeading: 'طلبي ينتظر جوابك',
     action: 'مشاركة',
     copied: 'تم النسخ',
-    offerHeading: 'دجاج حي للبيع',
     dealHeading: 'صفقة متفق عليها: دجاج حي',
     statement: 'شارك الكشف: {{title}}',
     statementHeading: 'كشف الصفقات',

@@ -1,12 +1,20 @@
-import { type ErrorCode, ERRORS, PROBLEM_TEMPLATES, REJECT_REASON_TEXT } from '@poultry-market/domain';
+import {
+  type ErrorCode,
+  ERRORS,
+  OFFER_WORDS,
+  PROBLEM_TEMPLATES,
+  REJECT_REASON_TEXT,
+} from '@poultry-market/domain';
 
 const errors = Object.fromEntries(
   Object.entries(ERRORS).map(([code, { message }]) => [code, message]),
 ) as Record<ErrorCode, string>;
 
+const shared = OFFER_WORDS.en;
+
 export const en = {
   common: {
-    appName: 'Poultry Market',
+    appName: shared.appName,
     back: 'Back',
     choose: 'Choose',
     colon: ':',
@@ -25,9 +33,8 @@ export const en = {
     open: 'Open',
   },
   units: {
-    kg: 'kg',
+    ...shared.units,
     mad: 'MAD',
-    madPerKg: 'MAD/kg',
     birds_one: '≈ {{count, number}} bird',
     birds_other: '≈ {{count, number}} birds',
     inBirds: 'birds',
@@ -35,11 +42,7 @@ export const en = {
   ranges: { between: '{{low}} to {{high}}', atLeast: '{{low}} or more', atMost: 'Up to {{high}}' },
   time: { at: '{{day}}, {{time}}', today: 'Today', tomorrow: 'Tomorrow' },
   roles: { farmer: 'Farmer', wholesaler: 'Wholesaler' },
-  scales: {
-    farm_scale: 'Farm scale',
-    public_weighbridge: 'Public weighbridge',
-    buyer_scale: "Buyer's scale",
-  },
+  scales: shared.scales,
   weightClasses: {
     light: 'Light: under {{low}}\u00a0kg',
     standard: 'Standard: {{low}} to {{high}}\u00a0kg',
@@ -85,7 +88,7 @@ export const en = {
     noFees: 'No fees and no commission.',
   },
   auth: {
-    signIn: 'Sign in',
+    signIn: shared.signIn,
     createAccount: 'Create account',
     identifierHint: 'Example: 0612345678',
     password: 'Password',
@@ -231,15 +234,10 @@ export const en = {
     needs: 'More',
   },
   offer: {
+    ...shared.facts,
     title: 'Offer',
     missing: 'This offer is no longer available',
-    avgWeight: 'Average weight',
     total: 'Total quantity',
-    remaining: 'Remaining',
-    price: 'Price per kg',
-    scale: 'Scale type',
-    region: 'Region',
-    availableFrom: 'Available from',
     availableNow: 'Available now',
     availableOn: 'Available from {{date}}',
     posted: 'Posted',
@@ -432,6 +430,11 @@ export const en = {
     offAdvice: 'News still arrives here, but your phone will not ring.',
     offAdviceBrowser:
       "News still arrives here. To be alerted, allow notifications in your browser's settings for this site.",
+    hide: 'Hide this news',
+    closed: 'When the app is closed',
+    closedAdvice:
+      'The phone looks for news every 15 minutes at best, and can be hours late when it saves battery. For an urgent order, keep the app open.',
+    closedAdviceBrowser: 'A closed page gets no news. For an urgent order, keep it open.',
     openSettings: 'Open settings',
     types: {
       order_created: 'New order',
@@ -445,10 +448,12 @@ export const en = {
     },
     pausedAdvice: 'No news of it for {{days}} days. Resume it if it is still for sale.',
   },
+  link: { ...shared.link, forWholesalers: "This is another farmer's offer. Ordering is for wholesalers." },
   share: {
+    remind: 'Remind the farmer',
+    reminderHeading: 'My order is waiting for your answer',
     action: 'Share',
     copied: 'Copied',
-    offerHeading: 'Live chickens for sale',
     dealHeading: 'Agreed deal: live chickens',
     statement: 'Share the statement: {{title}}',
     statementHeading: 'Statement of deals',

@@ -1,8 +1,11 @@
+import { OFFER_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
+
+const shared = OFFER_WORDS.fr;
 
 export const fr: Catalogue<'one' | 'many' | 'other'> = {
   common: {
-    appName: 'Marché Avicole',
+    appName: shared.appName,
     back: 'Retour',
     choose: 'Choisir',
     colon: '\u00a0:',
@@ -21,9 +24,8 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     open: 'Ouvrir',
   },
   units: {
-    kg: 'kg',
+    ...shared.units,
     mad: 'DH',
-    madPerKg: 'DH/kg',
     birds_one: '≈ {{count, number}} sujet',
     birds_many: '≈ {{count, number}} de sujets',
     birds_other: '≈ {{count, number}} sujets',
@@ -32,11 +34,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
   ranges: { between: '{{low}} à {{high}}', atLeast: '{{low}} et plus', atMost: "Jusqu'à {{high}}" },
   time: { at: '{{day}}, {{time}}', today: "Aujourd'hui", tomorrow: 'Demain' },
   roles: { farmer: 'Éleveur', wholesaler: 'Grossiste' },
-  scales: {
-    farm_scale: 'Bascule de la ferme',
-    public_weighbridge: 'Pont-bascule public',
-    buyer_scale: "Bascule de l'acheteur",
-  },
+  scales: shared.scales,
   weightClasses: {
     light: 'Léger\u00a0: moins de {{low}}\u00a0kg',
     standard: 'Standard\u00a0: {{low}} à {{high}}\u00a0kg',
@@ -82,7 +80,7 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     noFees: 'Sans frais ni commission.',
   },
   auth: {
-    signIn: 'Se connecter',
+    signIn: shared.signIn,
     createAccount: 'Créer un compte',
     identifierHint: 'Exemple\u00a0: 0612345678',
     password: 'Mot de passe',
@@ -237,15 +235,10 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     needs: 'Plus',
   },
   offer: {
+    ...shared.facts,
     title: 'Offre',
     missing: "Cette offre n'est plus disponible",
-    avgWeight: 'Poids moyen',
     total: 'Quantité totale',
-    remaining: 'Quantité restante',
-    price: 'Prix au kilo',
-    scale: 'Pesée',
-    region: 'Région',
-    availableFrom: 'Disponible à partir du',
     availableNow: 'Disponible maintenant',
     availableOn: 'Disponible à partir du {{date}}',
     posted: 'Publiée',
@@ -446,6 +439,11 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     offAdvice: 'Les nouvelles arrivent toujours ici, mais votre téléphone ne sonnera pas.',
     offAdviceBrowser:
       'Les nouvelles arrivent toujours ici. Pour être alerté, autorisez les notifications de ce site dans votre navigateur.',
+    hide: 'Masquer cette nouvelle',
+    closed: "Quand l'application est fermée",
+    closedAdvice:
+      "Le téléphone cherche les nouvelles toutes les 15 minutes au mieux, parfois avec des heures de retard s'il économise la batterie. Pour une commande urgente, gardez l'application ouverte.",
+    closedAdviceBrowser: 'Une page fermée ne reçoit rien. Pour une commande urgente, gardez-la ouverte.',
     openSettings: 'Ouvrir les réglages',
     types: {
       order_created: 'Nouvelle commande',
@@ -459,10 +457,15 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     },
     pausedAdvice: 'Sans nouvelles depuis {{days}} jours. Remettez-la en vente si elle est toujours valable.',
   },
+  link: {
+    ...shared.link,
+    forWholesalers: "C'est l'offre d'un autre éleveur. Seuls les grossistes commandent.",
+  },
   share: {
+    remind: "Relancer l'éleveur",
+    reminderHeading: 'Ma commande attend votre réponse',
     action: 'Partager',
     copied: 'Copié',
-    offerHeading: 'Poulet vif à vendre',
     dealHeading: 'Accord conclu\u00a0: poulet vif',
     statement: 'Partager le relevé\u00a0: {{title}}',
     statementHeading: 'Relevé des affaires',

@@ -1,12 +1,15 @@
 import { maxHeaderSize } from 'node:http';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Database } from './db/database';
+import { createStore } from './db/store';
+import { appLinks, type AppLinkSettings } from './pages/app-links';
+import { offerPage } from './pages/offer-page';
 import { api, type ApiSettings } from './plugins/api';
 import { answerError, answerNotFound, describeError } from './plugins/errors';
 import { API_HEADERS, pageHeaders } from './plugins/headers';
 import { webBuild } from './plugins/web-build';
 
-export interface AppSettings extends ApiSettings {
+export interface AppSettings extends ApiSettings, AppLinkSettings {
   readonly trustProxy: false | string | string[];
   readonly logLevel: string;
   /** Unset, the log goes to standard output. */
@@ -49,10 +52,12 @@ export async function buildApp(database: Database, settings: AppSettings): Promi
   closeConnectionsWhenIdle(app);
 
   await app.register(api, { prefix: '/api', database, settings });
+  await app.register(appLinks, { settings });
   const { webDir } = settings;
   if (webDir !== undefined) {
     await app.register(async (site) => {
       await site.register(pageHeaders, { dir: webDir });
+      await site.register(offerPage, { dir: webDir, store: createStore(database.pool) });
       await site.register(webBuild, { dir: webDir });
     });
   }

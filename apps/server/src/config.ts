@@ -50,6 +50,10 @@ const settings = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'must be three numbers with dots. Example: 1.4.0')
     .optional(),
+  APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must look like org.example.market')
+    .default('ma.poultrymarket.app'),
   ANDROID_CERT_SHA256: z
     .string()
     .transform((text) => text.split(',').map((item) => item.trim().toUpperCase()))
@@ -76,6 +80,7 @@ export interface Config {
   readonly trustProxy: string | false;
   readonly supportContact: string | null;
   readonly minAppVersion?: string;
+  readonly appId: string;
   readonly androidCertificates?: readonly string[];
   readonly appleTeamId?: string;
   readonly logLevel: (typeof LOG_LEVELS)[number];
@@ -101,6 +106,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     trustProxy: data.TRUST_PROXY.length > 0 && data.TRUST_PROXY.join(),
     supportContact: data.SUPPORT_CONTACT ?? null,
     minAppVersion: data.MIN_APP_VERSION,
+    appId: data.APP_ID,
     androidCertificates: data.ANDROID_CERT_SHA256,
     appleTeamId: data.APPLE_TEAM_ID,
     logLevel: data.LOG_LEVEL,

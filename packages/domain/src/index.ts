@@ -9,6 +9,7 @@ export * from './money';
 export * from './number-format';
 export * from './offer-age';
 export * from './offer-rules';
+export * from './offer-words';
 export * from './order-rules';
 export * from './outcomes';
 export * from './patch';

@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, router, Stack, usePathname } from 'expo-router';
+import { type ErrorBoundaryProps, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { Fragment, type ReactElement, useEffect, useState } from 'react';
 import { LiveConnection } from '@/components/notifications/live-connection';
 import { FailureState, Loading } from '@/components/ui/states';
@@ -16,7 +16,10 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
 function ToSignIn({ href, lastUserId }: { href: string; lastUserId?: string }): null {
   const pathname = usePathname();
   useEffect(() => holdReturnPath(pathname, lastUserId), [pathname, lastUserId]);
-  useEffect(() => router.replace(href), [href]);
+  // The server's page for a link leaves here the button that was tapped while the app was on its way.
+  const [tapped] = useState(useGlobalSearchParams()['#']);
+  const next = href === '/welcome' && (tapped === 'sign-up' || tapped === 'sign-in') ? `/${tapped}` : href;
+  useEffect(() => router.replace(next), [next]);
   return null;
 }
 

@@ -2,7 +2,7 @@ import { LIMITS, loginBody, registerBody } from '@poultry-market/domain';
 import { type ReactElement, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { FormBody, Screen } from '@/components/ui/screen';
+import { ScrollBody, Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
@@ -31,7 +31,7 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
   );
   return (
     <Screen title={title} back>
-      <FormBody footer={footer}>
+      <ScrollBody footer={footer}>
         <TextField
           control={form.control}
           name="identifier"
@@ -69,7 +69,7 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
             setNewAccount(!newAccount);
           }}
         />
-      </FormBody>
+      </ScrollBody>
     </Screen>
   );
 }

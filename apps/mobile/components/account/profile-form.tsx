@@ -4,7 +4,7 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { ChoiceField, PickerField } from '@/components/ui/choice-field';
 import { Truck, Warehouse } from '@/components/ui/icons';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { FormBody, Screen } from '@/components/ui/screen';
+import { ScrollBody, Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
@@ -53,7 +53,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
   );
   return (
     <Screen title={t(onboarding ? 'onboarding.title' : 'profile.edit')} back={!onboarding}>
-      <FormBody footer={footer}>
+      <ScrollBody footer={footer}>
         {onboarding && <LanguagePicker />}
         <TextField
           {...field}
@@ -86,7 +86,7 @@ export function ProfileForm({ user, onSaved }: { user: Me; onSaved?: () => void 
           hint={t('profile.phoneHint')}
         />
         {onboarding && <SignOutButton variant="link" />}
-      </FormBody>
+      </ScrollBody>
       {!onboarding && <LeaveGuard form={form} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { BellButton } from '@/components/navigation/bell-button';
+import { NotificationSettings } from '@/components/notifications/notification-settings';
 import { ConnectHint } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
@@ -57,6 +58,7 @@ export function Profile(): ReactElement | null {
         <Field label={t('profile.theme')}>
           <ThemePicker />
         </Field>
+        <NotificationSettings />
         <Button
           variant="outline"
           writes

@@ -3,8 +3,9 @@ import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arab
 import { DefaultTheme, LocaleDirContext, ThemeProvider as NavigationTheme } from '@react-navigation/native';
 import { FontDisplay, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { Platform, View } from 'react-native';
+import { NewsBanner } from '@/components/notifications/news-banner';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ScreenNews } from '@/components/ui/screen';
 import { Surface } from '@/components/ui/surface';
@@ -12,6 +13,7 @@ import { ToastProvider } from '@/components/ui/toast';
 import { WriteNews, WriteToasts } from '@/components/writes/write-news';
 import { useWords } from '@/context/language';
 import { useTheme } from '@/context/theme';
+import { keepAppOnDevice } from '@/lib/device/service-worker';
 import { FONT_FAMILIES } from '@/lib/look/typography';
 
 const FONTS = {
@@ -19,7 +21,7 @@ const FONTS = {
   [FONT_FAMILIES.heavy]: { uri: IBMPlexSansArabic_700Bold, display: FontDisplay.SWAP },
 };
 
-const NEWS = <WriteNews />;
+const NEWS = { top: <WriteNews />, foot: <NewsBanner /> };
 
 /** Fonts, colours, direction and a centred column around every screen. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
@@ -34,6 +36,8 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement | null {
     }),
     [name, colors],
   );
+  // After the fonts, which the worker then finds in the browser's cache.
+  useEffect(() => (fontsLoaded || fontError ? keepAppOnDevice() : undefined), [fontsLoaded, fontError]);
 
   // A phone has the fonts on disk. A browser on a weak signal shows its own until they arrive.
   if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;

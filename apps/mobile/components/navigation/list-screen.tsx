@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RefreshButton } from '@/components/ui/refresh-button';
-import { Screen, ToastStrip } from '@/components/ui/screen';
+import { BottomInset, Screen, ToastStrip } from '@/components/ui/screen';
 import type { Paged } from '@/hooks/copy/use-list';
 import { BellButton } from './bell-button';
 
@@ -26,6 +26,7 @@ export function ListScreen({ title, list, controls, back, children }: ListScreen
       <View className={controls ? 'px-3 pb-0.5 pt-1.5' : 'pt-2'}>{controls}</View>
       {children}
       <ToastStrip />
+      <BottomInset />
     </Screen>
   );
 }

@@ -7,8 +7,14 @@ import { useWords } from '@/context/language';
 import { useAttempt } from '@/hooks/writes/use-attempt';
 import { shareText } from '@/lib/device/share';
 
-/** With `iconLabel` it is an icon alone. */
-export function ShareButton({ text, iconLabel }: { text: () => string; iconLabel?: string }): ReactElement {
+interface ShareButtonProps {
+  text: () => string;
+  label?: string;
+  /** With it, the button is an icon alone. */
+  iconLabel?: string;
+}
+
+export function ShareButton({ text, label, iconLabel }: ShareButtonProps): ReactElement {
   const { t } = useWords();
   const toast = useToast();
   const sharing = useAttempt(async () => {
@@ -19,7 +25,7 @@ export function ShareButton({ text, iconLabel }: { text: () => string; iconLabel
       {iconLabel ? (
         <IconButton icon={Share2} color="primary" label={iconLabel} onPress={sharing.submit} />
       ) : (
-        <Button variant="outline" icon={Share2} label={t('share.action')} onPress={sharing.submit} />
+        <Button variant="outline" icon={Share2} label={label ?? t('share.action')} onPress={sharing.submit} />
       )}
       <FailureNotice error={sharing.error} />
     </>

@@ -1,37 +1,18 @@
 import type { ReactElement } from 'react';
 import { ListScreen } from '@/components/navigation/list-screen';
 import { ConnectHint } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
-import { BellOff, CheckCheck, Inbox as InboxIcon } from '@/components/ui/icons';
-import { Notice, ProgressNotice } from '@/components/ui/notice';
+import { CheckCheck, Inbox as InboxIcon } from '@/components/ui/icons';
+import { ProgressNotice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { EmptyState } from '@/components/ui/states';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { useWords } from '@/context/language';
 import { useList } from '@/hooks/copy/use-list';
 import { useUnreadCount } from '@/hooks/notifications/use-notifications';
-import { useNotificationPermission } from '@/hooks/notifications/use-push';
 import { useWrite } from '@/hooks/writes/use-write';
 import { inboxList } from '@/lib/copy/lists';
 import { NotificationRow } from './notification-row';
-
-function PermissionBanner(): ReactElement | null {
-  const { t } = useWords();
-  const { denied, canOpenSettings, openSettings } = useNotificationPermission();
-  if (!denied) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon={BellOff}
-      title={t('notifications.off')}
-      text={t(canOpenSettings ? 'notifications.offAdvice' : 'notifications.offAdviceBrowser')}
-    >
-      {canOpenSettings && (
-        <Button variant="outline" label={t('notifications.openSettings')} onPress={openSettings} />
-      )}
-    </Notice>
-  );
-}
+import { PermissionBanner } from './notification-settings';
 
 function MarkAllRead(): ReactElement | null {
   const { t } = useWords();

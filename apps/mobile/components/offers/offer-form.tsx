@@ -13,7 +13,7 @@ import { ChoiceField, PickerField } from '@/components/ui/choice-field';
 import { DateField } from '@/components/ui/date-field';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Notice } from '@/components/ui/notice';
-import { FormBody } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { TextField } from '@/components/ui/text-field';
@@ -132,7 +132,7 @@ export function OfferForm(props: OfferFormProps): ReactElement {
       </ActionBar>
     );
   return (
-    <FormBody footer={footer}>
+    <ScrollBody footer={footer}>
       {children}
       <TextField
         {...term}
@@ -172,6 +172,6 @@ export function OfferForm(props: OfferFormProps): ReactElement {
         hint={t('offerForm.noteHint')}
       />
       <LeaveGuard form={{ dirty: form.dirty, locked }} />
-    </FormBody>
+    </ScrollBody>
   );
 }

@@ -1,8 +1,30 @@
 import type { Offer } from '@poultry-market/domain';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { DetailScreen } from '@/components/ui/detail-screen';
+import { Button } from '@/components/ui/button';
+import { DetailScreen, Missing } from '@/components/ui/detail-screen';
+import { Notice } from '@/components/ui/notice';
+import { ScrollBody } from '@/components/ui/screen';
+import { Loading } from '@/components/ui/states';
 import { useWords } from '@/context/language';
+import { useTrader } from '@/hooks/account/use-account';
 import { useDetail } from '@/hooks/copy/use-detail';
+import { useOfferFigures } from '@/hooks/offers/use-offer-figures';
+import { LinkedOffer } from './linked-offer';
+
+/** An offer that has gone, or another farmer's. */
+function OutOfReach({ id }: { id: string }): ReactElement {
+  const { t } = useWords();
+  const { data, isLoading, isSuccess } = useOfferFigures(useTrader().role === 'farmer' ? id : undefined);
+  if (!isSuccess) return isLoading ? <Loading /> : <Missing title={t('offer.missing')} />;
+  return (
+    <ScrollBody>
+      <Notice tone="info" title={t('link.forWholesalers')} />
+      <LinkedOffer offer={data} />
+      <Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+    </ScrollBody>
+  );
+}
 
 interface OfferScreenProps {
   id: string;
@@ -12,14 +34,13 @@ interface OfferScreenProps {
 }
 
 export function OfferScreen({ id, title, form, children }: OfferScreenProps): ReactElement {
-  const { t } = useWords();
   return (
     <DetailScreen
       key={id}
       title={title}
       form={form}
       detail={useDetail('offers', id)}
-      missing={t('offer.missing')}
+      missing={<OutOfReach id={id} />}
     >
       {children}
     </DetailScreen>

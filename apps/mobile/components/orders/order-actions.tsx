@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { CopyPlus, Truck } from '@/components/ui/icons';
+import { BottomInset } from '@/components/ui/screen';
 import { useNow } from '@/context/clock';
 import { useWords } from '@/context/language';
 import { useView } from '@/hooks/copy/use-view';
@@ -17,7 +18,9 @@ function FarmerBar({ order }: { order: Order }): ReactElement | null {
   const openSheet = useOrderSheet();
   const names = actionsOn(order, 'farmer', now);
   const repostKg = canCorrectWeight(order, now) && kilosToRepost(order);
-  return names.length === 0 ? null : (
+  return names.length === 0 ? (
+    <BottomInset />
+  ) : (
     <ActionBar writes>
       {names.map((name) => (
         <Button
@@ -53,7 +56,9 @@ function OrderAgainBar({ order }: { order: Order }): ReactElement | null {
         <Button label={t('order.seePending')} onPress={() => router.push(`/order/${pendingId}`)} />
       </ActionBar>
     );
-  return offer.status !== 'active' ? null : (
+  return offer.status !== 'active' ? (
+    <BottomInset />
+  ) : (
     <ActionBar writes>
       <Button
         writes
@@ -67,5 +72,9 @@ function OrderAgainBar({ order }: { order: Order }): ReactElement | null {
 
 export function OrderActions({ order, role }: { order: Order; role: Role }): ReactElement | null {
   if (role === 'farmer') return <FarmerBar order={order} />;
-  return order.status === 'rejected' || order.status === 'cancelled' ? <OrderAgainBar order={order} /> : null;
+  return order.status === 'rejected' || order.status === 'cancelled' ? (
+    <OrderAgainBar order={order} />
+  ) : (
+    <BottomInset />
+  );
 }

@@ -16,7 +16,7 @@ import { useWords } from '@/context/language';
 import { useCounts } from '@/hooks/account/use-account';
 import { useMarkReadWhileShown } from '@/hooks/notifications/use-notifications';
 import { isOverdue } from '@/lib/device/nights';
-import { dealText } from '@/lib/i18n/shared-text';
+import { dealText, reminderText } from '@/lib/i18n/shared-text';
 import { ContactButtons } from './contact-buttons';
 import { OrderActions } from './order-actions';
 import { OrderBadge } from './order-badge';
@@ -137,13 +137,15 @@ function OfferSummary({ order: { offer, offerId } }: { order: Order }): ReactEle
 
 /** Waiting is what a buyer should do, so the way out is small. */
 function Waiting({ order }: { order: Order }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const openSheet = useOrderSheet();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <Text variant="secondary" className="shrink grow basis-[8rem]">
+      <Text variant="secondary" className="w-full">
         {t('orderForm.notReserved')}
       </Text>
+      <ShareButton label={t('share.remind')} text={() => reminderText(order, words)} />
       <Button
         writes
         compact

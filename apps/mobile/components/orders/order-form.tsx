@@ -17,7 +17,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Calendar, MapPin, Scale, Send } from '@/components/ui/icons';
 import { IconLine, Spread } from '@/components/ui/layout';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { FormBody } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -116,7 +116,7 @@ export function OrderForm({ offer: live, earlierId }: { offer: Offer; earlierId?
       </ActionBar>
     );
   return (
-    <FormBody footer={footer}>
+    <ScrollBody footer={footer}>
       <View className="gap-2">
         <Text variant="section">
           {words.list(words.name(offer.farmer), offer.label && words.written(offer.label))}
@@ -148,6 +148,6 @@ export function OrderForm({ offer: live, earlierId }: { offer: Offer; earlierId?
           onClose={dismissQuestion}
         />
       )}
-    </FormBody>
+    </ScrollBody>
   );
 }

@@ -23,7 +23,7 @@ export function Missing({ title }: { title: string }): ReactElement {
 interface DetailScreenProps<Data> {
   title: string;
   detail: Detail<Data>;
-  missing: string;
+  missing: ReactElement;
   /** A form follows its subject by itself, and has no Refresh. */
   form?: boolean;
   children: (data: Data) => ReactNode;
@@ -40,7 +40,7 @@ export function DetailScreen<Data>({
   const { row, error, refresh, refreshing, updatedAt } = detail;
 
   function body(): ReactNode {
-    if (hasCode(error, 'not_found')) return <Missing title={missing} />;
+    if (hasCode(error, 'not_found')) return missing;
     if (row === undefined) return <Awaiting error={error} onRetry={refresh} />;
     return (
       <>

@@ -1,16 +1,18 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/context/connectivity';
 import { useWords } from '@/context/language';
 import { cn } from '@/lib/look/cn';
 import { goBack } from '@/lib/navigation/go-back';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { ArrowLeft, WifiOff } from './icons';
-import { FormFrame } from './keyboard';
 import { Notice } from './notice';
 import { Text } from './text';
+import { Revealing } from './reveal';
 import { Toast } from './toast';
 
 export interface ScreenProps extends PropsWithChildren {
@@ -22,8 +24,8 @@ export interface ScreenProps extends PropsWithChildren {
   updatedAt?: number;
 }
 
-/** What every screen shows under its header while it is in front. */
-export const ScreenNews = createContext<ReactNode>(null);
+/** What every screen shows while it is in front: under its header, and at its foot. */
+export const ScreenNews = createContext<{ top?: ReactNode; foot?: ReactNode }>({});
 
 function OfflineBanner({ updatedAt }: Pick<ScreenProps, 'updatedAt'>): ReactElement | null {
   const words = useWords();
@@ -60,7 +62,7 @@ export function Screen({ title, back, actions, updatedAt, children }: ScreenProp
       )}
       <View role="main" className="flex-1">
         <OfflineBanner updatedAt={updatedAt} />
-        {focused && news}
+        {focused && news.top}
         {children}
       </View>
     </View>
@@ -69,39 +71,38 @@ export function Screen({ title, back, actions, updatedAt, children }: ScreenProp
 
 /** Screens behind the one in front are still mounted, and must not say it too. */
 export function ToastStrip(): ReactElement | null {
-  return useIsFocused() ? <Toast /> : null;
+  const { foot } = use(ScreenNews);
+  return useIsFocused() ? (
+    <>
+      {foot}
+      <Toast />
+    </>
+  ) : null;
+}
+
+/** Keeps a screen clear of the system's bar, where neither the tabs nor a footer do. */
+export function BottomInset(): ReactElement | null {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? (
+    <View testID="bottom-inset" style={{ height: bottom }} />
+  ) : null;
 }
 
 interface BodyProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-function Gutter({ children }: PropsWithChildren): ReactElement {
-  return <View className="gap-4 p-4">{children}</View>;
-}
-
 export function ScrollBody({ footer, children }: BodyProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
   return (
-    <>
-      <ScrollView
-        className="flex-1"
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
-      >
-        <Gutter>{children}</Gutter>
+    <AboveKeyboard>
+      <ScrollView ref={scroller} className="flex-1" tabIndex={0} keyboardShouldPersistTaps="handled">
+        <Revealing scroller={scroller}>
+          <View className="gap-4 p-4">{children}</View>
+        </Revealing>
       </ScrollView>
       <ToastStrip />
-      {footer}
-    </>
-  );
-}
-
-export function FormBody({ footer, children }: BodyProps): ReactElement {
-  return (
-    <FormFrame footer={footer}>
-      <Gutter>{children}</Gutter>
-    </FormFrame>
+      {footer ?? <BottomInset />}
+    </AboveKeyboard>
   );
 }

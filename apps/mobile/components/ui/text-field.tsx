@@ -1,5 +1,5 @@
 import { type FieldProblem, westernDigits } from '@poultry-market/domain';
-import { type ReactElement, useId, useRef, useState } from 'react';
+import { type ReactElement, use, useEffect, useId, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useWords } from '@/context/language';
@@ -8,6 +8,8 @@ import { cn } from '@/lib/look/cn';
 import { IconButton } from './button';
 import { type BoundFieldProps, Field, fieldBox } from './field';
 import { Eye, EyeOff } from './icons';
+import { useKeyboardHeight } from './keyboard';
+import { RevealContext } from './reveal';
 import { Text } from './text';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -16,7 +18,8 @@ const KINDS = {
   name: { autoComplete: 'name', autoCapitalize: 'words' },
   title: { autoComplete: 'off' },
   message: { multiline: true, textAlignVertical: 'top' },
-  decimal: { inputMode: 'decimal', autoComplete: 'off' },
+  // On Android "words" is also the decimal flag's bit, which React Native clears for any other value.
+  decimal: { inputMode: 'decimal', autoComplete: 'off', autoCapitalize: 'words' },
   whole: { inputMode: 'numeric', autoComplete: 'off' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   phoneIdentifier: { inputMode: 'tel', autoComplete: 'username', ...VERBATIM },
@@ -47,6 +50,11 @@ export function TextField<Values extends FieldValues, Output>(
   const { colors } = useTheme();
   const messageId = useId();
   const input = useRef<TextInput>(null);
+  const reveal = use(RevealContext);
+  const keyboardHeight = useKeyboardHeight();
+  useEffect(() => {
+    if (keyboardHeight > 0 && input.current?.isFocused()) reveal(input.current);
+  }, [keyboardHeight, reveal]);
   const [shownByChoice, setRevealed] = useState<boolean | null>(null);
   // Nobody can check a new password that they cannot see.
   const revealed = shownByChoice ?? kind === 'newPassword';

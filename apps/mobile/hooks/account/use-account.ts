@@ -1,7 +1,7 @@
 import type { Counts, Info, RegionCode, Role } from '@poultry-market/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '@/context/session';
-import { api } from '@/lib/api';
+import { askAsAnyone } from '@/lib/api';
 import { useView } from '../copy/use-view';
 
 /** For the screens behind sign-in. Both are null for the one render in which a session ends. */
@@ -25,5 +25,8 @@ export function useProfileRefresh(): UseQueryResult<true> {
 }
 
 export function useServerInfo(): UseQueryResult<Info> {
-  return useQuery({ queryKey: ['info'], queryFn: ({ signal }) => api.get<Info>('/info', { signal }) });
+  return useQuery({
+    queryKey: ['info'],
+    queryFn: ({ signal }) => askAsAnyone<Info>({ method: 'GET', path: '/info', signal }),
+  });
 }

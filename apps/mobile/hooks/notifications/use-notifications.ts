@@ -1,4 +1,3 @@
-import type { Notification } from '@poultry-market/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -6,6 +5,7 @@ import { useOnline } from '@/context/connectivity';
 import { api } from '@/lib/api';
 import { catchUp } from '@/lib/copy/catch-up';
 import { isVisible, onVisibilityChange } from '@/lib/device/visibility';
+import { screenOf, type Tap } from '@/lib/push/tap';
 import { useView } from '../copy/use-view';
 
 export function useUnreadCount(): number {
@@ -19,14 +19,10 @@ function markRead(path: string, body?: { orderId: string }): Promise<void> {
 /** It stays unread, which the inbox shows. */
 const ifMarkingFails = (): void => undefined;
 
-export function openNotification({
-  id,
-  orderId,
-  offerId,
-}: Pick<Notification, 'id' | 'orderId' | 'offerId'>): void {
+export function openNotification(tap: Tap): void {
   // An order's screen marks its own.
-  if (orderId === null) markRead(`/notifications/${id}/read`).catch(ifMarkingFails);
-  router.navigate(orderId === null ? `/offer/${offerId}` : `/order/${orderId}`);
+  if (tap.orderId === null) markRead(`/notifications/${tap.id}/read`).catch(ifMarkingFails);
+  router.navigate(screenOf(tap));
 }
 
 /** Having an order on screen is reading what the inbox says of it. */

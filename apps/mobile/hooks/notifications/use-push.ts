@@ -1,21 +1,17 @@
 import { DEFAULT_PAGE_SIZE } from '@poultry-market/domain';
 import { useEffect, useState } from 'react';
 import { useOnline } from '@/context/connectivity';
-import { i18n } from '@/lib/i18n';
-import { notificationText } from '@/lib/i18n/notification-text';
+import { isVisible, onForeground } from '@/lib/device/visibility';
 import { feedPushGateway, installToken, pushGateway } from '@/lib/push';
+import { checkWhileClosed } from '@/lib/push/background';
+import { showBanner } from '@/lib/push/banner';
 import { notifier } from '@/lib/push/notifier';
 import { askPermissionOnce, onPermissionAnswered } from '@/lib/push/permission';
+import { logFailure, prepareToRing } from '@/lib/push/ringing';
 import { currentSession } from '@/lib/session/store';
-import { onForeground } from '@/lib/device/visibility';
 import { openNotification } from './use-notifications';
 import { useSessionId } from '../account/use-session-id';
 import { useView } from '../copy/use-view';
-
-/** The inbox holds every event, so a notification that fails is no reason to trouble the user. */
-function logFailure(error: unknown): void {
-  console.warn('A notification call failed', error);
-}
 
 /** Mount once, while a user who has a role is signed in. */
 export function usePush(): void {
@@ -25,28 +21,19 @@ export function usePush(): void {
 
   useEffect(() => {
     if (!sessionId) return;
-    const sessionEnded = (): boolean => currentSession()?.id !== sessionId;
-    const prepared = notifier.prepare(i18n.t('notifications.title'));
-    prepared.then(askPermissionOnce).catch(logFailure);
-
-    const stopTaps = notifier.onTap(openNotification);
-    const stopReceiving = pushGateway.onReceive((notification) => {
-      const { id, orderId, offerId } = notification;
-      prepared
-        .then(pushGateway.permissionState)
-        .then((state) =>
-          state === 'granted' && !sessionEnded()
-            ? notifier.show(notificationText(notification), { id, orderId, offerId })
-            : undefined,
-        )
-        .catch(logFailure);
-    });
+    prepareToRing().then(askPermissionOnce).catch(logFailure);
+    checkWhileClosed(true).catch(logFailure);
+    const subscriptions = [
+      notifier.onTap(openNotification),
+      pushGateway.onReceive(({ id }) => isVisible() && showBanner(id)),
+    ];
 
     return () => {
-      stopTaps();
-      stopReceiving();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      showBanner(null);
       // They name people and sums, which the phone's next user must not see.
-      if (sessionEnded()) notifier.dismissAll().catch(logFailure);
+      if (currentSession()?.id !== sessionId) notifier.dismissAll().catch(logFailure);
+      if (!currentSession()) checkWhileClosed(false).catch(logFailure);
     };
   }, [sessionId]);
 

@@ -1,13 +1,13 @@
 import { withAccessToken } from '../session/tokens';
 import { exchange, type Call, type QueryParameters, type WriteMethod } from './transport';
 
-const OPEN_PATHS = ['/info'];
+/** For the routes that take no access token. */
+export function askAsAnyone<T>(call: Call): Promise<T> {
+  return exchange(call) as Promise<T>;
+}
 
-async function request<T>(call: Call): Promise<T> {
-  const reply = OPEN_PATHS.includes(call.path)
-    ? await exchange(call)
-    : await withAccessToken((token) => exchange(call, token));
-  return reply as T;
+function request<T>(call: Call): Promise<T> {
+  return withAccessToken((token) => exchange(call, token)) as Promise<T>;
 }
 
 /** Paths are relative to /api. A call fails with an ApiError or a NetworkError. */

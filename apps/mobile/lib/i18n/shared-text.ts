@@ -1,4 +1,5 @@
 import { dealKg, dealMad, type Offer, type Order, type Role, sumOrders } from '@poultry-market/domain';
+import { apiOrigin } from '../api/origin';
 import type { Wording } from './wording';
 
 type Fact = [label: string, value: string] | false;
@@ -26,7 +27,17 @@ export function offerText(offer: Offer, words: Wording): string {
   ];
   // On one line, so that a note cannot pass for another row of terms.
   if (offer.note) facts.push([t('offer.note'), words.written(offer.note.replace(/\s+/g, ' '))]);
-  return lines(words, t('share.offerHeading'), facts);
+  return `${lines(words, t('link.heading'), facts)}\n${apiOrigin()}/offer/${offer.id}`;
+}
+
+/** For a buyer to send to the farmer. The address opens for those two alone. */
+export function reminderText(order: Order, words: Wording): string {
+  const { t } = words;
+  const facts: Fact[] = [
+    [t('order.requested'), words.kg(order.requestedKg)],
+    [t('roles.wholesaler'), words.name(order.buyer)],
+  ];
+  return `${lines(words, t('share.reminderHeading'), facts)}\n${apiOrigin()}/order/${order.id}`;
 }
 
 /** It holds no phone number: the other party gave theirs for this deal, not for passing on. */

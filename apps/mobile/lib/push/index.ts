@@ -1,8 +1,9 @@
 import type { DeviceTokenInput, Notification } from '@poultry-market/domain';
 import { Platform } from 'react-native';
-import { api } from '../api';
+import { api, askAsAnyone } from '../api';
 import { newId } from '../runtime/ids';
 import { createListeners } from '../runtime/listeners';
+import { reloadSession } from '../session/store';
 import { readAccountValue, readPreference, writeAccountValue, writePreference } from '../storage/preferences';
 import { permissionState } from './permission';
 import type { PushGateway } from './types';
@@ -24,7 +25,7 @@ export function installToken(): string {
   return token;
 }
 
-/** The local gateway: its events are the inbox's new rows, so it rings only while the app is open. */
+/** The local gateway: its events are the inbox's new rows, from the open app's copy or from `checkForNews`. */
 export const pushGateway: PushGateway = {
   async register(token) {
     if (readAccountValue(REGISTERED) === token) return;
@@ -55,4 +56,17 @@ export function feedPushGateway(newest: readonly Notification[]): void {
       .filter(({ read }) => !read)
       .reverse()
       .forEach(received.notify);
+}
+
+/** One request, which renews no token and so cannot end the session. */
+export async function checkForNews(): Promise<void> {
+  const session = reloadSession();
+  if (!session?.user.role) return;
+  const body = { refreshToken: session.refreshToken, after: readAccountValue(SEEN)?.split(' ')[0] };
+  const { items } = await askAsAnyone<{ items: Notification[] }>({
+    method: 'POST',
+    path: '/auth/news',
+    body,
+  });
+  if (reloadSession()?.id === session.id) feedPushGateway(items);
 }

@@ -1,7 +1,8 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notifier, Tap } from './types';
+import type { Tap } from './tap';
+import type { Notifier } from './types';
 
 const CHANNEL = 'orders';
 
@@ -14,7 +15,7 @@ export const notifier: Notifier = {
   },
 
   async prepare(channelName) {
-    // Without a handler nothing is shown while the app is in front, which is when these arrive.
+    // Without a handler nothing is shown while the app is in front.
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,

@@ -1,13 +1,13 @@
-import { createListeners } from '../runtime/listeners';
-import type { Notifier, Tap } from './types';
+// A phone's browser shows no notification from a page, only from its service worker.
+import type { Tap } from './tap';
+import type { Notifier } from './types';
 
-const taps = createListeners<Tap>();
-const onScreen = new Set<Notification>();
+const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
 
 export const notifier: Notifier = {
   async permission() {
-    // Over plain http the answer is always "denied", and no setting changes it.
-    if (!('Notification' in window) || !window.isSecureContext) return 'unavailable';
+    // Over plain http there is no worker, and no setting changes that.
+    if (!('Notification' in window) || !workers) return 'unavailable';
     return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
   },
 
@@ -19,19 +19,18 @@ export const notifier: Notifier = {
 
   async show({ title, body }, tap) {
     // The tag makes one notification of the same event shown by two tabs.
-    const shown = new Notification(title, { body, tag: tap.id });
-    onScreen.add(shown);
-    shown.onclose = () => onScreen.delete(shown);
-    shown.onclick = () => {
-      window.focus();
-      taps.notify(tap);
-      shown.close();
-    };
+    await (
+      await workers?.ready
+    )?.showNotification(title, { body, tag: tap.id, data: tap, icon: '/icon-192.png' });
   },
 
-  onTap: taps.add,
+  onTap(listener) {
+    const hear = ({ data }: MessageEvent<Tap>): void => listener(data);
+    workers?.addEventListener('message', hear);
+    return () => workers?.removeEventListener('message', hear);
+  },
 
   async dismissAll() {
-    onScreen.forEach((shown) => shown.close());
+    for (const shown of (await (await workers?.ready)?.getNotifications()) ?? []) shown.close();
   },
 };

@@ -1,5 +1,6 @@
 import type { Notification } from '@poultry-market/domain';
 import type { Unsubscribe } from '../runtime/listeners';
+import type { Tap } from './tap';
 
 /** 'unavailable' is a browser that has no notifications to allow. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined' | 'unavailable';
@@ -10,8 +11,6 @@ export interface PushGateway {
   onReceive(handler: (notification: Notification) => void): Unsubscribe;
   permissionState(): Promise<PermissionState>;
 }
-
-export type Tap = Pick<Notification, 'id' | 'orderId' | 'offerId'>;
 
 /** The system's own notifications. */
 export interface Notifier {

@@ -27,18 +27,23 @@ beforeAll(() => {
     cpSync(path.join(repository, file), path.join(scratch, file), { recursive: true });
   }
   symlinkSync(path.join(repository, 'node_modules'), path.join(scratch, 'node_modules'));
-  expect(expo('prebuild --no-install')).toMatchObject({ status: 0 });
+  expect(expo('prebuild --no-install', 'https://market.example.org')).toMatchObject({ status: 0 });
 });
 
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 describe('the Android project', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
-  const USED = ['ACCESS_NETWORK_STATE', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE'].map(
-    (name) => `android.permission.${name}`,
-  );
+  const USED = [
+    'ACCESS_NETWORK_STATE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ].map((name) => `android.permission.${name}`);
 
-  it('asks for four permissions', () => {
+  it('asks for six permissions', () => {
     expect(captures(manifest(), /<uses-permission android:name="([^"]+)"(?![^>]*"remove")/g)).toEqual(USED);
   });
 
@@ -71,6 +76,19 @@ describe('the Android project', () => {
     );
   });
 
+  it("opens its server's links to offers and orders", () => {
+    const [filter] = captures(manifest(), /<intent-filter android:autoVerify="true"(.*?)<\/intent-filter>/gs);
+    expect(
+      captures(filter, /scheme="https" android:host="market.example.org" android:pathPrefix="([^"]+)"/g),
+    ).toEqual(['/offer/', '/order/']);
+  });
+
+  it('keeps to HTTP/1.1 from before React Native loads', () => {
+    expect(read('android/app/src/main/java/ma/poultrymarket/app/MainApplication.kt')).toMatch(
+      /super.onCreate\(\).*setOkHttpClientFactory.*listOf\(okhttp3.Protocol.HTTP_1_1\).*loadReactNative\(this\)/s,
+    );
+  });
+
   it('has our identifier and notification icon', () => {
     expect(read('android/app/build.gradle')).toContain("applicationId 'ma.poultrymarket.app'");
     expect(manifest()).toContain('@drawable/notification_icon');
@@ -80,15 +98,31 @@ describe('the Android project', () => {
 describe('the iOS project', () => {
   const plist = () => read('ios/PoultryMarket/Info.plist');
 
-  it('asks for no permission, entitlement or background mode', () => {
-    expect(plist()).not.toMatch(/UsageDescription|UIBackgroundModes/);
-    expect(read('ios/PoultryMarket/PoultryMarket.entitlements')).not.toContain('<key>');
+  it("asks for no permission, only for its server's links and the checks for news", () => {
+    const entitlements = read('ios/PoultryMarket/PoultryMarket.entitlements');
+    expect(plist()).not.toContain('UsageDescription');
+    expect(captures(entitlements, /<(?:key|string)>([^<]+)/g)).toEqual([
+      'com.apple.developer.associated-domains',
+      'applinks:market.example.org',
+    ]);
+    expect(plist()).toContain('<string>processing</string>');
+    expect(plist()).toContain('com.expo.modules.backgroundtask.processing');
   });
 
   it('refuses plain http and lets the app choose light or dark', () => {
     expect(plist()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
     expect(plist()).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   });
+});
+
+it('has the Gradle properties that the manual sets, and no scene life cycle while it names Xcode 26', () => {
+  const manual = readFileSync(path.join(repository, 'docs/phones.md'), 'utf8');
+  const properties = captures(manual, /-P(?!android\.injected)([\w.]+=)/g);
+  expect(properties).toHaveLength(2);
+  for (const property of properties) expect(read('android/gradle.properties')).toContain(property);
+  expect(manual.includes('Xcode 26')).toBe(
+    !read('ios/PoultryMarket/Info.plist').includes('UIApplicationSceneManifest'),
+  );
 });
 
 it('leaves right-to-left to the app on both platforms', () => {

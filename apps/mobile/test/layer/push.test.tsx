@@ -125,13 +125,16 @@ it('keeps the inbox working when refused, offers the settings, and notices a cha
   await waitFor(() => expect(result.current.permission.denied).toBe(false));
 });
 
-it("takes the user's notifications off the phone at sign-out", async () => {
+it("takes the user's notifications off the phone at sign-out, and stops checking for more", async () => {
   const { farmer, buyer, offer } = await newMarket();
   await signInAndOpen(farmer);
   await buyer.order(offer);
   await waitFor(() => expect(tray()).toHaveLength(1));
 
+  expect([...phone.tasks.scheduled.values()]).toEqual([{ minimumInterval: 15 }]);
+
   link.up = false;
   await act(sessionActions.signOut);
+  expect(phone.tasks.scheduled.size).toBe(0);
   await waitFor(() => expect(tray()).toEqual([]));
 });

@@ -1,11 +1,17 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { chooseLanguage, i18n } from '@/lib/i18n';
 import { sessionActions } from '@/lib/session/actions';
 import { newCredentials, newMarket } from '../support/market';
 import { isInSheet, isInside, openApp, openAppAs, press, see } from '../support/screens';
+
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  useSafeAreaInsets: () => ({ top: 24, bottom: 48, left: 0, right: 0 }),
+}));
 
 const hosts = (type: string) => screen.UNSAFE_root.findAll((node) => node.type === type);
 const styleOf = (element: ReactTestInstance) => StyleSheet.flatten(element.props.style);
@@ -45,8 +51,9 @@ describe('the keyboard covers no input', () => {
   async function expectInputsWrapped(count: number, where: 'screen' | 'sheet') {
     const inputs = () => hosts('TextInput').filter((input) => isInSheet(input) === (where === 'sheet'));
     await waitFor(() => expect(labelsOf(inputs())).toHaveLength(count));
-    const wrapper = where === 'sheet' ? 'above-keyboard' : 'form-frame';
-    const bare = inputs().filter((input) => !isInside(input, (node) => node.props.testID === wrapper));
+    const isWrapper = (node: ReactTestInstance) =>
+      node.props.testID === 'above-keyboard' && isInSheet(node) === (where === 'sheet');
+    const bare = inputs().filter((input) => !isInside(input, isWrapper));
     expect(labelsOf(bare)).toEqual([]);
   }
 
@@ -96,4 +103,28 @@ describe('the keyboard covers no input', () => {
     await expectSheet('More', 1);
     await expectScreen(`/offer/${offer.id}/order`, 2);
   });
+});
+
+it('lifts a form by layout to the top of the keyboard, counting the bottom inset once', async () => {
+  const keyboard = jest.mocked(useKeyboardState);
+  const closed = keyboard.getMockImplementation();
+  keyboard.mockImplementation((select) => select!({ isVisible: true, height: 300 } as never));
+  await openAppAs((await newMarket()).farmer, '/offer/new');
+  const save = await screen.findByRole('button', { name: 'Save' });
+  const styles = [];
+  for (let node = save.parent; node; node = node.parent) if (node.type === 'View') styles.push(styleOf(node));
+  keyboard.mockImplementation(closed);
+
+  expect(styles.reduce((sum, style) => sum + (style?.paddingBottom ?? 0), 0)).toBe(300 + 12);
+  expect(styles.filter((style) => style?.transform)).toEqual([]);
+  // Any other value takes the comma off Android's decimal pad.
+  expect(screen.getByLabelText('Price per kg').props.autoCapitalize).toBe('words');
+});
+
+it("keeps the inbox clear of the system's bar, which the tabs do for their own screens", async () => {
+  await openAppAs((await newMarket()).farmer);
+  await see('3,000');
+  expect(screen.queryAllByTestId('bottom-inset')).toHaveLength(0);
+  await press('Notifications');
+  expect(styleOf(await screen.findByTestId('bottom-inset'))).toEqual({ height: 48 });
 });

@@ -13,6 +13,7 @@ function newPhone() {
     appState: 'active',
     appStateListeners: new Set<Listener<string>>(),
     networkListeners: new Set<Listener<{ isConnected: boolean }>>(),
+    tasks: { defined: new Map<string, () => Promise<number>>(), scheduled: new Map<string, object>() },
     notifications: {
       permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
       userAllows: true,
@@ -55,6 +56,11 @@ export function tapNotification(request: unknown) {
   const response = { notification: { request } };
   phone.notifications.lastTap = response;
   phone.notifications.tapListeners.forEach((listener) => listener(response));
+}
+
+/** What the system does every so often. Gives each task's result. */
+export function runBackgroundTasks() {
+  return Promise.all([...phone.tasks.defined.values()].map((task) => task()));
 }
 
 export function subscribe<Event>(listeners: Set<Listener<Event>>, listener: Listener<Event>) {

@@ -23,7 +23,7 @@ Settings, read from the environment:
   TRUST_PROXY            the addresses of your reverse proxies
   SUPPORT_CONTACT        whom users ask about a forgotten password
   MIN_APP_VERSION        older apps are told to update
-  ANDROID_CERT_SHA256, APPLE_TEAM_ID
+  APP_ID, ANDROID_CERT_SHA256, APPLE_TEAM_ID
                          the installed apps that may open this server's links
   TOKEN_SECRET, ACCESS_TOKEN_SECONDS, RATE_LIMIT_PER_MINUTE, LOG_LEVEL`;
 

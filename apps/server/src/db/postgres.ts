@@ -41,6 +41,8 @@ export async function openPostgres(url: string): Promise<Database> {
     max: POOL_SIZE,
     pipeline: true,
     keepAlive: true,
+    // The system's own delay is about two hours.
+    keepAliveInitialDelayMillis: PING_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A connection holds its prepared statements, so it is worth keeping through a lull.
     idleTimeoutMillis: 600_000,

@@ -11,7 +11,9 @@ import { createAnnouncer } from '../modules/events/announcer';
 import { CHANNEL } from '../modules/events/queries';
 import { eventRoutes } from '../modules/events/routes';
 import { createStreams } from '../modules/events/streams';
+import { newsRoutes } from '../modules/notifications/news-routes';
 import { notificationRoutes } from '../modules/notifications/routes';
+import { linkRoutes } from '../modules/offers/link-routes';
 import { offerRoutes } from '../modules/offers/routes';
 import { pauseForgottenOffers } from '../modules/offers/service';
 import { orderRoutes } from '../modules/orders/routes';
@@ -90,6 +92,8 @@ export async function api(
   await app.register(orderRoutes, { market });
   await app.register(notificationRoutes, { market });
   await app.register(changeRoutes, { store });
+  await app.register(linkRoutes, { store });
+  await app.register(newsRoutes, { store, sessions });
   await app.register(eventRoutes, { streams });
   await app.register(systemRoutes, { store, info: { version, supportContact: settings.supportContact } });
 }

@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** Expo puts a hash of the content in these names, so a changed file always has a new address. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
-const NEVER_A_SCREEN = /^\/(api|_expo|assets)(\/|$)|\.\w+$/;
+const NEVER_A_SCREEN = /^\/(api|_expo|assets|\.well-known)(\/|$)|\.\w+$/;
 
 function isScreen(request: FastifyRequest): boolean {
   const [pathname = ''] = request.url.split('?');

@@ -138,6 +138,7 @@ export const MALFORMED: Record<string, Values> = {
     notADate,
     fc.constantFrom('0000-01-01', '9999-12-31', dayFromNow(400), dayFromNow(-400)),
   ),
+  after: fc.constantFrom(1, null, true, {}, ['id']),
   sellsOut: fc.oneof(nonsense, numbers, fc.constantFrom('false', null, [false], {})),
   offerId: fc.oneof(structures, numbers),
   cursor,

@@ -66,6 +66,14 @@ const ROWS: Row[] = [
   ],
   ['POST /auth/refresh', 'anyone', ({ farmer }) => ({ body: { refreshToken: farmer.session.refreshToken } })],
   ['GET /health', 'anyone'],
+  ['GET /offers/:id/figures', 'anyone', ({ offer }) => ({ id: offer.id })],
+  [
+    'POST /auth/news',
+    'anyone',
+    (scene, role) => ({
+      body: { refreshToken: scene[role].session.refreshToken, after: scene.noticeOf[role].id },
+    }),
+  ],
   ['GET /info', 'anyone'],
   ['GET /openapi.json', 'anyone'],
   ['POST /auth/logout', 'signed in'],

@@ -13,6 +13,7 @@ it('has safe defaults, and takes an empty value as unset', () => {
     rateLimitPerMinute: 600,
     trustProxy: false,
     supportContact: null,
+    appId: 'ma.poultrymarket.app',
     logLevel: 'info',
   });
 });
@@ -35,6 +36,9 @@ it.each([
   ['PORT', '-1'],
   ['PORT', '8e1'],
   ['HOST', 'http://localhost'],
+  ['APP_ID', 'my app'],
+  ['ANDROID_CERT_SHA256', 'AB:CD'],
+  ['APPLE_TEAM_ID', 'A1B2'],
   ['DATABASE_URL', 'mysql://root:hunter2@localhost/market'],
   ['TOKEN_SECRET', 'hunter2'],
   ['ACCESS_TOKEN_SECONDS', '15m'],

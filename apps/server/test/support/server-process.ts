@@ -17,9 +17,9 @@ let built: Promise<unknown> | undefined;
 export const tempDir = () => mkdtempSync(path.join(process.env.TEST_SCRATCH_DIR ?? tmpdir(), 'data-'));
 
 /** Starts the shipped bundle, rebuilt if stale. It inherits none of the developer's own settings or data. */
-export async function spawnCommand(args: string[], env: Env = {}) {
+export async function spawnCommand(args: string[], env: Env = {}, root = inRepository('')) {
   await (built ??= promisify(execFile)(process.execPath, [inRepository('scripts/build.mjs'), 'server']));
-  const child = spawn(process.execPath, [inRepository('apps/server/dist/main.js'), ...args], {
+  const child = spawn(process.execPath, [path.join(root, 'apps/server/dist/main.js'), ...args], {
     env: { HOME: tempDir(), PORT: '0', ...env },
   });
   const printed = { stdout: '', stderr: '' };
@@ -43,8 +43,12 @@ export async function runCommand(args: string[], env: Env = {}) {
  * A real server on a free port. `url` is its origin, without /api. It has a new embedded database
  * unless `env` names a DATA_DIR or a DATABASE_URL.
  */
-export async function startServer(env: Env = {}, args = ['serve']) {
-  const { child, printed, ended } = await spawnCommand(args, { RATE_LIMIT_PER_MINUTE: '10000000', ...env });
+export async function startServer(env: Env = {}, args = ['serve'], root?: string) {
+  const { child, printed, ended } = await spawnCommand(
+    args,
+    { RATE_LIMIT_PER_MINUTE: '10000000', ...env },
+    root,
+  );
   const [, url] = await waitForOutput(child, /is ready at (http\S+)\n/);
   const end = (signal: NodeJS.Signals) => {
     child.kill(signal);

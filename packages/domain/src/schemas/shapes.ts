@@ -132,6 +132,16 @@ export const notificationShape = z.object({
   availableFrom: plainDate.nullable().describe('With order_date_moved: the new date'),
 });
 
+export const offerFiguresShape = offerShape.pick({
+  pricePerKgMad: true,
+  avgWeightKg: true,
+  remainingKg: true,
+  scaleType: true,
+  region: true,
+  availableFrom: true,
+});
+export type OfferFigures = z.infer<typeof offerFiguresShape>;
+
 export const groupShape = z.object({
   region,
   scaleType,

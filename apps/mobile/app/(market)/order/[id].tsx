@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OrderDetail } from '@/components/orders/order-detail';
-import { DetailScreen } from '@/components/ui/detail-screen';
+import { DetailScreen, Missing } from '@/components/ui/detail-screen';
 import { useWords } from '@/context/language';
 import { useTrader } from '@/hooks/account/use-account';
 import { useDetail } from '@/hooks/copy/use-detail';
@@ -15,7 +15,7 @@ export default function OrderRoute(): ReactElement {
       key={id}
       title={t('order.title')}
       detail={useDetail('orders', id)}
-      missing={t('order.missing')}
+      missing={<Missing title={t('order.missing')} />}
     >
       {(order) => role && <OrderDetail order={order} role={role} />}
     </DetailScreen>
