@@ -50,15 +50,16 @@ for (const look of LOOKS) {
   test.describe(`${look.language}, ${look.theme}`, () => {
     test('signing up, and the profile', async ({ open }) => {
       const phone = await open(null, '/', look);
-      const { auth, common, onboarding, password, privacy, problems, profile, roles, tabs } = phone.words;
+      const { auth, common, notices, onboarding, password, problems, profile, roles, tabs } = phone.words;
       await phone.expectWelcome();
       await inspect(phone, 'Welcome');
-      await inspectSheets(phone, privacy.title);
+      await inspectSheets(phone, notices.privacy);
       await phone.tap(auth.signIn, auth.signIn);
       await inspectScreen(phone, auth.signIn, problems.required);
       await inspectSheets(phone, auth.forgot);
       await phone.tap(auth.needAccount);
       await inspectScreen(phone, auth.createAccount);
+      await inspectSheets(phone, notices.terms);
       await phone.back();
       await phone.enter(newEmail(), 'createAccount');
       await phone.fill({ [profile.name]: 'Amina', [profile.phone]: '0611223344' });
@@ -68,7 +69,13 @@ for (const look of LOOKS) {
       await phone.tap(onboarding.finish);
       await phone.openTab(tabs.profile);
       await inspectScreen(phone, tabs.profile);
-      await inspectSheets(phone, password.change, profile.signOut, profile.delete);
+      await inspectSheets(
+        phone,
+        phone.words.identifier.change,
+        password.change,
+        profile.signOut,
+        profile.delete,
+      );
       await phone.tap(profile.edit);
       await phone.fill({ [profile.name]: 'Amina B' });
       await inspectScreen(phone, profile.edit);
@@ -102,7 +109,13 @@ for (const look of LOOKS) {
       await inspectScreen(phone, orders.incoming);
       await phone.cards.click();
       await inspectScreen(phone, order.title);
-      await inspectSheets(phone, orderActions.accept.open, orderActions.reject.open);
+      await inspectSheets(
+        phone,
+        orderActions.accept.open,
+        orderActions.reject.open,
+        phone.words.report.open,
+        phone.words.block.open,
+      );
       await phone.back();
       await phone.openTab(phone.words.orderTabs.accepted);
       await inspectScreen(phone, orders.incoming, phone.words.pickup.none);

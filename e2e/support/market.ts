@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { Role } from '@poultry-market/domain';
 
-import { startServer, tempDir } from '../../apps/server/test/support/server-process';
+import { runCommand, startServer, tempDir } from '../../apps/server/test/support/server-process';
 import { Client, overHttp, signUp, type Trader } from '../../apps/server/test/support/traders';
 
 export const SUPPORT_CONTACT = 'Souk desk: 05 28 00 00 00';
@@ -37,6 +37,8 @@ export async function openMarket(settings: Record<string, string> = {}, root?: s
     wholesaler: (profile?: Record<string, string>) => join('wholesaler', profile),
     /** Active offers are all that strangers share, and deleting a farmer closes theirs. */
     empty: () => Promise.all(farmers.splice(0).map((farmer) => farmer.send('DELETE', '/me'))),
+    /** What the operator's command prints, run beside the server. */
+    command: async (...args: string[]) => (await runCommand(args, { DATA_DIR: dataDir })).stdout,
     close: server.stop,
   };
 }

@@ -4,7 +4,14 @@ import type { Me, Offer, Order, OrderStatus } from '@poultry-market/domain';
 import { require } from 'tsx/cjs/api';
 
 import type { WriteKind } from '../../apps/mobile/lib/writes/kinds';
-import { answerOf, ok, orderIn, PASSWORD, type Trader } from '../../apps/server/test/support/traders';
+import {
+  answerOf,
+  newPhone,
+  ok,
+  orderIn,
+  PASSWORD,
+  type Trader,
+} from '../../apps/server/test/support/traders';
 import type { Market } from './market';
 import type { Phone } from './phone';
 
@@ -77,6 +84,22 @@ function onOrder(
         (await farmer.readOrder(order)).history.filter(({ type }) => type === event).length,
       says: ({ writes }) => writes[name].done,
     };
+  };
+}
+
+function reporting({ market, buyer }: Traders, about: 'offer' | 'order', id: string): Scene {
+  const note = `Note on ${id}`;
+  return {
+    who: buyer,
+    path: `/${about}/${id}`,
+    async reach(phone) {
+      const { report, order } = phone.words;
+      const commit = await through(phone, report.open, report.confirm, { [order.ownWords]: note });
+      await phone.choose(report.reasons.fake);
+      return commit;
+    },
+    effects: async () => (await market.command('reports')).split(note).length - 1,
+    says: ({ writes }) => writes.report.done,
   };
 }
 
@@ -188,6 +211,44 @@ export const SCENES: Record<WriteKind, (traders: Traders) => Promise<Scene>> = {
       Number((await answerOf(market.anyone.login(buyer.me.identifier, NEW_PASSWORD))) === '200'),
     says: ({ writes }) => writes.changePassword.done,
   }),
+  async changeIdentifier({ buyer }) {
+    const wanted = newPhone();
+    return {
+      who: buyer,
+      path: '/profile',
+      reach(phone) {
+        const { identifier, password, common } = phone.words;
+        return through(phone, identifier.change, common.save, {
+          [identifier.new]: wanted,
+          [password.current]: PASSWORD,
+        });
+      },
+      effects: async () => Number((await buyer.read<Me>('/me')).identifier === wanted),
+      says: ({ writes }) => writes.changeIdentifier.done,
+    };
+  },
+  reportOffer: async (traders) => reporting(traders, 'offer', (await traders.farmer.offer()).id),
+  reportOrder: async (traders) =>
+    reporting(traders, 'order', (await orderIn('rejected', traders.farmer, traders.buyer)).id),
+  block: async ({ farmer, buyer }) => ({
+    who: farmer,
+    path: `/order/${(await orderIn('pending', farmer, buyer)).id}`,
+    subject: buyer.id,
+    reach: (phone) => through(phone, phone.words.block.open, phone.words.block.confirm),
+    effects: async () => (await farmer.all('/me/blocks')).length,
+    says: ({ writes }) => writes.block.done,
+  }),
+  async unblock({ farmer, buyer }) {
+    await ok(buyer.send('PUT', `/me/blocks/${farmer.id}`));
+    return {
+      who: buyer,
+      path: '/blocked',
+      subject: farmer.id,
+      reach: async (phone) => phone.button(phone.words.block.lift),
+      effects: async () => 1 - (await buyer.all('/me/blocks')).length,
+      says: ({ writes }) => writes.unblock.done,
+    };
+  },
   deleteAccount: async ({ buyer }) => ({
     who: buyer,
     path: '/profile',

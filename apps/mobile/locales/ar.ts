@@ -1,4 +1,4 @@
-import { OFFER_WORDS } from '@poultry-market/domain';
+import { DELETED_USER_NAMES, NOTICE_WORDS, OFFER_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
 
 const shared = OFFER_WORDS.ar;
@@ -151,23 +151,39 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     accepted_other: 'عندك {{count, number}} طلب مقبول لم يكتمل',
     acceptedAdvice: 'الطلبات المقبولة تبقى كما هي، لكن الطرف الآخر سيفقد رقم هاتفك. اتصل به أولاً.',
   },
-  privacy: {
-    title: 'الخصوصية',
-    kept: {
-      title: 'ما الذي يُحفظ',
-      text: 'الهاتف أو البريد الذي تدخل به، وصيغة مشفرة من كلمة السر، واسمك ومهنتك وجهتك وهاتف التواصل، وعروضك وطلباتك وإشعاراتك، ورقم عشوائي لكل تثبيت. لا نجمع موقعك ولا جهات اتصالك، ولا توجد إعلانات.',
-    },
-    seen: {
-      title: 'من يراه',
-      text: 'يرى المهنيون اسمك وجهتك وتاريخ انضمامك وعدد صفقاتك المكتملة بجانب عروضك وطلباتك. هاتفك لا يصل إلا إلى الطرف الآخر في طلب مقبول. المشرفون على هذا السوق يمكنهم الاطلاع على معطياته.',
-    },
-    erased: {
-      title: 'كيف تحذفه',
-      text: 'افتح «حسابي» ثم «حذف الحساب». تُمحى معلوماتك وما كتبته فوراً، وتزول من النسخ الاحتياطية عند استبدالها. تبقى الطلبات السابقة عند الطرف الآخر بدون اسمك.',
-    },
+  notices: { ...NOTICE_WORDS.ar.titles, contact: NOTICE_WORDS.ar.contact, agree: 'بإنشاء الحساب توافق على:' },
+  identifier: {
+    change: 'غيّر رقم الدخول أو بريده',
+    usePhone: 'ادخل بالرقم {{number}} بدلاً منه',
+    new: 'الهاتف أو البريد الجديد',
+    hint: 'لن تستطيع الدخول بالقديم بعد ذلك.',
+  },
+  report: {
+    open: 'بلّغ',
+    title: 'بلّغ عن هذا الحساب',
+    confirm: 'أرسل البلاغ',
+    hint: 'لا يقرؤه إلا المشرفون على هذا السوق.',
+    reasons: { fake: 'عرض أو طلب كاذب', abuse: 'سب أو مضايقة', other: 'شيء آخر' },
+  },
+  block: {
+    open: 'احظر',
+    title: 'هل تحظر هذا الحساب؟',
+    confirm: 'نعم، احظره',
+    text: 'لن يمر بينكما أي عرض أو طلب. الطلبات المقبولة تبقى. لن يُخبَر بذلك، ويمكنك رفع الحظر من «حسابي».',
+    rejects: 'ستُرفض هذه الطلبات',
+    cancels: 'ستُلغى هذه الطلبات',
+    list: 'المحظورون',
+    none: 'لم تحظر أحداً',
+    lift: 'ارفع الحظر',
+  },
+  limits: {
+    openOffers: 'أقصى عدد للعروض المفتوحة هو {{max}}. أغلق واحداً ثم انشر هذا.',
+    pendingOrders: 'أقصى عدد للطلبات التي في الانتظار هو {{max}}. ألغِ واحداً أو انتظر جواباً.',
+    ordersPerHour: 'أقصى عدد للطلبات في الساعة هو {{max}}. انتظر ثم اطلب من جديد.',
+    reportsPerDay: 'أقصى عدد للبلاغات في اليوم هو {{max}}. أرسل هذا غداً.',
   },
   party: {
-    deleted: 'حساب محذوف',
+    deleted: DELETED_USER_NAMES.ar,
     memberSince: 'عضو منذ {{month}}',
     deals_zero: 'لا صفقات مكتملة بعد',
     deals_one: 'صفقة واحدة مكتملة',
@@ -492,6 +508,10 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     complete: { done: 'اكتمل الطلب', failed: 'لم يُسجَّل اكتمال الطلب' },
     editProfile: { done: 'تم حفظ معلوماتك', failed: 'لم تُحفظ معلوماتك' },
     changePassword: { done: 'تم تغيير كلمة السر', failed: 'لم تتغير كلمة السر' },
+    changeIdentifier: { done: 'تم تغيير معلومات الدخول', failed: 'لم تتغير معلومات الدخول' },
+    report: { done: 'تم إرسال البلاغ', failed: 'لم يُرسل بلاغك' },
+    block: { done: 'تم الحظر', failed: 'لم يُسجَّل الحظر' },
+    unblock: { done: 'تم رفع الحظر', failed: 'لم يُرفع الحظر' },
     deleteAccount: { done: 'تم حذف الحساب', failed: 'لم يُحذف حسابك' },
     markAllRead: { done: 'تمت قراءة الكل', failed: 'بقيت الإشعارات غير مقروءة' },
     confirmOffer: { done: 'العرض ما زال للبيع', failed: 'لم يتم تأكيد العرض' },
@@ -560,6 +580,9 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     text_too_long: '{{max}} حرف على الأكثر',
     password_length: 'اكتب {{min}} أحرف أو أرقام على الأقل',
     password_common: 'كلمة السر هذه سهلة التخمين. اجمع كلمتين أو ثلاثاً مع رقم من اختيارك.',
+    name_reserved: 'هذا الاسم خاص بالحسابات المحذوفة. اختر اسماً آخر.',
+    reason_invalid: 'اختر السبب',
+    password_unchanged: 'هذه كلمة السر الحالية. اختر غيرها.',
     password_too_long: '{{max}} حرفاً على الأكثر',
   },
   errors: {
@@ -588,6 +611,8 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     unavailable: 'الخدمة غير متاحة حالياً. أعد المحاولة بعد قليل.',
     update_required: 'حدّث التطبيق',
     stock_changed: 'تغيرت الكمية: بهذا لن يبقى شيء في العرض',
+    suspended: 'هذا الحساب موقوف. تواصل مع المشرفين على السوق.',
+    too_many_open: 'عندك عدد كبير مفتوح. أغلق واحداً أو ألغِه أولاً.',
     request_abandoned: 'لم يتم الإرسال',
   },
 };

@@ -1,4 +1,4 @@
-import { OFFER_WORDS } from '@poultry-market/domain';
+import { DELETED_USER_NAMES, NOTICE_WORDS, OFFER_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
 
 const shared = OFFER_WORDS.fr;
@@ -159,23 +159,48 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     acceptedAdvice:
       "Les commandes acceptées restent en l'état, mais l'autre partie perdra votre numéro. Appelez-la d'abord.",
   },
-  privacy: {
-    title: 'Confidentialité',
-    kept: {
-      title: 'Ce qui est conservé',
-      text: 'Votre identifiant, une forme brouillée de votre mot de passe, votre nom, rôle, région et téléphone de contact, vos offres, commandes et notifications, et un numéro aléatoire par installation. Ni position, ni contacts, ni publicité.',
-    },
-    seen: {
-      title: 'Qui le voit',
-      text: "Les professionnels voient votre nom, votre région, votre date d'inscription et votre nombre d'affaires terminées à côté de vos offres et commandes. Votre téléphone ne va qu'à l'autre partie d'une commande acceptée. Les responsables de ce marché ont accès à ses données.",
-    },
-    erased: {
-      title: "Comment l'effacer",
-      text: "Ouvrez Profil, puis Supprimer le compte. Vos informations et vos textes sont effacés aussitôt, et quittent les sauvegardes à leur remplacement. L'autre partie garde les anciennes commandes, sans votre nom.",
+  notices: {
+    ...NOTICE_WORDS.fr.titles,
+    contact: NOTICE_WORDS.fr.contact,
+    agree: 'En créant un compte, vous acceptez\u00a0:',
+  },
+  identifier: {
+    change: "Changer d'identifiant",
+    usePhone: 'Me connecter plutôt avec le {{number}}',
+    new: 'Nouveau téléphone ou e-mail',
+    hint: "L'ancien ne permettra plus de vous connecter.",
+  },
+  report: {
+    open: 'Signaler',
+    title: 'Signaler ce compte',
+    confirm: 'Envoyer le signalement',
+    hint: 'Seuls les responsables de ce marché le lisent.',
+    reasons: {
+      fake: 'Fausse offre ou fausse commande',
+      abuse: 'Insultes ou harcèlement',
+      other: 'Autre chose',
     },
   },
+  block: {
+    open: 'Bloquer',
+    title: 'Bloquer ce compte\u00a0?',
+    confirm: 'Oui, bloquer',
+    text: "Aucune offre ni commande ne passera entre vous. Les commandes acceptées restent. La personne n'est pas prévenue, et vous pouvez revenir dessus dans Profil.",
+    rejects: 'Ces commandes seront refusées',
+    cancels: 'Ces commandes seront annulées',
+    list: 'Comptes bloqués',
+    none: "Vous n'avez bloqué personne",
+    lift: 'Débloquer',
+  },
+  limits: {
+    openOffers:
+      'Vous pouvez avoir {{max}} offres en vente ou en pause. Clôturez-en une, puis publiez celle-ci.',
+    pendingOrders: 'Vous pouvez avoir {{max}} commandes en attente. Annulez-en une, ou attendez une réponse.',
+    ordersPerHour: 'Vous pouvez passer {{max}} commandes par heure. Patientez, puis réessayez.',
+    reportsPerDay: 'Vous pouvez envoyer {{max}} signalements par jour. Envoyez celui-ci demain.',
+  },
   party: {
-    deleted: 'Utilisateur supprimé',
+    deleted: DELETED_USER_NAMES.fr,
     memberSince: 'Membre depuis {{month}}',
     deals_zero: 'Aucune affaire terminée',
     deals_one: '{{count, number}} affaire terminée',
@@ -494,6 +519,10 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     complete: { done: 'Commande terminée', failed: "La commande n'a pas été marquée terminée" },
     editProfile: { done: 'Profil enregistré', failed: "Votre profil n'a pas été enregistré" },
     changePassword: { done: 'Mot de passe changé', failed: "Votre mot de passe n'a pas été changé" },
+    changeIdentifier: { done: 'Identifiant changé', failed: "Votre identifiant n'a pas été changé" },
+    report: { done: 'Signalement envoyé', failed: "Votre signalement n'a pas été envoyé" },
+    block: { done: 'Compte bloqué', failed: "Le compte n'a pas été bloqué" },
+    unblock: { done: 'Compte débloqué', failed: "Le compte n'a pas été débloqué" },
     deleteAccount: { done: 'Compte supprimé', failed: "Votre compte n'a pas été supprimé" },
     markAllRead: {
       done: 'Tout est marqué comme lu',
@@ -563,6 +592,9 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     text_too_long: '{{max}} caractères au plus',
     password_length: 'Au moins {{min}} caractères',
     password_common: 'Trop facile à deviner. Collez deux ou trois mots et un nombre à vous.',
+    name_reserved: 'Ce nom est réservé aux comptes supprimés. Choisissez-en un autre.',
+    reason_invalid: 'Choisissez un motif',
+    password_unchanged: "C'est votre mot de passe actuel. Choisissez-en un autre.",
     password_too_long: '{{max}} caractères au plus',
   },
   errors: {
@@ -591,6 +623,8 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     unavailable: 'Le service est indisponible. Réessayez bientôt.',
     update_required: "Mettez l'application à jour",
     stock_changed: 'Le stock a changé\u00a0: il ne resterait plus rien en vente',
+    suspended: 'Ce compte est suspendu. Contactez les responsables du marché.',
+    too_many_open: "Vous en avez trop en cours. Clôturez-en ou annulez-en d'abord.",
     request_abandoned: "Ce n'est pas parti",
   },
 };

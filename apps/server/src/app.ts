@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Database } from './db/database';
 import { createStore } from './db/store';
 import { appLinks, type AppLinkSettings } from './pages/app-links';
+import { noticePages } from './pages/notice-pages';
 import { offerPage } from './pages/offer-page';
 import { api, type ApiSettings } from './plugins/api';
 import { answerError, answerNotFound, describeError } from './plugins/errors';
@@ -58,6 +59,7 @@ export async function buildApp(database: Database, settings: AppSettings): Promi
     await app.register(async (site) => {
       await site.register(pageHeaders, { dir: webDir });
       await site.register(offerPage, { dir: webDir, store: createStore(database.pool) });
+      await site.register(noticePages, { supportContact: settings.supportContact });
       await site.register(webBuild, { dir: webDir });
     });
   }

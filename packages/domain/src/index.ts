@@ -1,4 +1,5 @@
 export * from './account-rules';
+export * from './contact';
 export * from './dates';
 export * from './errors';
 export * from './groups';
@@ -7,6 +8,7 @@ export * from './listing';
 export * from './load';
 export * from './money';
 export * from './number-format';
+export * from './notices';
 export * from './offer-age';
 export * from './offer-rules';
 export * from './offer-words';

@@ -1,14 +1,19 @@
 import { LIMITS, loginBody, registerBody } from '@poultry-market/domain';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ScrollBody, Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
 import { useAttempt } from '@/hooks/writes/use-attempt';
 import { useSchemaForm } from '@/hooks/writes/use-schema-form';
+import { hasCode } from '@/lib/api/failures';
 import { ForgotPassword } from './forgot-password';
+import { NoticeButton } from './notice-button';
+import { SupportContact } from './support-contact';
 
 export function CredentialsForm({ startNew }: { startNew: boolean }): ReactElement {
   // Switched in place, so that what was typed stays.
@@ -59,6 +64,7 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
             form.setFocus('identifier');
           }}
         />
+        {hasCode(form.error, 'suspended') && <SupportContact />}
         {!newAccount && <ForgotPassword />}
         <Button
           variant="link"
@@ -69,6 +75,14 @@ export function CredentialsForm({ startNew }: { startNew: boolean }): ReactEleme
             setNewAccount(!newAccount);
           }}
         />
+        {newAccount && (
+          <View>
+            <Text variant="secondary" centered>
+              {t('notices.agree')}
+            </Text>
+            <NoticeButton name="terms" variant="link" />
+          </View>
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -6,22 +6,15 @@ import { FailureState, Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useWords } from '@/context/language';
 import { useServerInfo } from '@/hooks/account/use-account';
+import { SupportContact } from './support-contact';
 
-function SupportContact(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+function WhomToAsk(): ReactElement {
+  const { t } = useWords();
   const { data, error, refetch } = useServerInfo();
   if (data === undefined)
     return error ? <FailureState error={error} onRetry={() => void refetch()} /> : <Loading />;
   if (data.supportContact === null) return <Text>{t('auth.forgotWithoutContact')}</Text>;
-  return (
-    <>
-      <Text>{t('auth.forgotWithContact')}</Text>
-      <Text variant="title" color="primary" selectable>
-        {words.written(data.supportContact)}
-      </Text>
-    </>
-  );
+  return <SupportContact label={t('auth.forgotWithContact')} />;
 }
 
 export function ForgotPassword(): ReactElement {
@@ -32,7 +25,7 @@ export function ForgotPassword(): ReactElement {
       <Button variant="link" label={t('auth.forgot')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t('auth.forgot')} icon={KeyRound} onClose={() => setOpen(false)}>
-          <SupportContact />
+          <WhomToAsk />
         </Sheet>
       )}
     </>

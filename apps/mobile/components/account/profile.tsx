@@ -7,7 +7,7 @@ import { ConnectHint } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { IconTile } from '@/components/ui/icon';
-import { KeyRound, Pencil, Trash2, Truck, Warehouse } from '@/components/ui/icons';
+import { Ban, KeyRound, Pencil, Trash2, Truck, Warehouse } from '@/components/ui/icons';
 import { Card, FactRow } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -15,19 +15,22 @@ import { useWords } from '@/context/language';
 import { useSession } from '@/context/session';
 import { useProfileRefresh } from '@/hooks/account/use-account';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { IdentifierSheet } from './identifier-sheet';
 import { PasswordSheet } from './password-sheet';
+import { NoticeButton } from './notice-button';
 import { LanguagePicker, ThemePicker } from './preference-pickers';
-import { PrivacyNotice } from './privacy-notice';
 import { SignOutButton } from './sign-out-button';
+import { SupportContact } from './support-contact';
 
 export function Profile(): ReactElement | null {
   const words = useWords();
   const { t } = words;
   const { user } = useSession();
   useProfileRefresh();
-  const [sheet, setSheet] = useState<'password' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'password' | 'identifier' | 'delete' | null>(null);
   if (!user?.role || !user.displayName || !user.region || !user.phone) return null;
 
+  const otherPhone = user.identifier.includes('@') || user.identifier === user.phone ? undefined : user.phone;
   const close = (): void => setSheet(null);
   return (
     <Screen title={t('tabs.profile')} actions={<BellButton />}>
@@ -50,6 +53,16 @@ export function Profile(): ReactElement | null {
             label={t('profile.edit')}
             onPress={() => router.navigate('/edit-profile')}
           />
+          <Button
+            variant="outline"
+            writes
+            label={
+              otherPhone
+                ? t('identifier.usePhone', { number: words.phone(otherPhone) })
+                : t('identifier.change')
+            }
+            onPress={() => setSheet('identifier')}
+          />
           <ConnectHint />
         </Card>
         <Field label={t('profile.language')}>
@@ -66,7 +79,14 @@ export function Profile(): ReactElement | null {
           label={t('password.change')}
           onPress={() => setSheet('password')}
         />
-        <PrivacyNotice variant="outline" />
+        <Button
+          variant="outline"
+          icon={Ban}
+          label={t('block.list')}
+          onPress={() => router.navigate('/blocked')}
+        />
+        <NoticeButton name="privacy" variant="outline" />
+        <NoticeButton name="terms" variant="outline" />
         <SignOutButton variant="outline" />
         <Button
           variant="caution"
@@ -75,7 +95,9 @@ export function Profile(): ReactElement | null {
           label={t('profile.delete')}
           onPress={() => setSheet('delete')}
         />
+        <SupportContact />
       </ScrollBody>
+      {sheet === 'identifier' && <IdentifierSheet suggestedPhone={otherPhone} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet role={user.role} onClose={close} />}
     </Screen>

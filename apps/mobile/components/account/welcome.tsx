@@ -15,8 +15,8 @@ import { useWords } from '@/context/language';
 import { useOfferFigures } from '@/hooks/offers/use-offer-figures';
 import { linkedOfferId } from '@/lib/navigation/return-path';
 import { currentFarewell, onFarewell } from '@/lib/session/farewell';
+import { NoticeButton } from './notice-button';
 import { LanguagePicker } from './preference-pickers';
-import { PrivacyNotice } from './privacy-notice';
 
 const POINTS = [
   { icon: Warehouse, text: 'welcome.farmers' },
@@ -81,7 +81,7 @@ export function Welcome(): ReactElement {
       <ScrollBody footer={footer}>
         <LanguagePicker />
         {offer ? <LinkedOffer offer={offer} /> : linked.isLoading ? <Loading /> : <Introduction />}
-        <PrivacyNotice variant="link" />
+        <NoticeButton name="privacy" variant="link" />
       </ScrollBody>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { isUnderstood, type Offer } from '@poultry-market/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PartySummary } from '@/components/account/party-summary';
+import { ReportAndBlock } from '@/components/moderation/report-and-block';
 import { ShareButton } from '@/components/navigation/share-button';
 import { ActionBar, UpdateBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -49,6 +50,7 @@ export function BuyerOfferDetail({ offer }: { offer: Offer }): ReactElement {
       </OfferHeadline>
       <OfferFacts offer={offer} />
       {offer.status === 'active' && <ShareButton text={() => offerText(offer, words)} />}
+      <ReportAndBlock party={offer.farmer} about="offer" id={offer.id} />
     </ScrollBody>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PartySummary } from '@/components/account/party-summary';
+import { ReportAndBlock } from '@/components/moderation/report-and-block';
 import { ShareButton } from '@/components/navigation/share-button';
 import { Button } from '@/components/ui/button';
 import { Calendar, CircleX, Clock } from '@/components/ui/icons';
@@ -176,6 +177,7 @@ export function OrderDetail({ order, role }: PartProps): ReactElement {
         {isDeal(order.status) && !isNotCollected(order) && (
           <ShareButton text={() => dealText(order, words)} />
         )}
+        <ReportAndBlock party={buying ? order.farmer : order.buyer} about="order" id={order.id} />
       </ScrollBody>
     </OrderSheetHost>
   );

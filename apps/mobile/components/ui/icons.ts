@@ -18,6 +18,7 @@ export { default as Clock } from 'lucide-react-native/icons/clock';
 export { default as CopyPlus } from 'lucide-react-native/icons/copy-plus';
 export { default as Eye } from 'lucide-react-native/icons/eye';
 export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
+export { default as Flag } from 'lucide-react-native/icons/flag';
 export { default as Inbox } from 'lucide-react-native/icons/inbox';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as KeyRound } from 'lucide-react-native/icons/key-round';

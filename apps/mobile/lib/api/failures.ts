@@ -7,6 +7,7 @@ export class ApiError extends Error {
   readonly fields?: Record<string, string>;
   readonly fieldCodes?: Record<string, string>;
   readonly accountDeleted?: boolean;
+  readonly limit?: ErrorBody['limit'];
 
   constructor(
     status: number,
@@ -20,6 +21,7 @@ export class ApiError extends Error {
     this.fields = body.fields;
     this.fieldCodes = body.fieldCodes;
     this.accountDeleted = body.accountDeleted;
+    this.limit = body.limit;
   }
 }
 

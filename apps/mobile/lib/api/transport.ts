@@ -1,3 +1,4 @@
+import { LIMIT_KINDS } from '@poultry-market/domain';
 import { onlineManager } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { z } from 'zod';
@@ -30,6 +31,11 @@ const errorBody = z.object({
   fields: messages,
   fieldCodes: messages,
   accountDeleted: z.boolean().optional(),
+  // A newer server may have other limits.
+  limit: z
+    .object({ kind: z.enum(LIMIT_KINDS), max: z.number() })
+    .optional()
+    .catch(undefined),
 });
 
 let requestsSoFar = 0;

@@ -41,7 +41,8 @@ export interface List<Row> {
 /** Where a page ended, or null after the last. */
 type Edge<Row> = { cursor: string; row: Row } | null;
 
-const MARKET = 'market';
+/** Starts the key of each query about strangers. */
+export const MARKET = 'market';
 /** No event announces another farmer's offer, so a Browse this old is fetched again on return. */
 const BROWSE_FRESH_MS = 15_000;
 /** Further down, that would cost a request for every page. The reader refreshes instead. */

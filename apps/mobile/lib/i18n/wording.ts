@@ -199,6 +199,7 @@ export class Wording extends TimeWording {
   failure(error: Error): string {
     if (error instanceof NetworkError) return this.t('failures.network');
     if (!(error instanceof ApiError)) return this.t('failures.unexpected');
+    if (error.limit) return this.t(`limits.${error.limit.kind}`, { max: this.number(error.limit.max) });
     if (error.retryAfterSeconds)
       return this.t('failures.wait', { count: Math.ceil(error.retryAfterSeconds / 60) });
     return isErrorCode(error.code) ? this.t(`errors.${error.code}`) : error.message;

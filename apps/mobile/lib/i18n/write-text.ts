@@ -9,6 +9,8 @@ const SHARED_WORDS = {
   updateOffer: 'changeOffer',
   pauseOrResume: 'changeOffer',
   onboard: 'editProfile',
+  reportOffer: 'report',
+  reportOrder: 'report',
 } as const satisfies Partial<Record<WriteKind, string>>;
 
 type WordsKey = Exclude<WriteKind, keyof typeof SHARED_WORDS> | 'changeOffer';

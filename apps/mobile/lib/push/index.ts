@@ -1,16 +1,14 @@
 import type { DeviceTokenInput, Notification } from '@poultry-market/domain';
 import { Platform } from 'react-native';
 import { api, askAsAnyone } from '../api';
-import { newId } from '../runtime/ids';
 import { createListeners } from '../runtime/listeners';
 import { reloadSession } from '../session/store';
-import { readAccountValue, readPreference, writeAccountValue, writePreference } from '../storage/preferences';
+import { lastingId, readAccountValue, writeAccountValue } from '../storage/preferences';
 import { permissionState } from './permission';
 import type { PushGateway } from './types';
 
 export type { PermissionState, PushGateway } from './types';
 
-const INSTALL_TOKEN = 'install-token';
 const REGISTERED = 'push.registered';
 const SEEN = 'push.seen';
 /** Several times the page that is fed in, so that an id is forgotten only long after it has left that page. */
@@ -20,9 +18,7 @@ const received = createListeners<Notification>();
 
 /** A random id that stands for this install. No push service knows it. */
 export function installToken(): string {
-  const token = readPreference(INSTALL_TOKEN) ?? newId();
-  writePreference(INSTALL_TOKEN, token);
-  return token;
+  return lastingId('install-token');
 }
 
 /** The local gateway: its events are the inbox's new rows, from the open app's copy or from `checkForNews`. */

@@ -3,12 +3,18 @@ import { api } from '../api';
 import { type Call, exchange } from '../api/transport';
 import { hasCode } from '../api/failures';
 import { newId } from '../runtime/ids';
+import { lastingId } from '../storage/preferences';
 import { setFarewell } from './farewell';
 import { reloadSession, saveSession, type StoredSession } from './store';
 import { requestSession, requireSession } from './tokens';
 
 /** Kept until it succeeds, so that a repeat, by the user or by the phone itself, signs in to the account that it made. */
 let registrationKey = newId();
+
+/** By it the server lets the owner in while strangers guess at the password. */
+function fromThisDevice(credentials: Credentials): Credentials {
+  return { ...credentials, deviceId: lastingId('device-id') };
+}
 
 async function open(call: Omit<Call, 'method'>): Promise<void> {
   saveSession({ ...(await requestSession(call)), id: newId() });
@@ -28,10 +34,10 @@ async function endOnServer({ accessToken, refreshToken }: StoredSession): Promis
 }
 
 export const sessionActions = {
-  signIn: (body: Credentials): Promise<void> => open({ path: '/auth/login', body }),
+  signIn: (body: Credentials): Promise<void> => open({ path: '/auth/login', body: fromThisDevice(body) }),
 
   register: (body: Credentials): Promise<void> =>
-    open({ path: '/auth/register', body, idempotencyKey: registrationKey }),
+    open({ path: '/auth/register', body: fromThisDevice(body), idempotencyKey: registrationKey }),
 
   /** Another device may have edited the profile. */
   async reloadProfile(signal?: AbortSignal): Promise<void> {

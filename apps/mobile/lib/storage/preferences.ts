@@ -1,3 +1,4 @@
+import { newId } from '../runtime/ids';
 import { accountPrefix, currentSession } from '../session/store';
 import { accountStore, deviceStore } from './stores';
 
@@ -30,4 +31,11 @@ export function accountKeysStartingWith(start: string): string[] {
     .keys()
     .filter((key) => key.startsWith(prefix + start))
     .map((key) => key.slice(prefix.length));
+}
+
+/** A random id, made once for this install. */
+export function lastingId(name: string): string {
+  const id = readPreference(name) ?? newId();
+  writePreference(name, id);
+  return id;
 }

@@ -4,6 +4,7 @@ import { api } from '../api';
 import { ApiError, hasCode, isOutcomeUnknown } from '../api/failures';
 import { catchUp, HISTORY } from '../copy/catch-up';
 import { fetchDetail } from '../copy/details';
+import { MARKET } from '../copy/lists';
 import { queryClient } from '../copy/query-client';
 import { absorb, currentCopy } from '../copy/store';
 import { type View, viewOf } from '../copy/view';
@@ -38,6 +39,8 @@ export function standingOf({ offers, orders }: View, subject: string): string {
 function end(write: Write, outcome: Partial<Write>): void {
   // Otherwise its session has ended.
   if (writeIn(write)?.key === write.key) recordWrite({ ...write, ...outcome });
+  if (outcome.state === 'done' && WRITES[write.kind].changesMarket)
+    void queryClient.invalidateQueries({ queryKey: [MARKET] });
 }
 
 /** Makes the request, and puts its reply where the screens read it. Gives the id of an offer or an order. */

@@ -1,8 +1,10 @@
 import type {
   AcceptInput,
   CompleteInput,
+  IdentifierChange,
   NewOffer,
   NewOrder,
+  NewReport,
   OfferPatch,
   PasswordChange,
   ProfileInput,
@@ -28,6 +30,11 @@ export interface Bodies {
   onboard: ProfileInput;
   editProfile: ProfilePatch;
   changePassword: PasswordChange;
+  changeIdentifier: IdentifierChange;
+  reportOffer: NewReport;
+  reportOrder: NewReport;
+  block: undefined;
+  unblock: undefined;
   deleteAccount: undefined;
   markAllRead: undefined;
 }
@@ -45,10 +52,13 @@ export interface Route {
   readonly secret?: true;
   /** Its success takes the user to another part of the app, and needs no words. */
   readonly evident?: true;
+  /** It changes whose offers the user sees, which no catch-up tells. */
+  readonly changesMarket?: true;
 }
 
 const OFFER_CHANGE = { method: 'PATCH', path: '/offers/:id', gives: 'offers', screen: '/offer/:id' } as const;
 const ORDER_ACTION = { method: 'POST', gives: 'orders', screen: '/order/:id' } as const;
+const BLOCKING = { path: '/me/blocks/:id', screen: '/blocked', changesMarket: true } as const;
 
 /** Every write that a signed-in user can ask for. */
 export const WRITES: Record<WriteKind, Route> = {
@@ -69,6 +79,17 @@ export const WRITES: Record<WriteKind, Route> = {
   onboard: { method: 'PUT', path: '/me', gives: 'profile', screen: '/onboarding', evident: true },
   editProfile: { method: 'PATCH', path: '/me', gives: 'profile', screen: '/edit-profile' },
   changePassword: { method: 'PUT', path: '/me/password', screen: '/profile', secret: true },
+  changeIdentifier: {
+    method: 'PUT',
+    path: '/me/identifier',
+    gives: 'profile',
+    screen: '/profile',
+    secret: true,
+  },
+  reportOffer: { method: 'POST', path: '/reports', screen: '/offer/:id' },
+  reportOrder: { method: 'POST', path: '/reports', screen: '/order/:id' },
+  block: { ...BLOCKING, method: 'PUT' },
+  unblock: { ...BLOCKING, method: 'DELETE' },
   deleteAccount: { method: 'DELETE', path: '/me', screen: '/profile' },
   markAllRead: { method: 'POST', path: '/notifications/read', screen: '/notifications' },
 };

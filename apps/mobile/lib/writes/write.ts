@@ -3,7 +3,7 @@ import type { WriteKind } from './kinds';
 /** A user has at most one write of a kind on a subject. */
 export interface Slot {
   readonly kind: WriteKind;
-  /** The id of the offer or order that it is made on, or empty. */
+  /** The id of the offer, order or user that it is made on, or empty. */
   readonly subject: string;
 }
 

@@ -10,7 +10,13 @@ const { appId, androidCertificates, appleTeamId } = readConfig({
   ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
   APPLE_TEAM_ID: 'A1B2C3D4E5',
 });
-const server = sharedServer({ webDir, appId, androidCertificates, appleTeamId });
+const server = sharedServer({
+  webDir,
+  appId,
+  androidCertificates,
+  appleTeamId,
+  supportContact: '<i>Desk</i> 05 28 00 00 00',
+});
 
 const get = (url: string, headers = {}) => server.app.inject({ url, headers });
 const tagIn = (page: string, name: string) =>
@@ -73,4 +79,15 @@ it('names the installed apps that the settings give, and none without them', asy
   const plain = await startGuardedServer({ webDir });
   onTestFinished(() => plain.close());
   for (const url of [android, apple]) expect((await plain.app.inject({ url })).statusCode).toBe(404);
+});
+
+it.each([
+  ['privacy', 'ar', 'ما الذي يُحفظ'],
+  ['terms', 'fr', 'Vos engagements'],
+  ['delete-account', 'en', 'Open Profile, then Delete account'],
+])('gives anyone the page of %s, with a contact to tap', async (name, language, words) => {
+  const { body } = await get(`/about/${name}`, { 'accept-language': language });
+  expect(body).toContain(words);
+  expect(body).toContain('href="tel:+212528000000"');
+  expect(body).not.toMatch(/<i>|<script/);
 });

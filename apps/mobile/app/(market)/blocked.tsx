@@ -1,0 +1,1 @@
+export { BlockedList as default } from '@/components/moderation/blocked-list';
