@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { type Config, readConfig } from '../config';
 import { version } from '../paths';
+import { checkCommand } from './check';
 import {
   backupCommand,
   moveCommand,
@@ -10,7 +11,7 @@ import {
   type RestoreOptions,
 } from './data-commands';
 import { demo } from './demo';
-import { checkCommand, resetPasswordCommand } from './market-commands';
+import { resetPasswordCommand } from './market-commands';
 import { serve } from './serve';
 
 const REPLACE = ['--replace', 'if the database has data, back that up and replace it'] as const;
