@@ -8,13 +8,13 @@ import { inRoot, run, tool } from './run.mjs';
 
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;
 
-/** @type {(outDir: string) => Promise<void>} One file, with all but the root package's own dependencies inside. */
+/** @type {(outDir: string) => Promise<void>} One file a thread, with all but the root package's own dependencies inside. */
 export async function server(outDir) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
   await build({
     absWorkingDir: inRoot(),
-    entryPoints: ['apps/server/src/main.ts'],
+    entryPoints: ['apps/server/src/main.ts', 'apps/server/src/backup-worker.ts'],
     outdir: outDir,
     bundle: true,
     platform: 'node',

@@ -8,5 +8,6 @@ function besideSource(relativePath: string): string {
 }
 
 export const migrationsDir = besideSource('../migrations');
+export const backupWorker = besideSource('../dist/backup-worker.js');
 export const webDir = besideSource('../../mobile/dist');
 export const version: string = manifest.version;

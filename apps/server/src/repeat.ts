@@ -1,20 +1,25 @@
 /**
  * Runs `job` every `intervalMs`, never two at once. A failure is reported, and the next run still comes.
- * Returns the function that stops it, which waits for a run in progress.
+ * Returns the function that stops it, which aborts the job's signal and waits for a run in progress.
  */
 export function repeat(
-  job: () => Promise<void>,
+  job: (signal: AbortSignal) => Promise<void>,
   intervalMs: number,
   onError: (error: unknown) => void,
+  { atOnce = false } = {},
 ): () => Promise<void> {
+  const stopping = new AbortController();
   let running: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    running ??= job()
+  const run = (): void => {
+    running ??= job(stopping.signal)
       .catch(onError)
       .finally(() => (running = undefined));
-  }, intervalMs).unref();
+  };
+  const timer = setInterval(run, intervalMs).unref();
+  if (atOnce) run();
   return async () => {
     clearInterval(timer);
+    stopping.abort();
     await running;
   };
 }

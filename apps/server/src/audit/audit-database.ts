@@ -1,6 +1,7 @@
 import type { ClientBase } from 'pg';
 import type { Database } from '../db/database';
 import { inTransaction, SNAPSHOT } from '../db/transaction';
+import type { Progress } from '../progress';
 import { type Check, CHECKS } from './checks';
 
 export interface Violation {
@@ -24,10 +25,13 @@ async function violationsOf(client: ClientBase, { rule, query }: Check): Promise
 }
 
 /** Checks a whole database against the marketplace's rules. It reads one snapshot, so trading may go on meanwhile. */
-export function auditDatabase(database: Pick<Database, 'pool'>): Promise<Violation[]> {
+export function auditDatabase(database: Pick<Database, 'pool'>, progress?: Progress): Promise<Violation[]> {
   return inTransaction(database.pool, SNAPSHOT, async (client) => {
     const violations: Violation[] = [];
-    for (const check of CHECKS) violations.push(...(await violationsOf(client, check)));
+    for (const [done, check] of CHECKS.entries()) {
+      await progress?.(done, CHECKS.length);
+      violations.push(...(await violationsOf(client, check)));
+    }
     return violations;
   });
 }

@@ -1,14 +1,17 @@
 // A backup is gzipped JSON lines: a header, batches of rows with each value in PostgreSQL's text form,
 // and the number of rows. It holds no SQL: the migrations that its header counts make the tables.
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { open } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
 import { z } from 'zod';
 
 import { OperatorError } from '../operator-error';
+import type { Progress } from '../progress';
+import { removingAfter } from '../scratch';
 import { publish } from '../sync-to-disk';
 
 export const BACKUP_EXTENSION = '.jsonl.gz';
@@ -30,11 +33,29 @@ const batchOrEnd = z.union([batch, z.object({ totalRows: z.int() })]);
 export type Header = z.infer<typeof header>;
 export type Batch = z.infer<typeof batch>;
 
-/** The file appears whole or not at all. Returns the number of rows. */
+/** The file appears whole or not at all. */
+function writeWhole(file: string, fill: (draft: Writable) => Promise<void>): Promise<void> {
+  const draft = `${file}.${randomUUID()}.partial`;
+  return removingAfter(draft, async () => {
+    await fill(createWriteStream(draft, { mode: 0o600 }));
+    await publish(draft, file);
+  });
+}
+
+/** The copy is made before `work`, which a full disk so prevents, and appears only if `work` succeeds. */
+export function copyBackupFor(work: () => Promise<void>, from: string, to: string): Promise<void> {
+  return writeWhole(to, async (draft) => {
+    await pipeline(createReadStream(from), draft);
+    await work();
+  });
+}
+
+/** Returns the number of rows. */
 export async function writeBackupFile(
   file: string,
   head: Header,
   batches: AsyncIterable<Batch>,
+  progress?: Progress,
 ): Promise<number> {
   let totalRows = 0;
   async function* lines(): AsyncGenerator<string> {
@@ -42,17 +63,12 @@ export async function writeBackupFile(
     for await (const next of batches) {
       totalRows += next.rows.length;
       yield `${JSON.stringify(next)}\n`;
+      await progress?.(totalRows);
     }
     yield `${JSON.stringify({ totalRows })}\n`;
   }
 
-  const draft = `${file}.${randomUUID()}.partial`;
-  try {
-    await pipeline(lines, createGzip({ level: 3 }), createWriteStream(draft, { mode: 0o600 }));
-    await publish(draft, file);
-  } finally {
-    await rm(draft, { force: true });
-  }
+  await writeWhole(file, (draft) => pipeline(lines, createGzip({ level: 3 }), draft));
   return totalRows;
 }
 
@@ -78,6 +94,14 @@ async function* jsonLines(file: string): AsyncGenerator<unknown> {
   }
 }
 
+/** Nothing, if the file cannot be read as a backup. */
+export async function readHeader(file: string): Promise<Header | undefined> {
+  const lines = jsonLines(file);
+  const first = await lines.next().catch(() => undefined);
+  await lines.return(undefined);
+  return header.safeParse(first?.value).data;
+}
+
 export async function* readBatches(file: string): AsyncGenerator<Batch> {
   for await (const line of jsonLines(file)) {
     const { data } = batch.safeParse(line);
@@ -91,7 +115,7 @@ export interface Backup extends Header {
 }
 
 /** Reads the whole file, so that gzip's checksum is tested, and throws unless it is a complete backup. */
-export async function verifyBackup(file: string): Promise<Backup> {
+export async function verifyBackup(file: string, progress?: Progress): Promise<Backup> {
   let head: Header | undefined;
   let counted = 0;
   let totalRows: number | undefined;
@@ -104,6 +128,7 @@ export async function verifyBackup(file: string): Promise<Backup> {
       const next = batchOrEnd.parse(line);
       if ('rows' in next) counted += next.rows.length;
       else totalRows = next.totalRows;
+      await progress?.(counted);
     }
   } catch (error) {
     // Anything but a failure to read the disk means that the content is wrong, which is said below.

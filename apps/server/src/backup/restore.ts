@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import { applyMigrations } from '../db/migrate';
 import { inTransaction, READ_COMMITTED } from '../db/transaction';
 import { OperatorError } from '../operator-error';
+import type { Progress } from '../progress';
 import { tableNames } from './catalog';
 import { type Backup, type Batch, readBatches } from './file';
 
@@ -16,14 +17,17 @@ async function insert(client: ClientBase, { table, columns, rows }: Batch): Prom
 }
 
 /** Foreign keys are lifted so that tables load in any order. Putting them back checks every row. */
-export async function load(client: ClientBase, backup: Backup): Promise<void> {
+export async function load(client: ClientBase, backup: Backup, progress?: Progress): Promise<void> {
   const { rows: keys } = await client.query<{ lift: string; putBack: string }>(`
     SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS lift,
       format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS "putBack"
     FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`);
   for (const key of keys) await client.query(key.lift);
   let loaded = 0;
-  for await (const batch of readBatches(backup.file)) loaded += await insert(client, batch);
+  for await (const batch of readBatches(backup.file)) {
+    loaded += await insert(client, batch);
+    await progress?.(loaded, backup.totalRows);
+  }
   if (loaded !== backup.totalRows) throw new OperatorError(`${backup.file} changed while it was being read.`);
   for (const key of keys) await client.query(key.putBack);
 }
@@ -44,7 +48,7 @@ export async function refuseWhileInUse(client: Pick<ClientBase, 'query'>): Promi
 export async function restore(
   database: Database,
   backup: Backup,
-  { keepSessions = false } = {},
+  { keepSessions, progress }: { keepSessions?: boolean; progress?: Progress } = {},
 ): Promise<void> {
   await inTransaction(database.pool, READ_COMMITTED, async (client) => {
     const replaced = await tableNames(client);
@@ -54,7 +58,7 @@ export async function restore(
     }
 
     await applyMigrations(client, backup.migrations);
-    await load(client, backup);
+    await load(client, backup, progress);
     await applyMigrations(client);
     if (!keepSessions) await client.query('DELETE FROM sessions');
 

@@ -2,23 +2,34 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { backUp, newBackupPath } from '../backup/back-up';
-import { type Backup, verifyBackup } from '../backup/file';
+import { backUp } from '../backup/back-up';
+import { type Backup, copyBackupFor, verifyBackup } from '../backup/file';
+import { newBackupPath } from '../backup/folder';
 import { refuseWhileInUse, restore } from '../backup/restore';
 import type { Database } from '../db/database';
+import { markAsMoved } from '../db/embedded';
 import { OperatorError } from '../operator-error';
-import { hasTables, nameOf, type Place, withDatabase, withExistingDatabase } from './databases';
+import {
+  hasTables,
+  ifThereIsData,
+  nameOf,
+  type Place,
+  withDatabase,
+  withDatabaseToScan,
+  withEmbeddedAlone,
+} from './databases';
+import { showProgress } from './progress';
 
 export interface ReplaceOption {
   readonly replace?: boolean;
 }
 
-async function backUpTo(place: Place, name: () => Promise<string> | string): Promise<string> {
-  return withExistingDatabase(place, async (database) => {
-    const file = await name();
-    console.log(`Saved ${await backUp(database, file)} rows to ${file}`);
-    return file;
-  });
+async function save(database: Database, file: string): Promise<void> {
+  console.log(`Saved ${await backUp(database, file, showProgress('Saving', 'rows'))} rows to ${file}`);
+}
+
+function verify(file: string): Promise<Backup> {
+  return verifyBackup(file, showProgress('Verifying', 'rows'));
 }
 
 export async function backupCommand(place: Place, file?: string): Promise<void> {
@@ -26,7 +37,9 @@ export async function backupCommand(place: Place, file?: string): Promise<void> 
     throw new OperatorError(`${file} already exists. Give the name of a new file.`);
   if (file && !existsSync(path.dirname(file)))
     throw new OperatorError(`There is no folder ${path.dirname(file)}.`);
-  await backUpTo(place, () => (file ? path.resolve(file) : newBackupPath(place.dataDir, 'manual')));
+  await withDatabaseToScan(place, async (database) =>
+    save(database, file ? path.resolve(file) : await newBackupPath(place.dataDir, 'manual')),
+  );
 }
 
 /** Comes before any backup is written, so that a refused command costs neither time nor disk. */
@@ -52,15 +65,17 @@ async function saveAndRestore(
   place: Place,
   database: Database,
   backup: Backup,
-  sessions: RestoreOptions,
+  { keepSessions }: RestoreOptions,
 ): Promise<void> {
+  const load = (): Promise<void> =>
+    restore(database, backup, { keepSessions, progress: showProgress('Restoring', 'rows') });
   if (await hasTables(database)) {
     const safety = await newBackupPath(place.dataDir, 'replaced');
-    await backUp(database, safety);
-    await discardIfRefused(safety, restore(database, backup, sessions));
+    await backUp(database, safety, showProgress('Saving the data to be replaced', 'rows'));
+    await discardIfRefused(safety, load());
     console.log(`Saved the replaced data to ${safety}`);
   } else {
-    await restore(database, backup, sessions);
+    await load();
   }
   console.log(`Restored ${backup.totalRows} rows, as of ${backup.createdAt}, into ${nameOf(place)}`);
 }
@@ -69,25 +84,46 @@ export interface RestoreOptions extends ReplaceOption {
   readonly keepSessions?: boolean;
 }
 
-export async function restoreCommand(place: Place, file: string, options: RestoreOptions): Promise<void> {
-  const backup = await verifyBackup(file);
-  await withDatabase(place, async (database) => {
+/** The other backups may be of discarded data, so the restored one joins them as the newest. */
+function restoreEmbedded(place: Place, backup: Backup, options: RestoreOptions): Promise<void> {
+  return withEmbeddedAlone(place.dataDir, async (database) => {
+    await refuseUnlessFree(place, database, options);
+    const kept = await newBackupPath(place.dataDir, 'restored');
+    await copyBackupFor(() => saveAndRestore(place, database, backup, options), backup.file, kept);
+    console.log(`Kept the restored data as ${kept}`);
+  });
+}
+
+function restorePostgres(place: Place, backup: Backup, options: RestoreOptions): Promise<void> {
+  return withDatabase(place, async (database) => {
     await refuseUnlessFree(place, database, options);
     await saveAndRestore(place, database, backup, options);
   });
+}
+
+export async function restoreCommand(place: Place, file: string, options: RestoreOptions): Promise<void> {
+  await (place.databaseUrl ? restorePostgres : restoreEmbedded)(place, await verify(file), options);
   if (!options.keepSessions)
     console.log('Everyone must sign in again, with the password that they had at that time.');
 }
 
 export async function moveCommand(place: Place, options: ReplaceOption): Promise<void> {
   if (!place.databaseUrl) throw new OperatorError('Set DATABASE_URL to the PostgreSQL database to move to.');
+  const { dataDir } = place;
+  async function move(from: Database, to: Database): Promise<void> {
+    const file = await newBackupPath(dataDir, 'moved');
+    await save(from, file);
+    await discardIfRefused(file, saveAndRestore(place, to, await verify(file), { keepSessions: true }));
+    await markAsMoved(dataDir);
+  }
   await withDatabase(place, async (database) => {
     await refuseUnlessFree(place, database, options);
-    const file = await backUpTo({ dataDir: place.dataDir }, () => newBackupPath(place.dataDir, 'moved'));
-    const backup = await verifyBackup(file);
-    await discardIfRefused(file, saveAndRestore(place, database, backup, { keepSessions: true }));
+    await withEmbeddedAlone(
+      dataDir,
+      ifThereIsData({ dataDir }, (embedded) => move(embedded, database)),
+    );
   });
   console.log(
-    'From now on, start the server with this DATABASE_URL. The embedded database is left as it was.',
+    'From now on, give the server and every command this DATABASE_URL. Without it they refuse to run.',
   );
 }

@@ -4,19 +4,17 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from '../app';
-import { newestBackup } from '../backup/back-up';
-import { keepDailyBackup } from '../backup/daily';
+import { startDailyBackups } from '../backup/daily';
+import { newestBackup } from '../backup/folder';
+import { backUpInBackground } from '../backup/in-background';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
 import { hasEmbeddedDatabase } from '../db/embedded';
 import { migrate } from '../db/migrate';
 import { OperatorError, reasonOf } from '../operator-error';
 import { webDir } from '../paths';
-import { repeat } from '../repeat';
-import { hasTables, nameOf, withDatabase } from './databases';
+import { hasTables, nameOf, withDatabase, withEmbeddedAlone } from './databases';
 import { closeGracefully, stopRequested } from './shutdown';
-
-const BACKUP_CHECK_MS = 10 * 60_000;
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
   await app.ready();
@@ -54,42 +52,41 @@ export function buildServedApp(database: Database, config: Config): Promise<Fast
   return buildApp(database, { ...config, webDir: existsSync(webDir) ? webDir : undefined });
 }
 
-/** Checks at once, so that a server that is often restarted still gets its backups. */
-async function startDailyBackups(
-  app: FastifyInstance,
-  database: Database,
-  dataDir: string,
-): Promise<() => Promise<void>> {
-  const report = (error: unknown): void => app.log.error({ reason: reasonOf(error) }, 'daily backup failed');
-  const check = async (): Promise<void> => {
-    const file = await keepDailyBackup(database, dataDir);
-    if (file) app.log.info({ file }, 'daily backup written');
-  };
-  await check().catch(report);
-  return repeat(check, BACKUP_CHECK_MS, report);
-}
-
 /** An empty market would pass for the real one, and its daily backups would push out the good ones. */
-function refuseToStartOverBackups({ dataDir }: Config): void {
-  const newest = newestBackup(dataDir);
+async function refuseToStartOverBackups(dataDir: string): Promise<void> {
+  const newest = await newestBackup(dataDir);
   if (!newest) return;
   throw new OperatorError(
     `${dataDir} has backups but no data. Set DATABASE_URL if the market has moved, or run: poultry-market restore ${newest} (the newest). To start an empty market, move the backups folder away.`,
   );
 }
 
-export async function serve(config: Config): Promise<void> {
-  const stopped = stopRequested();
-  const isEmbedded = !config.databaseUrl;
-  if (isEmbedded && !hasEmbeddedDatabase(config.dataDir)) refuseToStartOverBackups(config);
-  await withDatabase(config, async (database) => {
+async function serveEmbedded(stopped: Promise<void>, config: Config): Promise<void> {
+  const { dataDir } = config;
+  if (!hasEmbeddedDatabase(dataDir)) await refuseToStartOverBackups(dataDir);
+  await withEmbeddedAlone(dataDir, async (database) => {
     // A restore that failed leaves a database with no tables.
-    if (isEmbedded && !(await hasTables(database))) refuseToStartOverBackups(config);
+    if (!(await hasTables(database))) await refuseToStartOverBackups(dataDir);
+    await database.checkRoom();
     await migrate(database);
     const app = await buildServedApp(database, config);
     let stopBackups: (() => Promise<void>) | undefined;
     await serveUntil(stopped, app, config, [`Using ${nameOf(config)}`], async () => {
-      if (isEmbedded) stopBackups = await startDailyBackups(app, database, config.dataDir);
+      await database.admitCommands();
+      stopBackups = startDailyBackups(
+        dataDir,
+        (file, signal) => backUpInBackground(database, dataDir, file, signal),
+        app.log,
+      );
     }).finally(() => stopBackups?.());
+  });
+}
+
+export async function serve(config: Config): Promise<void> {
+  const stopped = stopRequested();
+  if (!config.databaseUrl) return serveEmbedded(stopped, config);
+  await withDatabase(config, async (database) => {
+    await migrate(database);
+    await serveUntil(stopped, await buildServedApp(database, config), config, [`Using ${nameOf(config)}`]);
   });
 }

@@ -91,5 +91,9 @@ export async function api(
   await app.register(notificationRoutes, { market });
   await app.register(changeRoutes, { store });
   await app.register(eventRoutes, { streams });
-  await app.register(systemRoutes, { store, info: { version, supportContact: settings.supportContact } });
+  await app.register(systemRoutes, {
+    database,
+    store,
+    info: { version, supportContact: settings.supportContact },
+  });
 }

@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
@@ -6,8 +6,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 
 import { auditDatabase } from '../../src/audit/audit-database';
 import { backUp } from '../../src/backup/back-up';
-import { keepDailyBackup } from '../../src/backup/daily';
-import { verifyBackup } from '../../src/backup/file';
+import { type Batch, verifyBackup, writeBackupFile } from '../../src/backup/file';
 import { restore } from '../../src/backup/restore';
 import type { Database } from '../../src/db/database';
 import { openMemoryDatabase } from '../../src/db/embedded';
@@ -17,7 +16,9 @@ import { createTestDatabase } from '../support/postgres';
 import { tempDir } from '../support/server-process';
 import { startStandIn } from '../support/stand-in';
 import { orderIn } from '../support/traders';
+import { succeeds } from './commands';
 import { contentsOf, SAMPLE } from './contents';
+import { envOf, newDataFolder, newPostgres } from './places';
 
 const newFile = () => path.join(tempDir(), 'backup.jsonl.gz');
 const sampleBytes = readFileSync(SAMPLE);
@@ -105,6 +106,23 @@ it.each(DATABASES)('takes a consistent backup of $name while orders are being ac
   }
 });
 
+it.each([
+  ['the embedded database', newDataFolder],
+  ['PostgreSQL', newPostgres],
+])('restores into %s more text than the heap can hold', async (_, newPlace) => {
+  const value = 'x'.repeat(10_000);
+  async function* megabytes(): AsyncGenerator<Batch> {
+    for (let n = 0; n < 120; n++) {
+      const rows = Array.from({ length: 100 }, (_, row) => [`${n}.${row}`, value]);
+      yield { table: 'secrets', columns: ['name', 'value'], rows };
+    }
+  }
+  const file = newFile();
+  await writeBackupFile(file, await verifyBackup(SAMPLE), megabytes());
+  const env = { ...envOf(await newPlace()), NODE_OPTIONS: '--max-old-space-size=80' };
+  expect(await succeeds(['restore', file], env)).toContain('Restored 12000 rows');
+});
+
 describe('a bad file', () => {
   const flipped = Buffer.from(sampleBytes);
   flipped[flipped.length - 6]! ^= 1;
@@ -142,18 +160,4 @@ it("never drops another program's table", async () => {
   await expect(restoreInto(market, SAMPLE)).rejects.toThrow(/invoices/);
   expect((await contentsOf(market)).invoices).toHaveLength(1);
   await market.pool.query('DROP TABLE invoices');
-});
-
-it('keeps one backup a day for seven days, and leaves other files alone', async () => {
-  const dataDir = tempDir();
-  const folder = path.join(dataDir, 'backups');
-  mkdirSync(folder);
-  for (const name of ['manual-2020.jsonl.gz', 'daily-2030-02-28.jsonl.gz.cut.partial']) {
-    writeFileSync(path.join(folder, name), '');
-  }
-  for (let day = 1; day <= 9; day++) await keepDailyBackup(market, dataDir, new Date(Date.UTC(2030, 2, day)));
-  expect(await keepDailyBackup(market, dataDir, new Date('2030-03-09T23:59:59Z'))).toBeNull();
-
-  const kept = [3, 4, 5, 6, 7, 8, 9].map((day) => `daily-2030-03-0${day}.jsonl.gz`);
-  expect(readdirSync(folder).sort()).toEqual([...kept, 'manual-2020.jsonl.gz']);
 });

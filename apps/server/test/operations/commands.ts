@@ -1,21 +1,39 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 
 import { createTestDatabase } from '../support/postgres';
-import { runCommand, startServer } from '../support/server-process';
+import { runCommand, startServer, tempDir } from '../support/server-process';
 import { overHttp } from '../support/traders';
 import { SAMPLE } from './contents';
 
 export type Env = Record<string, string>;
 
-export async function succeeds(args: string[], env: Env) {
+/** On a busy machine, any command may take long enough to show progress. */
+export async function runQuietly(args: string[], env: Env) {
   const result = await runCommand(args, env);
+  return { ...result, stderr: result.stderr.replace(/^.*…\n/gm, '') };
+}
+
+/** The setting that makes each thread of a command run this CommonJS first. */
+export function preloading(code: string): Env {
+  const file = path.join(tempDir(), 'preload.cjs');
+  writeFileSync(file, code);
+  return { NODE_OPTIONS: `--require "${file}"` };
+}
+
+export const eventually = <T>(read: () => T) => expect.poll(read, { timeout: 100_000 });
+
+export async function succeeds(args: string[], env: Env) {
+  const result = await runQuietly(args, env);
   expect(result).toMatchObject({ code: 0, stderr: '' });
   return result.stdout;
 }
 
 export async function failsInOneLine(args: string[], env: Env, message: RegExp) {
-  const { code, stderr } = await runCommand(args, env);
+  const { code, stderr } = await runQuietly(args, env);
   expect(stderr).toMatch(message);
   expect(stderr).toMatch(/^.+\n$/);
   expect(code).toBe(1);

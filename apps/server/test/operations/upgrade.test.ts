@@ -1,3 +1,4 @@
+import { cpSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Offer, Order } from '@poultry-market/domain';
@@ -84,7 +85,8 @@ describe.each(SAMPLE_NAMES)('the data of %s', (name) => {
   it('opens whole as a data folder, moved to PostgreSQL or in place, and its users stay signed in', async () => {
     const folder = await newDataFolder();
     await leaveAsReleased(sample, folder);
-    const moved = await newPostgres(folder.dataDir);
+    const moved = await newPostgres();
+    cpSync(folder.dataDir, moved.dataDir, { recursive: true });
     await succeeds(['move-to-postgres'], envOf(moved));
     await expectSignedInAndWhole(moved);
     await expectSignedInAndWhole(folder);

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { newestBackup } from '../../src/backup/back-up';
+import { newestBackup } from '../../src/backup/folder';
 import { migrate } from '../../src/db/migrate';
 import { openPostgres } from '../../src/db/postgres';
 import { migrationsDir } from '../../src/paths';
@@ -41,7 +41,7 @@ it('moves and restores to PostgreSQL a value that the first migration lacks', as
 
   const [moved, restored] = [await newPostgres(folder.dataDir), await newPostgres()];
   await succeeds(['move-to-postgres'], envOf(moved));
-  await succeeds(['restore', newestBackup(folder.dataDir)!], envOf(restored));
+  await succeeds(['restore', (await newestBackup(folder.dataDir))!], envOf(restored));
   for (const place of [moved, restored]) {
     const told = await whileServing(place, async (transport) =>
       (await signIn(transport, identifier)).toldOf(order),

@@ -2,12 +2,13 @@ import type { Info } from '@poultry-market/domain';
 import { infoShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Store } from '../../db/store';
+import type { Database } from '../../db/database';
+import { DatabaseUnavailableError, type Store } from '../../db/store';
 import { createHealthCheck } from './service';
 
-export const systemRoutes: FastifyPluginAsyncZod<{ store: Store; info: Info }> = async (
+export const systemRoutes: FastifyPluginAsyncZod<{ database: Database; store: Store; info: Info }> = async (
   app,
-  { store, info },
+  { database, store, info },
 ) => {
   const checkHealth = createHealthCheck(store);
 
@@ -16,12 +17,15 @@ export const systemRoutes: FastifyPluginAsyncZod<{ store: Store; info: Info }> =
     {
       config: { access: 'public', uncounted: true, anyVersion: true },
       schema: {
-        summary: 'Whether the database answers',
+        summary: 'Whether the database answers, and its files can grow',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
     async () => {
       await checkHealth();
+      await database.checkRoom?.().catch((error: unknown) => {
+        throw new DatabaseUnavailableError(error);
+      });
       return { status: 'ok' as const };
     },
   );
