@@ -26,6 +26,16 @@ async function pastTheLimit() {
   return envOf(place);
 }
 
+it('takes no working copy that would fill the disk', async () => {
+  const env = envOf(await newDataFolder());
+  const nearlyFull = preloading(
+    "require('node:fs/promises').statfs = async () => ({ bavail: 50, bsize: 2 ** 20 })",
+  );
+  const { output } = await serving({ ...env, ...nearlyFull });
+  await eventually(output).toMatch(/50 MB free.*daily backup failed/);
+  await failsInOneLine(['backup'], env, /needs \d+ MB, and the disk has 50 MB free/);
+});
+
 describe.runIf(process.platform === 'linux')('when files cannot grow', () => {
   it('a start that must recover exits with 1', async () => {
     const env = envOf(await newDataFolder());

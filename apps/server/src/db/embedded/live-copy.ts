@@ -50,7 +50,8 @@ export async function copyLive(pool: Pool, from: string, to: string, signal: Abo
       else await copy(name).catch(unlessGone);
     }
     const limit = pLimit(SMALL_FILES_AT_ONCE);
-    await Promise.all(small.map((name) => limit(copy, name).catch(unlessGone)));
+    const copying = small.map((name) => limit(copy, name).catch(unlessGone));
+    await Promise.all(copying).finally(() => Promise.allSettled(copying));
   } finally {
     const label = await valueOf(pool, 'SELECT labelfile FROM pg_backup_stop(false)');
     await writeFile(path.join(to, 'backup_label'), label);
