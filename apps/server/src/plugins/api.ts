@@ -95,5 +95,9 @@ export async function api(
   await app.register(linkRoutes, { store });
   await app.register(newsRoutes, { store, sessions });
   await app.register(eventRoutes, { streams });
-  await app.register(systemRoutes, { store, info: { version, supportContact: settings.supportContact } });
+  await app.register(systemRoutes, {
+    database,
+    store,
+    info: { version, supportContact: settings.supportContact },
+  });
 }
