@@ -27,8 +27,11 @@ const never = (target, from, message) => ({ target: inRoot(target), from: inRoot
 
 const SERVER_MODULES = [
   'system',
+  'moderation',
   'changes',
   'profiles',
+  'reports',
+  'blocks',
   'orders',
   'offers',
   'notifications',

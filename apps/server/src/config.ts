@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { DEFAULT_MARKET_LIMITS, type MarketLimits } from '@poultry-market/domain';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 
@@ -44,6 +45,9 @@ const settings = z.object({
   TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
   ACCESS_TOKEN_SECONDS: wholeNumber(1, 86_400).default(900),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
+  OPEN_OFFERS_PER_FARMER: wholeNumber(0, 1_000_000_000).default(DEFAULT_MARKET_LIMITS.openOffers),
+  PENDING_ORDERS_PER_BUYER: wholeNumber(0, 1_000_000_000).default(DEFAULT_MARKET_LIMITS.pendingOrders),
+  ORDERS_PER_HOUR: wholeNumber(0, 1_000_000_000).default(DEFAULT_MARKET_LIMITS.ordersPerHour),
   TRUST_PROXY: proxies.default([]),
   SUPPORT_CONTACT: z.string().trim().max(200, 'must have at most 200 characters').optional(),
   MIN_APP_VERSION: z
@@ -73,6 +77,7 @@ export interface Config {
   readonly tokenSecret?: string;
   readonly accessTokenSeconds: number;
   readonly rateLimitPerMinute: number;
+  readonly limits: MarketLimits;
   readonly trustProxy: string | false;
   readonly supportContact: string | null;
   readonly minAppVersion?: string;
@@ -98,6 +103,11 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     tokenSecret: data.TOKEN_SECRET,
     accessTokenSeconds: data.ACCESS_TOKEN_SECONDS,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
+    limits: {
+      openOffers: data.OPEN_OFFERS_PER_FARMER,
+      pendingOrders: data.PENDING_ORDERS_PER_BUYER,
+      ordersPerHour: data.ORDERS_PER_HOUR,
+    },
     trustProxy: data.TRUST_PROXY.length > 0 && data.TRUST_PROXY.join(),
     supportContact: data.SUPPORT_CONTACT ?? null,
     minAppVersion: data.MIN_APP_VERSION,

@@ -1,4 +1,5 @@
 import type { FieldProblem } from './problems';
+import type { LimitKind } from './vocabulary';
 
 export const ERRORS = {
   invalid_input: { status: 400, message: 'Some of the details are not valid' },
@@ -7,6 +8,7 @@ export const ERRORS = {
   forbidden: { status: 403, message: 'Your role cannot do this' },
   onboarding_required: { status: 403, message: 'Finish your profile first' },
   wrong_password: { status: 403, message: 'The current password is wrong' },
+  suspended: { status: 403, message: 'This account is suspended. Contact support.' },
   not_found: { status: 404, message: 'Not found' },
   identifier_taken: { status: 409, message: 'This phone or e-mail already has an account' },
   role_fixed: { status: 409, message: 'A role cannot change once it is saved' },
@@ -22,6 +24,7 @@ export const ERRORS = {
   total_below_sold: { status: 409, message: 'The total cannot be less than the kg already sold' },
   invalid_transition: { status: 409, message: 'The status of this order no longer allows that' },
   stock_changed: { status: 409, message: 'The stock has changed: this would now leave nothing on the offer' },
+  too_many_open: { status: 409, message: 'You have too many open. Close or cancel one first.' },
   request_abandoned: { status: 409, message: 'This request was given up before it arrived' },
   too_large: { status: 413, message: 'The request is too large' },
   idempotency_key_reused: { status: 422, message: 'This request was already sent with other details' },
@@ -41,6 +44,8 @@ export interface Refusal {
   readonly ok: false;
   readonly code: ErrorCode;
   readonly fields?: Readonly<Record<string, FieldProblem>>;
+  readonly limit?: { readonly kind: LimitKind; readonly max: number };
+  readonly retryAfterSeconds?: number;
 }
 
 /** What a rule answers: the outcome to store, or why not. */

@@ -21,6 +21,9 @@ export const DEFAULT_PAGE_SIZE = 20;
 /** How long the server remembers an idempotency key. */
 export const REQUEST_KEY_DAYS = 30;
 
+/** How long a notification is kept once it has been read, counted from when it was sent. */
+export const READ_NOTIFICATION_DAYS = 90;
+
 export function isWithin(value: number, range: Range): boolean {
   return value >= range.min && value <= range.max;
 }

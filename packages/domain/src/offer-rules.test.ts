@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DEFAULT_MARKET_LIMITS } from './fair-use';
 import { changedTerms, decideConfirmation, decideNewOffer, decideOfferChange } from './offer-rules';
 import type { OfferState } from './outcomes';
 import type { NewOffer, OfferPatch } from './schemas/offers';
@@ -52,14 +53,16 @@ function becomes(fields: Partial<OfferState>, rejectCode?: string, confirms = tr
 
 describe('a new offer', () => {
   it('starts active with all of its kilos', () => {
-    expect(decideNewOffer({ ...posted, ...ids }, TODAY)).toEqual({
+    expect(decideNewOffer({ ...posted, ...ids }, TODAY, 29, DEFAULT_MARKET_LIMITS)).toEqual({
       ok: true,
       value: { posted: { ...partlySold, ...ids, remainingKg: 3000 } },
     });
   });
 
   it('needs a date within a year', () => {
-    expect(decideNewOffer({ ...posted, ...ids, availableFrom: '2028-01-07' }, TODAY)).toEqual(BAD_DATE);
+    expect(
+      decideNewOffer({ ...posted, ...ids, availableFrom: '2028-01-07' }, TODAY, 30, DEFAULT_MARKET_LIMITS),
+    ).toEqual(BAD_DATE);
   });
 });
 

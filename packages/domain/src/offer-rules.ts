@@ -1,5 +1,6 @@
 import { isAvailableDateAllowed, type PlainDate } from './dates';
 import { allow, type Decision, refuse } from './errors';
+import { type MarketLimits, refusalIfFull } from './fair-use';
 import type { Decimal } from './money';
 import { changeOffers, transition } from './order-rules';
 import {
@@ -32,10 +33,14 @@ export function isLockedByOrders(pendingOrders: number): boolean {
 export function decideNewOffer(
   input: NewOffer & Pick<OfferRecord, 'id' | 'farmerId'>,
   today: PlainDate,
+  openOffers: number,
+  limits: MarketLimits,
 ): Decision<Outcome> {
   if (!isAvailableDateAllowed(input.availableFrom, today)) {
     return refuse('invalid_input', { availableFrom: 'date_range' });
   }
+  const full = refusalIfFull('openOffers', openOffers, limits);
+  if (full) return full;
   return allow({
     posted: { ...input, remainingKg: input.totalKg, excessKg: 0, status: 'active', termsVersion: 1 },
   });
@@ -108,6 +113,12 @@ export function decideOfferChange(
 export function decideConfirmation(offer: Pick<OfferRecord, 'id' | 'status'>): Decision<Outcome> {
   if (offer.status === 'closed') return refuse('offer_closed');
   return allow(changeOffers({ offerId: offer.id }, {}, { confirms: true }));
+}
+
+/** The operator closes it, with the same effect as its farmer would. */
+export function decideClosing(offer: Pick<OfferRecord, 'id' | 'status'>): Decision<Outcome> {
+  if (offer.status === 'closed') return refuse('offer_closed');
+  return allow(changeOffers({ offerId: offer.id }, { status: 'closed' }));
 }
 
 /** For active offers that `forgottenSince` has caught up with. Their pending orders stay. */

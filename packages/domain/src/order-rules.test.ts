@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DEFAULT_MARKET_LIMITS } from './fair-use';
 import {
   availableActions,
   decideOrderAction,
@@ -8,6 +9,7 @@ import {
 } from './order-rules';
 import { ORDER_STATUSES, type OrderStatus, ROLES } from './vocabulary';
 
+const buyer = { hasPending: false, isBlocked: false, pendingOrders: 0, recentOrders: [] };
 const NOW = Date.parse('2027-01-06T23:00:00Z');
 const terms = { avgWeightKg: '2.20', scaleType: 'farm_scale', region: 'MA-09' } as const;
 const offer = {
@@ -194,7 +196,7 @@ describe('placing an order', () => {
       orderedAvailableFrom: '2027-01-08',
       pickupAt: null,
     };
-    expect(decidePlacement(offer, { ...request, termsVersion }, false, NOW)).toEqual({
+    expect(decidePlacement(offer, { ...request, termsVersion }, buyer, NOW, DEFAULT_MARKET_LIMITS)).toEqual({
       ok: true,
       value: { placed: { order, event: 'placed', notice: { type: 'order_created', to: 'farmer' } } },
     });
@@ -202,7 +204,13 @@ describe('placing an order', () => {
 
   it('holds to the date that the buyer saw, if they say', () => {
     const seeing = (availableFrom: string | null, hasPending = false) =>
-      decidePlacement(offer, { ...request, availableFrom }, hasPending, NOW);
+      decidePlacement(
+        offer,
+        { ...request, availableFrom },
+        { ...buyer, hasPending },
+        NOW,
+        DEFAULT_MARKET_LIMITS,
+      );
     expect([seeing(offer.availableFrom).ok, seeing(null).ok]).toEqual([true, true]);
     expect(seeing('2027-01-07', true)).toEqual({ ok: false, code: 'offer_changed' });
   });
@@ -218,8 +226,9 @@ describe('placing an order', () => {
     const decision = decidePlacement(
       { ...offer, status },
       { ...request, requestedKg: 2001, termsVersion },
-      hasPending,
+      { ...buyer, hasPending, pendingOrders: 30 },
       NOW,
+      DEFAULT_MARKET_LIMITS,
     );
     expect(decision).toEqual({ ok: false, code });
   });

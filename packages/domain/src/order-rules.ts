@@ -1,5 +1,6 @@
 import { pickupProblem } from './dates';
 import { allow, type Decision, refuse } from './errors';
+import { type MarketLimits, refusalIfFull, refusalIfTooFast } from './fair-use';
 import { canCorrectWeight, dealKg, mostLoadedKg, remainingAfterWeighing } from './load';
 import { orderTotal } from './money';
 import {
@@ -79,21 +80,37 @@ export function changeOffers(
   return { offers: [{ scope, change, confirms }], orders: rejections };
 }
 
+/** Where a buyer stands, with one offer and with the market. */
+export interface BuyerState {
+  readonly hasPending: boolean;
+  /** By the offer's farmer, or the other way round. */
+  readonly isBlocked: boolean;
+  readonly pendingOrders: number;
+  /** For each order of the last hour, the seconds until it is an hour old. */
+  readonly recentOrders: readonly number[];
+}
+
 export function decidePlacement(
   offer: Omit<OfferRecord, 'totalKg' | 'excessKg' | 'note' | 'label'>,
   request: Omit<NewOrder, 'offerId'> & Pick<PlacedOrder, 'id' | 'buyerId'>,
-  buyerHasPending: boolean,
+  buyer: BuyerState,
   now: number,
+  limits: MarketLimits,
 ): Decision<Outcome> {
   // Against the date that the buyer saw: if that has moved, they must hear of the move instead.
   const seenDate = request.availableFrom ?? offer.availableFrom;
   const fault = request.pickupAt && pickupProblem(request.pickupAt, seenDate, now);
   if (fault) return refuse('invalid_input', { pickupAt: fault });
-  if (offer.status !== 'active') return refuse('offer_not_active');
+  // A block looks like a pause, so that the other is not told of it.
+  if (offer.status !== 'active' || buyer.isBlocked) return refuse('offer_not_active');
   if ((request.termsVersion ?? offer.termsVersion) !== offer.termsVersion) return refuse('offer_changed');
   if (seenDate !== offer.availableFrom) return refuse('offer_changed');
-  if (buyerHasPending) return refuse('already_pending');
+  if (buyer.hasPending) return refuse('already_pending');
   if (!fitsStock(request.requestedKg, offer)) return refuse('not_enough_quantity');
+  const overLimit =
+    refusalIfFull('pendingOrders', buyer.pendingOrders, limits) ??
+    refusalIfTooFast('ordersPerHour', buyer.recentOrders, limits.ordersPerHour);
+  if (overLimit) return overLimit;
   const order: PlacedOrder = {
     id: request.id,
     offerId: offer.id,

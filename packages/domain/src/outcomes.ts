@@ -40,10 +40,17 @@ export interface Load {
 
 /** A step names its rows by what they share, so a rule can settle a thousand orders without loading one. */
 export type OfferScope = { readonly offerId: string } | { readonly farmerId: string };
-export type OrderScope = OfferScope | { readonly orderId: string } | { readonly buyerId: string };
+export type OrderScope = OfferScope | Pair | { readonly orderId: string } | { readonly buyerId: string };
+
+export interface Pair {
+  readonly farmerId: string;
+  readonly buyerId: string;
+}
 
 export interface OfferStep {
   readonly scope: OfferScope;
+  /** Only the offers in this status. */
+  readonly from?: OfferStatus;
   readonly change: Partial<OfferState>;
   /** Its farmer has shown that it is still for sale, so its age starts again. */
   readonly confirms?: boolean;

@@ -32,6 +32,8 @@ export const PROBLEM_TEMPLATES = {
   scale_invalid: 'Choose a scale type',
   role_invalid: 'Choose farmer or wholesaler',
   name_length: 'A name has {{min}} to {{max}} characters',
+  name_reserved: 'This name is kept for deleted accounts. Choose another.',
+  reason_invalid: 'Choose a reason',
   text_too_long: 'Use at most {{max}} characters',
   text_invalid: 'This text holds a character that cannot be saved',
   phone_invalid: 'Type a Moroccan phone number. Example: 0612345678',
@@ -39,6 +41,7 @@ export const PROBLEM_TEMPLATES = {
   password_length: 'Use at least {{min}} characters',
   password_too_long: 'Use at most {{max}} characters',
   password_common: 'This password is too easy to guess. Join two or three words and a number of your own.',
+  password_unchanged: 'This is your current password. Choose a different one.',
 } as const;
 
 export type FieldProblem = keyof typeof PROBLEM_TEMPLATES;

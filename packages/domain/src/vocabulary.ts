@@ -44,7 +44,11 @@ export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 export const PLATFORMS = ['android', 'ios', 'web'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export const DELETED_USER_NAME = 'Deleted user';
+export const REPORT_REASONS = ['fake', 'abuse', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const LIMIT_KINDS = ['openOffers', 'pendingOrders', 'ordersPerHour', 'reportsPerDay'] as const;
+export type LimitKind = (typeof LIMIT_KINDS)[number];
 
 /** Vocabularies grow, so a value from a newer server may be none of those known here. */
 export function isOneOf<Value extends string>(known: readonly Value[], value: unknown): value is Value {

@@ -50,7 +50,9 @@ const SOUND_MARKET = `
     (@farmer, @cancelled, 'order_cancelled'), (@farmer, @completed, 'party_left'),
     (@buyer, @accepted, 'order_accepted'), (@buyer, @rejected, 'order_rejected')`)};
   insert into idempotency_keys values (@farmer, 'a', '', @open), (@buyer, 'a', '', @pending),
-    (@farmer, 'b', '', @accepted), (@farmer, 'c', '', @farmer), (@buyer, 'b', 'abandoned', @buyer)`;
+    (@farmer, 'b', '', @accepted), (@farmer, 'c', '', @farmer), (@buyer, 'b', 'abandoned', @buyer);
+  insert into blocks values (@goneBuyer, @farmer, @farmer);
+  insert into reports values (@goneBuyer, @open, @farmer, 'fake'), (@farmer, @pending, @buyer, 'abuse')`;
 
 const DROP_SAFEGUARDS = `do $$ declare found record; begin
   for found in select conrelid::regclass as owner, conname from pg_constraint
@@ -156,9 +158,25 @@ const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   [
     'erasure',
     'goneBuyer',
-    "insert into device_tokens (user_id, token, platform) values (@goneBuyer, 't', 'web')",
+    "insert into device_tokens (user_id, session_id, token, platform) values (@goneBuyer, @buyer, 't', 'web')",
   ],
   ['erasure', 'goneBuyer', "insert into idempotency_keys values (@goneBuyer, 'a', '', @completed)"],
+  ['erasure', 'goneBuyer', 'insert into blocks values (@goneBuyer, @farmer, @goneBuyer)'],
+  ['erasure', 'goneBuyer', "update reports set note = 'Call me'"],
+  ['erasure', 'goneBuyer', "insert into known_devices values ('d', @goneBuyer)"],
+  ['block', 'pending', 'insert into blocks values (@buyer, @farmer, @farmer)'],
+  ['block', 'farmer', 'insert into blocks values (@farmer, @goneFarmer, @farmer)'],
+  ['block', 'buyer', 'update blocks set blocker_id = @buyer'],
+  ['report', 'open', "insert into reports values (@buyer, @open, @goneFarmer, 'fake')"],
+  ['report', 'completed', "insert into reports values (@buyer, @completed, @farmer, 'fake')"],
+  ['suspension', 'open', 'update users set suspended_at = now() where id = @farmer'],
+  ['suspension', 'pending', 'update users set suspended_at = now() where id = @farmer'],
+  ['suspension', 'pending', 'update users set suspended_at = now() where id = @buyer'],
+  [
+    'suspension',
+    'closed',
+    'update users set suspended_at = now(); insert into sessions values (@closed, @buyer)',
+  ],
 ];
 
 let database: Database;
@@ -179,6 +197,9 @@ beforeEach(async () => {
     'idempotency_keys',
     'sessions',
     'device_tokens',
+    'known_devices',
+    'blocks',
+    'reports',
     'users',
   ];
   await run(tables.map((table) => `delete from ${table};`).join('') + SOUND_MARKET);

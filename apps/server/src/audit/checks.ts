@@ -1,5 +1,12 @@
 // Each check reads the stored rows afresh and trusts no constraint: a restored or hand-mended database may lack one.
-import { CORRECTION_HOURS, DEAL_STATUSES, EVENT_NOTICES, LIMITS, type Range } from '@poultry-market/domain';
+import {
+  CORRECTION_HOURS,
+  DEAL_STATUSES,
+  EVENT_NOTICES,
+  LIMITS,
+  type Range,
+  READ_NOTIFICATION_DAYS,
+} from '@poultry-market/domain';
 
 export interface Check {
   readonly rule: string;
@@ -186,9 +193,13 @@ const NOTICES = Object.entries(EVENT_NOTICES).flatMap(([event, notice]) =>
   notice ? [list([event, notice.type, notice.to])] : [],
 );
 
-/** Each order's history says who must have been told what, and how often: any figure is a weighing. A deleted user has no inbox. */
+/**
+ * Each order's history says who must have been told what, and how often: any figure is a weighing.
+ * A deleted user has no inbox. Only the recent ones are sure to be kept.
+ */
 const OWED = `(
-  select e.order_id, notice.type, u.id as user_id, count(*) as owed
+  select e.order_id, notice.type, u.id as user_id, count(*) as owed,
+    count(*) filter (where e.created_at > now() - interval '${READ_NOTIFICATION_DAYS - 1} days') as kept
   from order_events e join orders o on o.id = e.order_id
     join (values ${NOTICES.join(', ')}) notice (event, type, recipient)
       on event = case when e.loaded_kg is null then e.type else 'weighed' end
@@ -197,7 +208,7 @@ const OWED = `(
 
 /** These may be missing, since data from before `party_left` has deletions of which nobody was told. */
 const MAY_BE_TOLD = `(
-  select o.id, 'party_left', case when buyer.deleted_at is null then buyer_id else farmer_id end, 1
+  select o.id, 'party_left', case when buyer.deleted_at is null then buyer_id else farmer_id end, 1, 0
   from orders o join users buyer on buyer.id = buyer_id join users farmer on farmer.id = farmer_id
   where status in ${list(DEAL_STATUSES)} and num_nonnulls(buyer.deleted_at, farmer.deleted_at) = 1)`;
 
@@ -212,7 +223,7 @@ const NOTIFICATIONS = [
     'User %s has no %s notification for order %s',
     'user_id, type, order_id',
     `${OWED} due left join notifications n using (order_id, type, user_id)
-     group by user_id, type, order_id, owed having count(n.id) < owed`,
+     group by user_id, type, order_id, kept having count(n.id) < kept`,
   ),
   check(
     'stray notification',
@@ -260,6 +271,43 @@ const NOTIFICATIONS = [
   ),
 ];
 
+function whileSuspended(what: string, table: string, condition: string): Check {
+  return check(
+    'suspension',
+    `Suspended user %s still has ${what} %s`,
+    'u.id, t.id',
+    `users u join ${table} t on ${condition} where u.suspended_at is not null`,
+  );
+}
+
+const MODERATION = [
+  check(
+    'block',
+    'Order %s is pending, though %s has blocked its other party',
+    'id, blocker_id',
+    "orders join blocks using (buyer_id, farmer_id) where status = 'pending'",
+  ),
+  check(
+    'block',
+    'A block by %s is not between them and a trader of the other role',
+    'blocker_id',
+    `blocks left join users buyer on buyer.id = buyer_id left join users farmer on farmer.id = farmer_id
+     where buyer.role is distinct from 'wholesaler' or farmer.role is distinct from 'farmer'
+       or blocker_id not in (buyer_id, farmer_id)`,
+  ),
+  check(
+    'report',
+    'A report by %s against %s is about %s, which is no offer of theirs and no order between the two',
+    'reporter_id, reported_id, subject_id',
+    `reports where not exists (select from offers where id = subject_id and farmer_id = reported_id)
+       and not exists (select from orders where id = subject_id
+         and (reporter_id, reported_id) in ((buyer_id, farmer_id), (farmer_id, buyer_id)))`,
+  ),
+  whileSuspended('the session', 'sessions', 't.user_id = u.id'),
+  whileSuspended('the active offer', 'offers', "t.farmer_id = u.id and t.status = 'active'"),
+  whileSuspended('the pending order', 'orders', "u.id in (t.buyer_id, t.farmer_id) and t.status = 'pending'"),
+];
+
 function leftBehind(rule: string, what: string, table: string, owner: string, condition = 'true'): Check {
   return check(
     rule,
@@ -281,6 +329,16 @@ const DELETION = [
   leftBehind('erasure', 'the device token', 'device_tokens', 'user_id'),
   check(
     'erasure',
+    'Deleted user %s still has %s',
+    'id, what',
+    `users join (
+       select blocker_id, 'a block' from blocks
+       union select reporter_id, 'a note on a report' from reports where note is not null
+       union select user_id, 'a known device' from known_devices
+     ) kept (id, what) using (id) where deleted_at is not null`,
+  ),
+  check(
+    'erasure',
     'Deleted user %s still has a request key for %s',
     'id, resource_id',
     'users join idempotency_keys on user_id = id where deleted_at is not null',
@@ -299,5 +357,6 @@ export const CHECKS: readonly Check[] = [
   ...LOADS,
   ...PARTIES,
   ...NOTIFICATIONS,
+  ...MODERATION,
   ...DELETION,
 ];

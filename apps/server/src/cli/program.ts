@@ -11,9 +11,21 @@ import {
 } from './data-commands';
 import { demo } from './demo';
 import { checkCommand, resetPasswordCommand } from './market-commands';
+import {
+  type AllOption,
+  closeOfferCommand,
+  findCommand,
+  MOST_LISTED,
+  reinstateCommand,
+  releaseCommand,
+  reportsCommand,
+  suspendCommand,
+} from './moderation-commands';
 import { serve } from './serve';
 
 const REPLACE = ['--replace', 'if the database has data, back that up and replace it'] as const;
+const ALL = ['--all', `list more than the newest ${MOST_LISTED}`] as const;
+const ACCOUNT = ['<account>', 'its id, or the phone number or e-mail address that it signs in with'] as const;
 
 const SETTINGS_HELP = `
 Settings, read from the environment:
@@ -25,6 +37,8 @@ Settings, read from the environment:
   MIN_APP_VERSION        older apps are told to update
   ANDROID_CERT_SHA256, APPLE_TEAM_ID
                          the installed apps that may open this server's links
+  OPEN_OFFERS_PER_FARMER, PENDING_ORDERS_PER_BUYER, ORDERS_PER_HOUR
+                         each account's limits (30, 30, 60); 0 lifts one
   TOKEN_SECRET, ACCESS_TOKEN_SECONDS, RATE_LIMIT_PER_MINUTE, LOG_LEVEL`;
 
 export function createProgram(env: NodeJS.ProcessEnv): Command {
@@ -66,7 +80,38 @@ export function createProgram(env: NodeJS.ProcessEnv): Command {
   program
     .command('reset-password')
     .description('give an account a random password, and sign it out everywhere')
-    .argument('<identifier>', 'the phone number or e-mail address that it signs in with')
+    .argument(...ACCOUNT)
     .action((identifier: string) => resetPasswordCommand(config(), identifier));
+  program
+    .command('find')
+    .description('list the accounts that match, with their open offers')
+    .argument('<text...>', "part of a name or of an offer's words, a phone, an e-mail, an id or a link")
+    .option(...ALL)
+    .action((words: string[], options: AllOption) => findCommand(config(), words.join(' '), options));
+  program
+    .command('reports')
+    .description('list what users have reported, newest first')
+    .option(...ALL)
+    .action((options: AllOption) => reportsCommand(config(), options));
+  program
+    .command('close-offer')
+    .description('close an offer for good, and reject its pending orders')
+    .argument('<id>', "the offer's id or link")
+    .action((id: string) => closeOfferCommand(config(), id));
+  program
+    .command('suspend')
+    .description('shut an account out, pause its offers and settle its pending orders')
+    .argument(...ACCOUNT)
+    .action((account: string) => suspendCommand(config(), account));
+  program
+    .command('reinstate')
+    .description('let a suspended account sign in again')
+    .argument(...ACCOUNT)
+    .action((account: string) => reinstateCommand(config(), account));
+  program
+    .command('release')
+    .description("suspend the account that took someone else's number, and free the number")
+    .argument('<identifier>', 'the phone number or e-mail address that it signs in with')
+    .action((identifier: string) => releaseCommand(config(), identifier));
   return program;
 }

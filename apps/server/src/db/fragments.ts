@@ -2,7 +2,7 @@
 import { DEFAULT_PAGE_SIZE, LIMITS, type Role } from '@poultry-market/domain';
 import { and, desc, eq, getTableColumns, type SQL, sql, type SQLWrapper, type Subquery } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { NOW, type offers, type orders, users } from './schema';
+import { blocks, NOW, type offers, type orders, users } from './schema';
 import { db, type Slots } from './statement';
 
 export const COUNT = sql<number>`count(*)::int`;
@@ -29,6 +29,29 @@ export function ago(interval: string): SQL {
   return sql`${NOW} - ${interval}::interval`;
 }
 
+/**
+ * Stamped by a clock that has since been set back, so it must keep nobody waiting.
+ * The margin is for a statement that began before the one whose row it reads.
+ */
+export function isMisdated(time: SQLWrapper): SQL {
+  return sql`(${time} > ${NOW} + interval '1 minute')`;
+}
+
+export function isInLast(interval: string, time: SQLWrapper): SQL {
+  return sql`(${time} > ${ago(interval)} and not ${isMisdated(time)})`;
+}
+
+/** The seconds until `time` is as old as `interval`. */
+export function secondsLeftOf(interval: string, time: SQLWrapper): SQL<number> {
+  return sql<number>`ceil(extract(epoch from ${time} - (${ago(interval)})))::int`;
+}
+
+/** By either of them. */
+export function isBlocked(buyerId: SQLWrapper, farmerId: SQLWrapper): SQL<boolean> {
+  const between = and(eq(blocks.buyerId, buyerId), eq(blocks.farmerId, farmerId));
+  return sql<boolean>`exists (select from ${blocks} where ${between})`;
+}
+
 /** A subquery that yields one value. */
 export function scalar<Value>(subquery: SQLWrapper): SQL<Value> {
   return sql<Value>`(${subquery.getSQL()})`;
@@ -47,7 +70,7 @@ export function insertEach<Table extends PgTable>(
 }
 
 /** Deletes a bounded number of rows and passes over locked ones, so it never waits and cannot deadlock. */
-export function deleteSome(table: PgTable, where: SQL, most: SQLWrapper): SQL {
+export function deleteSome(table: PgTable, where: SQL, most: SQLWrapper | number): SQL {
   return sql`delete from ${table} where ctid = any(array(
     select ctid from ${table} where ${where} limit ${most} for update skip locked))`;
 }

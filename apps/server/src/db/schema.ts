@@ -9,6 +9,7 @@ import {
   type Range,
   REGION_CODES,
   REJECT_CODES,
+  REPORT_REASONS,
   ROLES,
   SCALE_TYPES,
   WEIGHT_CLASS_RANGES,
@@ -89,6 +90,7 @@ export const users = pgTable(
     phone: text('phone'),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
     deletedAt: timestamp('deleted_at', INSTANT),
+    suspendedAt: timestamp('suspended_at', INSTANT),
   },
   (t) => [
     // Being partial, it is no key to PostgreSQL, so erasing an identifier waits for no foreign-key lock.
@@ -121,12 +123,38 @@ export const sessions = pgTable(
   (t) => [index('sessions_of_user').on(t.userId)],
 );
 
-export const passwordAttempts = pgTable('password_attempts', {
-  /** A hash of the identifier tried, which may have no account. */
+export const passwordAttempts = pgTable(
+  'password_attempts',
+  {
+    /** A hash of the identifier tried, which may have no account. */
+    subject: text('subject').notNull(),
+    attempts: integer('attempts').notNull(),
+    lastAt: timestamp('last_at', INSTANT).notNull().default(NOW),
+    /** A hash of the address or the known device that tried it. */
+    source: text('source').notNull().default(''),
+  },
+  (t) => [primaryKey({ columns: [t.subject, t.source] })],
+);
+
+/** When wrong passwords from unknown devices were checked for a subject in the last hour, at any address. */
+export const passwordChecks = pgTable('password_checks', {
   subject: text('subject').primaryKey(),
-  attempts: integer('attempts').notNull(),
-  lastAt: timestamp('last_at', INSTANT).notNull().default(NOW),
+  times: timestamp('times', INSTANT).array().notNull(),
 });
+
+/** The installations that have signed in to an account. */
+export const knownDevices = pgTable(
+  'known_devices',
+  {
+    /** A hash of the user's id with the device's, so that two accounts on one phone cannot be linked. */
+    device: text('device').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id),
+    seenAt: timestamp('seen_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [index('known_devices_of_user').on(t.userId)],
+);
 
 export const deviceTokens = pgTable(
   'device_tokens',
@@ -138,9 +166,12 @@ export const deviceTokens = pgTable(
     token: text('token').notNull().unique(),
     platform: text('platform', { enum: PLATFORMS }).notNull(),
     updatedAt: timestamp('updated_at', INSTANT).notNull().default(NOW),
+    sessionId: uuid('session_id')
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
   },
   (t) => [
-    index('device_tokens_of_user').on(t.userId),
+    index('device_tokens_of_session').on(t.sessionId),
     check('device_tokens_platform', oneOf(t.platform, PLATFORMS)),
   ],
 );
@@ -174,7 +205,7 @@ export const offers = pgTable(
     // Lists read their indexes backwards, so cheapest first is by the negated price.
     const cheapness = sql`(-${t.pricePerKgMad})`;
     // Browse tests these within the index. What an acceptance writes is in none, so that it rewrites no index.
-    const filters = [t.availableFrom, t.totalKg, t.avgWeightKg, t.scaleType] as const;
+    const filters = [t.availableFrom, t.totalKg, t.avgWeightKg, t.scaleType, t.farmerId] as const;
     return [
       unique('offers_id_farmer').on(t.id, t.farmerId),
       index('offers_of_farmer').on(t.farmerId, t.status, t.createdAt, t.id),
@@ -317,6 +348,9 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(t.userId, t.orderId)
       .where(sql`not ${t.read}`),
+    index('notifications_read')
+      .on(t.createdAt)
+      .where(sql`${t.read}`),
     check('notifications_type', oneOf(t.type, NOTIFICATION_TYPES)),
   ],
 );
@@ -352,6 +386,56 @@ export const idempotencyKeys = pgTable(
   },
   (t) => [primaryKey({ columns: [t.userId, t.key] })],
 );
+
+/** Keyed by the pair, so that one probe finds a block by either of them. */
+export const blocks = pgTable(
+  'blocks',
+  {
+    buyerId: uuid('buyer_id')
+      .notNull()
+      .references(() => users.id),
+    farmerId: uuid('farmer_id')
+      .notNull()
+      .references(() => users.id),
+    blockerId: uuid('blocker_id').notNull(),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [
+    primaryKey({ columns: [t.buyerId, t.farmerId, t.blockerId] }),
+    index('blocks_of_blocker').on(t.blockerId, t.createdAt),
+    check('blocks_by_a_party', sql`${t.blockerId} in (${t.buyerId}, ${t.farmerId})`),
+  ],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    reporterId: uuid('reporter_id')
+      .notNull()
+      .references(() => users.id),
+    /** An offer or an order. */
+    subjectId: uuid('subject_id').notNull(),
+    reportedId: uuid('reported_id')
+      .notNull()
+      .references(() => users.id),
+    reason: text('reason', { enum: REPORT_REASONS }).notNull(),
+    note: text('note'),
+    createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
+  },
+  (t) => [
+    index('reports_of_reporter').on(t.reporterId, t.createdAt),
+    index('reports_of_reported').on(t.reportedId),
+    check('reports_reason', oneOf(t.reason, REPORT_REASONS)),
+    check('reports_note_length', lengthWithin(t.note, LIMITS.freeText)),
+  ],
+);
+
+/** One row, by which upkeep notices a clock that has leapt ahead. */
+export const calendar = pgTable('calendar', {
+  id: boolean('id').primaryKey().default(true),
+  believedOn: date('believed_on').notNull(),
+  doubtedSince: date('doubted_since'),
+});
 
 /** What every server on this database must agree on. */
 export const secrets = pgTable('secrets', {

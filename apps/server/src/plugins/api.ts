@@ -1,4 +1,5 @@
 import fastifyCompress from '@fastify/compress';
+import type { MarketLimits } from '@poultry-market/domain';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { createStore } from '../db/store';
@@ -6,6 +7,7 @@ import { accountRoutes } from '../modules/accounts/routes';
 import { sessionRoutes } from '../modules/accounts/session-routes';
 import { createSessions } from '../modules/accounts/sessions';
 import { createTokens, storedTokenSecret } from '../modules/accounts/tokens';
+import { blockRoutes } from '../modules/blocks/routes';
 import { changeRoutes } from '../modules/changes/routes';
 import { createAnnouncer } from '../modules/events/announcer';
 import { CHANNEL } from '../modules/events/queries';
@@ -16,6 +18,8 @@ import { offerRoutes } from '../modules/offers/routes';
 import { pauseForgottenOffers } from '../modules/offers/service';
 import { orderRoutes } from '../modules/orders/routes';
 import { profileRoutes } from '../modules/profiles/routes';
+import { reportRoutes } from '../modules/reports/routes';
+import { isClockBelieved } from '../modules/system/calendar-queries';
 import { systemRoutes } from '../modules/system/routes';
 import { clearExpired } from '../modules/system/service';
 import { version } from '../paths';
@@ -33,6 +37,7 @@ export interface ApiSettings {
   readonly tokenSecret?: string;
   readonly accessTokenSeconds: number;
   readonly rateLimitPerMinute: number;
+  readonly limits: MarketLimits;
   readonly supportContact: string | null;
   /** Unset, apps of every version are served. */
   readonly minAppVersion?: string;
@@ -57,12 +62,16 @@ export async function api(
   app.addHook('preClose', async () => streams.endAll());
 
   const keepUp = async (): Promise<void> => {
+    if (!(await isClockBelieved(store)))
+      return app.log.warn(
+        'The date has leapt ahead, so nothing is cleared or paused for now. Check the clock.',
+      );
     await clearExpired(store).catch(warn('Could not clear expired rows'));
     await pauseForgottenOffers(market);
   };
-  const pausingFailed = warn('Could not pause forgotten offers');
-  await keepUp().catch(pausingFailed);
-  const stopUpkeep = repeat(keepUp, UPKEEP_INTERVAL_MS, pausingFailed);
+  const upkeepFailed = warn('Could not finish the upkeep');
+  await keepUp().catch(upkeepFailed);
+  const stopUpkeep = repeat(keepUp, UPKEEP_INTERVAL_MS, upkeepFailed);
   app.addHook('onClose', async () => {
     await stopUpkeep();
     await announcer.drain();
@@ -86,8 +95,10 @@ export async function api(
   await app.register(sessionRoutes, { sessions });
   await app.register(accountRoutes, { market });
   await app.register(profileRoutes, { market });
-  await app.register(offerRoutes, { market });
-  await app.register(orderRoutes, { market });
+  await app.register(offerRoutes, { market, limits: settings.limits });
+  await app.register(orderRoutes, { market, limits: settings.limits });
+  await app.register(blockRoutes, { market });
+  await app.register(reportRoutes, { store });
   await app.register(notificationRoutes, { market });
   await app.register(changeRoutes, { store });
   await app.register(eventRoutes, { streams });

@@ -30,7 +30,8 @@ function asApiError(error: FastifyError): ApiError {
 
 function bodyOf({ code, message, details }: ApiError): ErrorBody {
   const faults = Object.entries(details.fields ?? {});
-  if (faults.length === 0) return { code, message, accountDeleted: details.accountDeleted };
+  if (faults.length === 0)
+    return { code, message, accountDeleted: details.accountDeleted, limit: details.limit };
   return {
     code,
     message,

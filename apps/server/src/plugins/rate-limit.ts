@@ -4,6 +4,10 @@ import fastifyPlugin from 'fastify-plugin';
 import { ApiError } from '../modules/api-error';
 
 declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Counted apart from an address's other calls, since a carrier puts many people behind one. */
+    signsIn?: boolean;
+  }
   interface FastifyInstance {
     /** Counts the call, once, against the user, or against its address when there is none. Throws when over the limit. */
     countCall(request: FastifyRequest, userId: string | undefined): Promise<void>;
@@ -20,14 +24,16 @@ export const rateLimit = fastifyPlugin<{ perMinute: number }>(async (app, { perM
   await app.register(fastifyRateLimit, { global: false });
   app.decorateRequest('countedUser', null);
   const window = { max: perMinute, timeWindow: 60_000, cache: REMEMBERED_CALLERS };
-  // Two stores, so that a flood of addresses cannot push the users out.
+  // Separate stores, so that a flood of addresses cannot push the users out.
   const byAddress = app.createRateLimit(window);
+  const signInsByAddress = app.createRateLimit(window);
   const byUser = app.createRateLimit({ ...window, keyGenerator: (request) => request.countedUser ?? '' });
 
   app.decorate('countCall', async (request: FastifyRequest, userId: string | undefined) => {
     if (request.countedUser !== null) return;
     request.countedUser = userId ?? '';
-    const count = await (userId === undefined ? byAddress : byUser)(request);
+    const anonymous = request.routeOptions.config.signsIn ? signInsByAddress : byAddress;
+    const count = await (userId === undefined ? anonymous : byUser)(request);
     if (!count.isAllowed && count.isExceeded) {
       throw new ApiError('rate_limited', { retryAfterSeconds: Math.max(1, count.ttlInSeconds) });
     }

@@ -101,12 +101,9 @@ onBothDatabases((server) => {
         [15, 900],
         [5000, 900],
       ] as const) {
-        // Dated ahead, so that the wait cannot run out however slowly this test runs.
-        await sql(
-          "update password_attempts set attempts = $1, last_at = now() + interval '1000 s'",
-          attempts,
-        );
-        const wait = Number((await server.anyone.login(identifier)).headers['retry-after']) - 1000;
+        // Dated ahead, so that the wait does not run out while this test runs.
+        await sql("update password_attempts set attempts = $1, last_at = now() + interval '55 s'", attempts);
+        const wait = Number((await server.anyone.login(identifier)).headers['retry-after']) - 55;
         expect(wait).toBeLessThanOrEqual(seconds);
         expect(wait).toBeGreaterThan(seconds / 2);
       }

@@ -37,7 +37,7 @@ onBothDatabases((server) => {
     const keyed = Object.entries(paths).flatMap(([path, methods]) =>
       Object.entries(methods!)
         .filter(([, operation]) => JSON.stringify(operation).includes('"idempotency-key"'))
-        .map(([method]) => `${method.toUpperCase()} ${path.replace('{id}', ':id')}`),
+        .map(([method]) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/, ':$1')}`),
     );
     expect(keyed.sort()).toEqual([...KEYED_WRITES.map(({ name }) => name), 'POST /auth/register'].sort());
   });

@@ -63,12 +63,13 @@ it.each(ROUTES)('$name lets in $openTo', async (route) => {
 });
 
 it('lists nothing of one trader to another', async () => {
-  const { pending } = await setScene(server);
+  const { pending, ...scene } = await setScene(server);
+  await ok(scene.farmer.block(scene.wholesaler));
   const [farmer, wholesaler] = [await server.farmer(), await server.wholesaler()];
 
   expect(await farmer.all('/me/offers')).toEqual([]);
   for (const stranger of [farmer, wholesaler]) {
-    for (const path of ['/orders', `/orders?offerId=${pending.offerId}`, '/notifications']) {
+    for (const path of ['/orders', `/orders?offerId=${pending.offerId}`, '/notifications', '/me/blocks']) {
       expect(await stranger.all(path), path).toEqual([]);
     }
     const mine = { orders: [], offers: [], parties: [{ id: stranger.id }], notifications: [] };

@@ -15,6 +15,10 @@ const KINDS = {
   'PUT /me': 'account',
   'PATCH /me': 'account',
   'PUT /me/password': 'account',
+  'PUT /me/identifier': 'account',
+  'PUT /me/blocks/:userId': 'account',
+  'DELETE /me/blocks/:userId': 'account',
+  'POST /reports': 'account',
   'DELETE /me': 'account',
   'POST /notifications/read': 'account',
 };

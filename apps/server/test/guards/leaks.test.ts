@@ -1,10 +1,12 @@
 import { ORDER_STATUSES, type Session } from '@poultry-market/domain';
 import { expect, it } from 'vitest';
+import { digest } from '../../src/modules/digest';
 import { contentsOf } from '../operations/contents';
 import { newPhone, ok, orderIn, overHttp, PASSWORD, signUp, Trader, withKey } from '../support/traders';
 import { callRoute } from './call-route';
 import { ROUTES, setScene, sharedServer } from './routes';
 
+const DEVICE_ID = 'the-phone-of-the-leaver';
 const log: string[] = [];
 const server = sharedServer({ logLevel: 'trace', logStream: { write: (line) => void log.push(line) } });
 
@@ -40,6 +42,8 @@ it.each(ORDER_STATUSES)(
     const starts = await Promise.all(everyone.map((trader) => trader.changes()));
     const order = await orderIn(status, farmer, buyer);
     await rival.order({ id: order.offerId }, 10);
+    await ok(neighbour.block(buyer));
+    await ok(rival.block(neighbour));
     // A new phone puts each of them among the changes of those they trade with.
     for (const trader of everyone) await trader.onboard(trader.me.role!);
     const isDeal = status === 'accepted' || status === 'completed';
@@ -98,10 +102,13 @@ it.each(['farmer', 'wholesaler'] as const)(
       const order = await ok(
         buyer.tryOrder(offer, 3000, { message: textOf(buyer) }, withKey(`${textOf(buyer)} ${action}`)),
       );
+      await ok(leaver.report({ orderId: order.id, note: mark }));
       const reason = action === 'reject' ? { reason: textOf(farmer) } : undefined;
       if (action) await ok((action === 'cancel' ? buyer : farmer).act(order, action, reason));
     }
     await ok(leaver.send('PUT', '/me/device-token', { token: mark, platform: 'web' }));
+    await ok(leaver.block(leaver === farmer ? buyer : farmer));
+    await ok(leaver.login(leaver.me.identifier, PASSWORD, DEVICE_ID));
     await ok(leaver.settle(`${mark}, and given up`));
     const guesses = async () => (await contentsOf(server.database)).password_attempts;
     const guessesBefore = await guesses();
@@ -109,12 +116,18 @@ it.each(['farmer', 'wholesaler'] as const)(
     await leaver.send('PUT', '/me/password', { currentPassword: 'not the password', newPassword: PASSWORD });
     const personal = [mark, phoneOf(leaver), leaver.me.identifier];
     const stored = async () => JSON.stringify(await contentsOf(server.database));
-    expect(foundIn(await stored(), [...personal, PASSWORD, leaver.session.refreshToken])).toEqual(personal);
+    expect(foundIn(await stored(), [...personal, PASSWORD, DEVICE_ID, leaver.session.refreshToken])).toEqual(
+      personal,
+    );
     expect(await guesses()).not.toEqual(guessesBefore);
 
     await ok(leaver.send('DELETE', '/me', {}, withKey(`${mark} on leaving`)));
     expect(foundIn(await stored(), [...personal, 'kept'])).toEqual(['kept']);
     expect(await guesses()).toEqual(guessesBefore);
+    const { blocks, known_devices, password_checks } = await contentsOf(server.database);
+    expect(
+      foundIn([blocks, known_devices, password_checks].join(), [leaver.id, digest(leaver.me.identifier)]),
+    ).toEqual([]);
   },
 );
 
@@ -149,13 +162,14 @@ it('logs no phone, identifier, password or token, even when the database refuses
   await server.database.pool.query('alter table users add constraint refuses_all check (false) not valid');
   const failures = await Promise.all([
     farmer.register(phone),
+    farmer.send('PUT', '/me/identifier', { identifier: phone, currentPassword: PASSWORD }),
     farmer.send('PUT', '/me', { displayName: 'New', region: 'MA-01', phone }),
-    farmer.send('PUT', '/me/password', { currentPassword: PASSWORD, newPassword: PASSWORD }),
+    farmer.send('PUT', '/me/password', { currentPassword: PASSWORD, newPassword: `${PASSWORD} again` }),
   ]).finally(() => server.database.pool.query('alter table users drop constraint refuses_all'));
 
   expect(failures.map(({ body }) => body)).toEqual(
-    Array(3).fill({ code: 'internal', message: 'Something went wrong on the server' }),
+    Array(4).fill({ code: 'internal', message: 'Something went wrong on the server' }),
   );
-  expect(log.filter((line) => JSON.parse(line).err?.message.includes('refuses_all'))).toHaveLength(3);
+  expect(log.filter((line) => JSON.parse(line).err?.message.includes('refuses_all'))).toHaveLength(4);
   expect(foundIn(log.join(''), [phoneOf(farmer), ...secretsOf(farmer)])).toEqual([]);
 });

@@ -78,6 +78,17 @@ describe('calls per minute', () => {
     expect(await answerOf(new Client(from('192.0.2.2')).get('/info'))).toBe('200');
   });
 
+  it('leave sign-up and sign-in open whatever else an address has used up', async () => {
+    const { from } = await withSettings(twoAMinute);
+    const anyone = new Client(from(CARRIER));
+    for (const path of ['/info', '/openapi.json', '/nothing', '/me'])
+      expect((await answersTo(3, () => anyone.get(path))).at(-1)).toBe(LIMITED);
+
+    const identifier = newEmail();
+    expect(await answerOf(anyone.register(identifier))).toBe('201');
+    expect(await answersTo(2, () => anyone.login(identifier))).toEqual(['200', LIMITED]);
+  });
+
   it.each<[string, (transport: Transport, index: number) => Promise<Reply>]>([
     [
       'a different false token each',

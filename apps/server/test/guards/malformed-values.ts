@@ -140,6 +140,8 @@ export const MALFORMED: Record<string, Values> = {
   ),
   sellsOut: fc.oneof(nonsense, numbers, fc.constantFrom('false', null, [false], {})),
   offerId: fc.oneof(structures, numbers),
+  orderId: fc.oneof(structures, numbers),
+  deviceId: fc.oneof(text(128), fc.constantFrom('', 'short', null)),
   cursor,
   ...Object.fromEntries(
     ['role', 'region', 'platform', 'scaleType', 'scale', 'sort', 'status', 'reasonCode'].map((field) => [

@@ -21,7 +21,7 @@ afterEach(async () => expect(await contentsOf(server.database)).toEqual(untouche
 
 /** Any text will do for these: an id that matches nothing, or a cursor that counts as none. Each is tried below. */
 const isAnyText = (route: Route, field: string) =>
-  route.name !== 'POST /orders' && ['offerId', 'orderId', 'since'].includes(field);
+  !['POST /orders', 'POST /reports'].includes(route.name) && ['offerId', 'orderId', 'since'].includes(field);
 const notText = fc.constantFrom<unknown>(1, true, null, {}, ['a', 'b']);
 
 function malformedIn(route: Route, field: string) {
@@ -52,7 +52,7 @@ function alwaysRefused<Value>(
 it('has a sample value for every field and parameter that a route declares', async () => {
   const { paths } = await server.anyone.read<OpenAPIV3_1.Document>('/openapi.json');
   for (const route of ROUTES) {
-    const path = route.pathOf({ id: '{id}', key: '{key}' });
+    const path = route.name.split(' ')[1]!.replace(/:(\w+)/, '{$1}');
     const { parameters = [], requestBody } = Reflect.get(paths![path]!, route.method.toLowerCase());
     const inQuery = (parameters as OpenAPIV3_1.ParameterObject[]).filter(
       (parameter) => parameter.in === 'query',
@@ -71,7 +71,7 @@ it.each(TAKING_INPUT)('$name refuses whatever is malformed, and changes nothing'
   const { id, body, query } = sample;
   const INVALID = '400 invalid_input';
   // These check the current password first, and each check costs a hash.
-  const numRuns = route.name === 'PUT /me/password' ? Math.ceil(RUNS / 4) : RUNS;
+  const numRuns = body?.currentPassword ? Math.ceil(RUNS / 4) : RUNS;
   const withBody = (fields: object) => caller.send(method, pathOf(sample), { ...body, ...fields });
   const withQuery = (fields: object) =>
     caller.send(method, pathOf({ ...sample, query: { ...query, ...fields } }), body);
@@ -123,6 +123,13 @@ it('takes a malformed offer id for one that does not exist', async () => {
     { seed: 400, numRuns: RUNS },
   );
 });
+
+it.each(['offerId', 'orderId'])(
+  'takes a report of a malformed %s for one of something absent',
+  async (field) => {
+    await alwaysRefused(malformedId, (id) => scene.wholesaler.report({ [field]: id }), '404 not_found');
+  },
+);
 
 it('marks nothing as read for a malformed order id', async () => {
   const isHarmless = fc.asyncProperty(malformedId, async (orderId) => {

@@ -57,12 +57,21 @@ const paged =
   (query: Fields = {}) =>
   () => ({ query: { limit: 5, cursor: undefined, ...query } });
 
+const otherTrader = (scene: Scene, role: Role) => ({
+  id: scene[role === 'farmer' ? 'wholesaler' : 'farmer'].id,
+});
+const deviceId = 'one-installation-of-the-app';
+
 const ROWS: Row[] = [
-  ['POST /auth/register', 'anyone', () => ({ body: { identifier: newEmail(), password: PASSWORD } })],
+  [
+    'POST /auth/register',
+    'anyone',
+    () => ({ body: { identifier: newEmail(), password: PASSWORD, deviceId } }),
+  ],
   [
     'POST /auth/login',
     'anyone',
-    ({ farmer }) => ({ body: { identifier: farmer.me.identifier, password: PASSWORD } }),
+    ({ farmer }) => ({ body: { identifier: farmer.me.identifier, password: PASSWORD, deviceId } }),
   ],
   ['POST /auth/refresh', 'anyone', ({ farmer }) => ({ body: { refreshToken: farmer.session.refreshToken } })],
   ['GET /health', 'anyone'],
@@ -85,6 +94,11 @@ const ROWS: Row[] = [
     'PUT /me/password',
     'signed in',
     () => ({ body: { currentPassword: PASSWORD, newPassword: 'four hens now' } }),
+  ],
+  [
+    'PUT /me/identifier',
+    'signed in',
+    () => ({ body: { identifier: newEmail(), currentPassword: PASSWORD } }),
   ],
   ['PUT /me/device-token', 'signed in', () => ({ body: { token: 'a device', platform: 'android' } })],
   ['DELETE /me', 'signed in'],
@@ -160,6 +174,14 @@ const ROWS: Row[] = [
   ['GET /notifications', 'either role', paged()],
   ['POST /notifications/:id/read', 'either role', ({ noticeOf }, role) => ({ id: noticeOf[role].id })],
   ['POST /notifications/read', 'either role', ({ accepted }) => ({ body: { orderId: accepted.id } })],
+  ['GET /me/blocks', 'either role', paged()],
+  ['PUT /me/blocks/:userId', 'either role', otherTrader],
+  ['DELETE /me/blocks/:userId', 'either role', otherTrader],
+  [
+    'POST /reports',
+    'either role',
+    ({ accepted }) => ({ body: { offerId: undefined, orderId: accepted.id, reason: 'abuse', note: 'Rude' } }),
+  ],
   ['GET /events', 'either role'],
 ];
 
@@ -179,7 +201,7 @@ export const ROUTES = ROWS.map(([name, openTo, sample = (): Sample => ({})]) => 
         [value ?? []].flat().map((each): [string, string] => [field, String(each)]),
       );
       return (
-        pattern.replace(':id', () => id).replace(':key', () => key) +
+        pattern.replace(/:id|:userId/, () => id).replace(':key', () => key) +
         (pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '')
       );
     },

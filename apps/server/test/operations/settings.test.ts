@@ -11,6 +11,7 @@ it('has safe defaults, and takes an empty value as unset', () => {
     dataDir: expect.stringMatching(/^\/.+poultry-market$/),
     accessTokenSeconds: 900,
     rateLimitPerMinute: 600,
+    limits: { openOffers: 30, pendingOrders: 30, ordersPerHour: 60 },
     trustProxy: false,
     supportContact: null,
     logLevel: 'info',
@@ -19,6 +20,9 @@ it('has safe defaults, and takes an empty value as unset', () => {
 
 it.each([
   ['PORT', '65535', { port: 65_535 }],
+  ['OPEN_OFFERS_PER_FARMER', '0', { limits: { openOffers: 0 } }],
+  ['PENDING_ORDERS_PER_BUYER', '5', { limits: { pendingOrders: 5 } }],
+  ['ORDERS_PER_HOUR', '200', { limits: { ordersPerHour: 200 } }],
   ['HOST', '::', { host: '::' }],
   ['HOST', 'localhost', { host: 'localhost' }],
   ['DATA_DIR', 'data', { dataDir: path.resolve('data') }],
@@ -41,6 +45,7 @@ it.each([
   ['RATE_LIMIT_PER_MINUTE', '0.5'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '0.0.0.0/0'],
+  ['ORDERS_PER_HOUR', 'off'],
   ['LOG_LEVEL', 'loud'],
 ])('refuses %s=%s in one line that names the setting and not its value', (name, value) => {
   const reading = () => readConfig({ [name]: value });

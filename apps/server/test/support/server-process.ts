@@ -39,12 +39,19 @@ export async function runCommand(args: string[], env: Env = {}) {
   return (await spawnCommand(args, env)).ended;
 }
 
+const NO_LIMITS = {
+  RATE_LIMIT_PER_MINUTE: '10000000',
+  OPEN_OFFERS_PER_FARMER: '0',
+  PENDING_ORDERS_PER_BUYER: '0',
+  ORDERS_PER_HOUR: '0',
+};
+
 /**
  * A real server on a free port. `url` is its origin, without /api. It has a new embedded database
  * unless `env` names a DATA_DIR or a DATABASE_URL.
  */
 export async function startServer(env: Env = {}, args = ['serve']) {
-  const { child, printed, ended } = await spawnCommand(args, { RATE_LIMIT_PER_MINUTE: '10000000', ...env });
+  const { child, printed, ended } = await spawnCommand(args, { ...NO_LIMITS, ...env });
   const [, url] = await waitForOutput(child, /is ready at (http\S+)\n/);
   const end = (signal: NodeJS.Signals) => {
     child.kill(signal);

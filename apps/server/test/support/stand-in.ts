@@ -1,6 +1,6 @@
-// The server for tests: the real routes, with nothing switched off, on a database of their own.
+// The server for tests: the real routes, with only the limits lifted, on a database of their own.
 import { randomUUID } from 'node:crypto';
-import type { Me, Role } from '@poultry-market/domain';
+import { type Me, NO_MARKET_LIMITS, type Role } from '@poultry-market/domain';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { createSigner } from 'fast-jwt';
 import { type AppSettings, buildApp } from '../../src/app';
@@ -18,6 +18,7 @@ export const TEST_SETTINGS: AppSettings = {
   tokenSecret: TEST_SECRET,
   accessTokenSeconds: 900,
   rateLimitPerMinute: 1_000_000,
+  limits: NO_MARKET_LIMITS,
   trustProxy: false,
   supportContact: null,
   logLevel: 'error',

@@ -39,9 +39,10 @@ export interface Reply<Body = unknown> {
   answer: string;
 }
 
-export function overInject(app: FastifyInstance): Transport {
+/** The address is only a label on the injected request. */
+export function overInject(app: FastifyInstance, remoteAddress?: string): Transport {
   return async (method, path, headers, payload) => {
-    const response = await app.inject({ method, url: `/api${path}`, headers, payload });
+    const response = await app.inject({ method, url: `/api${path}`, headers, payload, remoteAddress });
     return { status: response.statusCode, headers: response.headers, text: response.body };
   };
 }
@@ -136,8 +137,8 @@ export class Client {
     return this.send<Session>('POST', '/auth/register', { identifier, password });
   }
 
-  login(identifier: unknown, password: unknown = PASSWORD) {
-    return this.send<Session>('POST', '/auth/login', { identifier, password });
+  login(identifier: unknown, password: unknown = PASSWORD, deviceId?: string) {
+    return this.send<Session>('POST', '/auth/login', { identifier, password, deviceId });
   }
 
   refresh(refreshToken: unknown) {
@@ -206,6 +207,18 @@ export class Trader extends Client {
 
   confirm(offer: { id: string }, headers?: Headers) {
     return this.send<Offer>('POST', `/offers/${offer.id}/confirm`, undefined, headers);
+  }
+
+  block(other: { id: string }) {
+    return this.send('PUT', `/me/blocks/${other.id}`);
+  }
+
+  unblock(other: { id: string }) {
+    return this.send('DELETE', `/me/blocks/${other.id}`);
+  }
+
+  report(fields: Fields) {
+    return this.send('POST', '/reports', { reason: 'fake', ...fields });
   }
 
   readOffer(offer: { id: string }) {

@@ -46,12 +46,13 @@ export function lengthBounds({ min, max }: Range): { minLength: number; maxLengt
   return { minLength: min, maxLength: max };
 }
 
+/** Outer spaces do not count towards the length. */
 export function storableText(length: Range, wrongLength: FieldProblem, tooLong = wrongLength): z.ZodString {
   return z
     .string(problem('required'))
     .refine((text) => !UNSTORABLE.test(text), problem('text_invalid'))
-    .refine((text) => Array.from(text).length >= length.min, problem(wrongLength))
-    .refine((text) => Array.from(text).length <= length.max, problem(tooLong));
+    .refine((text) => Array.from(text.trim()).length >= length.min, problem(wrongLength))
+    .refine((text) => Array.from(text.trim()).length <= length.max, problem(tooLong));
 }
 
 export function trimmedText(length: Range, wrongLength: FieldProblem): z.ZodType<string, string> {

@@ -19,6 +19,7 @@ import {
   rejectBody,
   type RejectInput,
 } from './orders';
+import { type NewReport, reportBody } from './reports';
 import type { Offer } from './shapes';
 
 function valueOf<T>(reading: Reading<T>, context: z.RefinementCtx): T {
@@ -172,4 +173,9 @@ export const rejectForm: FormSchema<RejectInput> = z.object({
     .string()
     .transform((code): unknown => code || null)
     .pipe(rejectBody.shape.reasonCode),
+});
+
+export const reportForm: FormSchema<Pick<NewReport, 'reason' | 'note'>> = z.object({
+  reason: z.string().pipe(reportBody.shape.reason),
+  note: writtenText,
 });

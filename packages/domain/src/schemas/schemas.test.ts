@@ -94,7 +94,8 @@ describeFields('a sign-up', registerBody, { identifier: '0612345678', password: 
   ['identifier', 'hassan@', 'identifier_invalid'],
   ['identifier', 'hassan', 'identifier_invalid'],
   ['password', '🐔'.repeat(7), 'password_length'],
-  ['password', ' spaces ', ' spaces '],
+  ['password', ' spaces ', 'password_length'],
+  ['password', ' in a yard ', ' in a yard '],
 ]);
 
 describeFields('a sign-in', loginBody, { identifier: '0612345678' }, [

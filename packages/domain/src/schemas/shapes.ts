@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { REGION_CODES } from '../regions';
 import { REJECT_CODES } from '../rejections';
 import {
+  LIMIT_KINDS,
   NOTIFICATION_TYPES,
   OFFER_STATUSES,
   ORDER_EVENTS,
@@ -146,6 +147,11 @@ const nextCursor = z.string().nullable();
 export const offerPageShape = z.object({ items: z.array(offerShape), nextCursor });
 export const orderPageShape = z.object({ items: z.array(orderShape), nextCursor });
 export const inboxPageShape = z.object({ items: z.array(notificationShape), nextCursor, unread: z.int() });
+const blockedUserShape = partyShape
+  .pick({ id: true, displayName: true, region: true, deleted: true })
+  .extend({ blockedAt: instant });
+export const blockedPageShape = z.object({ items: z.array(blockedUserShape), nextCursor });
+export const receiptShape = z.object({ received: z.boolean() });
 const typicalPriceShape = z.object({
   region: region.nullable().describe('Null for the whole country'),
   priceMad: decimal.describe("The median of each farmer's own median"),
@@ -189,12 +195,17 @@ export const errorShape = z.object({
     .record(z.string(), z.string())
     .optional()
     .describe('Codes by which to translate those messages'),
+  limit: z
+    .object({ kind: z.enum(LIMIT_KINDS), max: z.int() })
+    .optional()
+    .describe("With too_many_open or rate_limited: which of an account's limits was reached"),
   accountDeleted: z.boolean().optional().describe("With unauthenticated: the access token's account is gone"),
 });
 
 export type Me = z.infer<typeof meShape>;
 export type Session = z.infer<typeof sessionShape>;
 export type Party = z.infer<typeof partyShape>;
+export type BlockedUser = z.infer<typeof blockedUserShape>;
 export type Offer = z.infer<typeof offerShape>;
 export type Order = z.infer<typeof orderShape>;
 export type Notification = z.infer<typeof notificationShape>;

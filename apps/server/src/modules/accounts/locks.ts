@@ -2,9 +2,9 @@
 // the acting user, then offers by id, then the request's key, then orders, then notifications.
 import type { Transaction } from '../../db/store';
 import { ApiError } from '../api-error';
-import { type Account, lockAccount, shareUser } from './queries';
+import { type Account, lockAccount, lockUser } from './queries';
 
-/** A user who is not found was deleted after this request was let in. */
+/** A user who is not found was deleted or suspended after this request was let in. */
 export function stillThere<Row>(user: Row | undefined): Row {
   if (user === undefined) throw new ApiError('unauthenticated');
   return user;
@@ -12,10 +12,16 @@ export function stillThere<Row>(user: Row | undefined): Row {
 
 /** Keeps the user from being deleted or changed until the transaction ends. */
 export async function holdUser(tx: Transaction, userId: string): Promise<void> {
-  stillThere(await shareUser(tx, { userId }));
+  stillThere(await lockUser({ strength: 'share' })(tx, { userId }));
 }
 
 /** Waits out, and then shuts out, every other transaction of this user. */
+export async function takeTurn(tx: Transaction, userId: string): Promise<void> {
+  stillThere(await lockUser({ strength: 'no key update' })(tx, { userId }));
+}
+
+/** As `takeTurn`, and reads the account. */
 export async function takeUser(tx: Transaction, userId: string): Promise<Account> {
-  return stillThere(await lockAccount(tx, { userId }));
+  const account = await lockAccount(tx, { userId });
+  return stillThere(account?.suspendedAt ? undefined : account);
 }

@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { identifierField, normaliseTyping } from '@poultry-market/domain';
+import { canonicalPassword, identifierField, normaliseTyping } from '@poultry-market/domain';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
 import type { Runner } from '../../db/store';
 import { ApiError } from '../api-error';
-import { digest } from '../digest';
-import { countAttempt, findWait, forgetAttempts } from './attempt-queries';
+import { countedGuess, type Guesser } from './guesses';
 
 /** The library's algorithm is Argon2id. */
 const ARGON2 = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -28,11 +27,6 @@ const EXAMPLE_PHONE = '+212612345678';
 /** Checked when an identifier has no account, so that the answer takes as long as for one that has. */
 let decoyHash: Promise<string> | undefined;
 
-/** Keyboards differ in how they compose the same letters. */
-function canonical(password: string): string {
-  return password.normalize('NFKC');
-}
-
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (hashing.pendingCount >= MOST_WAITING) throw new ApiError('rate_limited', { retryAfterSeconds: 5 });
   return hashing(work);
@@ -42,7 +36,7 @@ function isCommon(password: string): boolean {
   const plain = normaliseTyping(password);
   return (
     COMMON_PASSWORDS.has(plain) ||
-    REPEATED_PATTERN.test(canonical(password).toLowerCase()) ||
+    REPEATED_PATTERN.test(canonicalPassword(password).toLowerCase()) ||
     LOCAL_WORD.test(plain) ||
     DIGIT_RUNS.some((run) => run.includes(plain))
   );
@@ -57,32 +51,23 @@ export function refuseIfGuessable(password: string, field: string, own: (string 
 }
 
 export function hashPassword(password: string): Promise<string> {
-  return inTurn(() => hash(canonical(password), ARGON2));
+  return inTurn(() => hash(canonicalPassword(password), ARGON2));
 }
 
-/** Wrong guesses are counted against `guessedAt`, on every server alike, and a right one clears the count. */
+async function matches(password: string, passwordHash: string | undefined): Promise<boolean> {
+  const stored = passwordHash ?? (await (decoyHash ??= hash(randomBytes(32), ARGON2)));
+  // Release 0.1.0 hashed a password with its digits and outer spaces as they were typed.
+  for (const spelling of new Set([canonicalPassword(password), password.normalize('NFKC')])) {
+    if (await verify(stored, spelling)) return true;
+  }
+  return false;
+}
+
 export function isRightPassword(
   store: Runner,
-  guessedAt: string,
+  guesser: Guesser,
   password: string,
   passwordHash: string | undefined,
 ): Promise<boolean> {
-  const subject = digest(guessedAt);
-  return inTurn(async () => {
-    if (!(await countAttempt(store, { subject }))) {
-      const wait = await findWait(store, { subject });
-      throw new ApiError('rate_limited', { retryAfterSeconds: Math.max(1, wait?.secondsLeft ?? 0) });
-    }
-    const stored = passwordHash ?? (await (decoyHash ??= hash(randomBytes(32), ARGON2)));
-    const isRight = await verify(stored, canonical(password));
-    if (isRight) await forgetAttempts(store, { subject });
-    return isRight;
-  });
-}
-
-/** Guesses at sign-in count against the identifier, and those from inside a session against the user's id. */
-export function forgetGuesses(on: Runner, account: { id: string; identifier: string }): Promise<unknown> {
-  return Promise.all(
-    [account.identifier, account.id].map((key) => forgetAttempts(on, { subject: digest(key) })),
-  );
+  return inTurn(() => countedGuess(store, guesser, () => matches(password, passwordHash)));
 }

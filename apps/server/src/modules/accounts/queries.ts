@@ -1,8 +1,8 @@
-import type { DeviceTokenInput, ProfileInput } from '@poultry-market/domain';
+import type { ProfileInput } from '@poultry-market/domain';
 import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { isAmong } from '../../db/fragments';
-import { deviceTokens, NOW, secrets, users } from '../../db/schema';
-import { command, db, row, rows, type Slots } from '../../db/statement';
+import { NOW, secrets, users } from '../../db/schema';
+import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 
 interface OfUser {
   userId: string;
@@ -18,6 +18,7 @@ const account = {
   region: users.region,
   phone: users.phone,
   createdAt: users.createdAt,
+  suspendedAt: users.suspendedAt,
 };
 
 function isLiving(userId: SQL): SQL | undefined {
@@ -41,8 +42,14 @@ export const findDeletedUsers = rows((v: Slots<{ userIds: string[] }>) =>
     .where(and(isAmong(users.id, v.userIds), isNotNull(users.deletedAt))),
 );
 
-export const shareUser = row((v: Slots<OfUser>) =>
-  db.select({ id: users.id }).from(users).where(isLiving(v.userId)).for('share'),
+export const lockUser = variants(({ strength }: { strength: 'share' | 'no key update' }) =>
+  row((v: Slots<OfUser>) =>
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(isLiving(v.userId), isNull(users.suspendedAt)))
+      .for(strength),
+  ),
 );
 
 export const lockAccount = row((v: Slots<OfUser>) =>
@@ -67,25 +74,17 @@ export const savePassword = command((v: Slots<OfUser & { passwordHash: string }>
   db.update(users).set({ passwordHash: v.passwordHash }).where(eq(users.id, v.userId)),
 );
 
+export const IDENTIFIER_CONSTRAINT = 'users_identifier';
+
+export const saveIdentifier = command((v: Slots<OfUser & { identifier: string }>) =>
+  db.update(users).set({ identifier: v.identifier }).where(eq(users.id, v.userId)),
+);
+
 export const eraseUser = command((v: Slots<OfUser>) =>
   db
     .update(users)
     .set({ identifier: null, passwordHash: null, displayName: null, phone: null, deletedAt: NOW })
     .where(eq(users.id, v.userId)),
-);
-
-export const saveDeviceToken = command((v: Slots<OfUser & DeviceTokenInput>) =>
-  db
-    .insert(deviceTokens)
-    .values({ userId: v.userId, token: v.token, platform: v.platform })
-    .onConflictDoUpdate({
-      target: deviceTokens.token,
-      set: { userId: v.userId, platform: v.platform, updatedAt: NOW },
-    }),
-);
-
-export const deleteDeviceTokensOf = command((v: Slots<OfUser>) =>
-  db.delete(deviceTokens).where(eq(deviceTokens.userId, v.userId)),
 );
 
 export const offerSecret = command((v: Slots<{ name: string; value: string }>) =>

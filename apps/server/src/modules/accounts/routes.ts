@@ -1,13 +1,35 @@
-import { deviceTokenBody, passwordBody } from '@poultry-market/domain';
+import { deviceTokenBody, identifierBody, passwordBody } from '@poultry-market/domain';
 import { meShape, settledShape } from '@poultry-market/domain/shapes';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Store } from '../../db/store';
 import type { Market } from '../context';
 import { keyHeader, keyOf, keyParams } from '../idempotency/keys';
 import { noContent } from '../wire';
-import { changePassword, confirmPassword, getAccount, getMe, registerDevice, settleRequest } from './service';
+import { registerDevice } from './devices';
+import {
+  changeIdentifier,
+  changePassword,
+  confirmPassword,
+  getAccount,
+  getMe,
+  settleRequest,
+} from './service';
 
 const config = { access: 'signed-in' } as const;
 const currentPasswordOnly = passwordBody.pick({ currentPassword: true }).loose();
+
+/** A wrong current password is answered before any fault in the rest. */
+async function refuseIfInvalid(
+  store: Store,
+  { caller, body, validationError }: FastifyRequest,
+): Promise<void> {
+  if (!validationError) return;
+  const current = currentPasswordOnly.safeParse(body).data?.currentPassword;
+  if (current !== undefined)
+    await confirmPassword(store, caller, await getAccount(store, caller.userId), current);
+  throw validationError;
+}
 
 export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
   const { store } = market;
@@ -29,17 +51,28 @@ export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (a
       },
     },
     async (request, reply) => {
-      const { caller, body, validationError } = request;
-      if (validationError) {
-        // A wrong current password is answered before any fault in the rest.
-        const current = currentPasswordOnly.safeParse(body).data?.currentPassword;
-        if (current !== undefined)
-          await confirmPassword(store, await getAccount(store, caller.userId), current);
-        throw validationError;
-      }
-      return reply
-        .code(204)
-        .send(await changePassword(store, caller, body, keyOf(request, { withBody: false })));
+      await refuseIfInvalid(store, request);
+      const key = keyOf(request, { body: false });
+      return reply.code(204).send(await changePassword(store, request.caller, request.body, key));
+    },
+  );
+
+  app.put(
+    '/me/identifier',
+    {
+      config,
+      attachValidation: true,
+      schema: {
+        summary: 'Change the phone or e-mail that I sign in with',
+        headers: keyHeader,
+        body: identifierBody,
+        response: { 200: meShape },
+      },
+    },
+    async (request) => {
+      await refuseIfInvalid(store, request);
+      const key = keyOf(request, { body: request.body.identifier });
+      return changeIdentifier(store, request.caller, request.body, key);
     },
   );
 
@@ -49,8 +82,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (a
       config,
       schema: { summary: "Store this device's push token", body: deviceTokenBody, response: noContent },
     },
-    async (request, reply) =>
-      reply.code(204).send(await registerDevice(store, request.caller.userId, request.body)),
+    async (request, reply) => reply.code(204).send(await registerDevice(store, request.caller, request.body)),
   );
 
   app.delete(

@@ -1,7 +1,7 @@
 import { and, eq, gt, lte, ne, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { ago, deleteSome } from '../../db/fragments';
 import { NOW, sessions, users } from '../../db/schema';
-import { command, db, rows, type Slots } from '../../db/statement';
+import { command, db, row, rows, type Slots } from '../../db/statement';
 import { sessionEndedSignal } from '../events/queries';
 
 const isLive = gt(sessions.refreshedAt, ago('180 days'));
@@ -16,6 +16,11 @@ export const findLiveSessions = rows((v: Slots<{ sessionIds: string[] }>) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(sql`${sessions.id} = any(${v.sessionIds})`, isLive)),
+);
+
+/** Keeps it from ending until the transaction does. */
+export const holdSession = row((v: Slots<{ sessionId: string }>) =>
+  db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, v.sessionId)).for('key share'),
 );
 
 /** Touches no row when a token of a later generation has been presented. */

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { loginBody, refreshBody, registerBody } from '@poultry-market/domain';
 import { sessionShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -10,7 +11,7 @@ export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = asyn
   app.post(
     '/auth/register',
     {
-      config: { access: 'public' },
+      config: { access: 'public', signsIn: true },
       schema: {
         summary: 'Create an account',
         headers: keyHeader,
@@ -19,16 +20,20 @@ export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = asyn
       },
     },
     async (request, reply) =>
-      reply.code(201).send(await sessions.register(request.body, keyOf(request, { withBody: false }))),
+      reply
+        .code(201)
+        .send(
+          await sessions.register(request.body, normalizeIP(request.ip), keyOf(request, { body: false })),
+        ),
   );
 
   app.post(
     '/auth/login',
     {
-      config: { access: 'public' },
+      config: { access: 'public', signsIn: true },
       schema: { summary: 'Sign in', body: loginBody, response: { 200: sessionShape } },
     },
-    (request) => sessions.signIn(request.body),
+    (request) => sessions.signIn(request.body, normalizeIP(request.ip)),
   );
 
   app.post(

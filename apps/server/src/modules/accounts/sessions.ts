@@ -9,8 +9,10 @@ import type { Caller } from '../context';
 import type { RequestKey } from '../idempotency/keys';
 import { findKey, insertKey } from '../idempotency/queries';
 import { idOf } from '../wire';
+import { isKnownDevice, rememberDevice } from './devices';
+import { forgetGuesses } from './guesses';
 import { stillThere } from './locks';
-import { forgetGuesses, hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
+import { hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
 import {
   type Account,
   findAccount,
@@ -30,8 +32,8 @@ export interface Sessions {
   /** Asks the database every time, so that an ended session fails on its very next call. */
   findLive(sessionId: string): Promise<LiveSession | undefined>;
   isDeleted(userId: string): Promise<boolean>;
-  register(credentials: Credentials, key?: RequestKey): Promise<Session>;
-  signIn(credentials: Credentials): Promise<Session>;
+  register(credentials: Credentials, address: string, key?: RequestKey): Promise<Session>;
+  signIn(credentials: Credentials, address: string): Promise<Session>;
   refresh(session: LiveSession, presented: RefreshClaims): Promise<Session>;
   signOut(sessionId: string): Promise<void>;
 }
@@ -57,7 +59,7 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
 
   /** Answers with nothing when the identifier is taken. */
   async function createAccount(
-    { identifier, password }: Credentials,
+    { identifier, password, deviceId }: Credentials,
     key?: RequestKey,
   ): Promise<Session | undefined> {
     const passwordHash = await hashPassword(password);
@@ -71,6 +73,7 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
         findAccount(tx, { userId }),
         key && insertKey(tx, { ...key, userId, resourceId: userId }),
         insertSession(tx, { sessionId, userId }),
+        rememberDevice(tx, userId, deviceId),
         forgetGuesses(tx, { id: userId, identifier }),
       ]);
       return issue(present(account), sessionId);
@@ -79,17 +82,24 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
 
   async function signInTo(
     known: Account | undefined,
-    { identifier, password }: Credentials,
+    { identifier, password, deviceId }: Credentials,
+    address: string,
     refusal: ErrorCode,
   ): Promise<Session> {
-    const isRight = await isRightPassword(store, identifier, password, known?.passwordHash);
+    const isStranger = !(await isKnownDevice(store, known?.id, deviceId));
+    const guesser = { at: identifier, from: isStranger ? address : `device ${deviceId}`, isStranger };
+    const isRight = await isRightPassword(store, guesser, password, known?.passwordHash);
     if (!known || !isRight) throw new ApiError(refusal);
     return store.transaction(async (tx) => {
       const account = await lockAccount(tx, { userId: known.id });
       // The password may have been changed, or the account deleted, while the hash was being checked.
       if (account?.passwordHash !== known.passwordHash) throw new ApiError(refusal);
+      if (account.suspendedAt) throw new ApiError('suspended');
       const sessionId = randomUUID();
-      await tx.commitWith([insertSession(tx, { sessionId, userId: account.id })]);
+      await tx.commitWith([
+        insertSession(tx, { sessionId, userId: account.id }),
+        rememberDevice(tx, account.id, deviceId),
+      ]);
       return issue(account, sessionId);
     });
   }
@@ -107,18 +117,18 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
 
     isDeleted: async (userId) => (await findDeletedTogether(userId)).has(userId),
 
-    async register(credentials, key) {
+    async register(credentials, address, key) {
       refuseIfGuessable(credentials.password, 'password', [credentials.identifier]);
       const session = await createAccount(credentials, key);
       if (session) return session;
       const made = key && (await findMadeWith(key, credentials.identifier));
       if (!made) throw new ApiError('identifier_taken');
       // A repeat is a sign-in, and its wrong passwords count like any others.
-      return signInTo(made, credentials, 'identifier_taken');
+      return signInTo(made, credentials, address, 'identifier_taken');
     },
 
-    signIn: async (credentials) =>
-      signInTo(await findByIdentifier(store, credentials), credentials, 'wrong_credentials'),
+    signIn: async (credentials, address) =>
+      signInTo(await findByIdentifier(store, credentials), credentials, address, 'wrong_credentials'),
 
     async refresh({ sessionId, userId }, { generation }) {
       if (!(await renewSession(store, { sessionId, generation }))) {

@@ -1,4 +1,4 @@
-import { DELETED_USER_NAME, type Me, type Party, type RegionCode } from '@poultry-market/domain';
+import { DELETED_USER_NAMES, type Me, type Party, type RegionCode } from '@poultry-market/domain';
 import { present } from '../../db/statement';
 import { instant } from '../wire';
 import type { Account } from './queries';
@@ -9,7 +9,7 @@ export function meView({ id, identifier, role, displayName, region, phone, creat
 
 /** Whoever has traded has a name, until deletion erases it. */
 export function nameView(storedName: string | null): Pick<Party, 'displayName' | 'deleted'> {
-  return { displayName: storedName ?? DELETED_USER_NAME, deleted: storedName === null };
+  return { displayName: storedName ?? DELETED_USER_NAMES.en, deleted: storedName === null };
 }
 
 export function partyView(id: string, storedName: string | null, region: RegionCode | null): Party {

@@ -1,8 +1,9 @@
-import { OPEN_OFFER_STATUSES, OPEN_ORDER_STATUSES, type Role } from '@poultry-market/domain';
+import { OPEN_ORDER_STATUSES, type Role } from '@poultry-market/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { PARTY } from '../../db/fragments';
 import { offers, orders } from '../../db/schema';
 import { command, db, rows, type Slots, variants } from '../../db/statement';
+import { isOpenOfferOf } from '../offers/queries';
 
 interface OfUser {
   userId: string;
@@ -21,8 +22,5 @@ export const listOpenOrders = variants(({ role }: { role: Role }) =>
 );
 
 export const listOpenOffers = rows((v: Slots<OfUser>) =>
-  db
-    .select({ id: offers.id })
-    .from(offers)
-    .where(and(eq(offers.farmerId, v.userId), inArray(offers.status, [...OPEN_OFFER_STATUSES]))),
+  db.select({ id: offers.id }).from(offers).where(isOpenOfferOf(v.userId)),
 );

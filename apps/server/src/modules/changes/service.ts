@@ -43,7 +43,7 @@ async function load(on: Runner, trader: Trader, subjects: Subjects): Promise<Omi
   const { userId, role } = trader;
   const [orders, offers, parties, notifications, counts, counted] = await Promise.all([
     subjects.order.length > 0 ? findOrders({ role })(on, { userId, ids: subjects.order }) : [],
-    findOffers({ role })(on, { offerIds: subjects.offer, orderIds: subjects.order }),
+    findOffers({ role })(on, { userId, offerIds: subjects.offer, orderIds: subjects.order }),
     subjects.party.length > 0 ? findParties({ role })(on, { userId, ids: subjects.party }) : [],
     findNotifications(on, { userId, ids: subjects.notification }),
     countMine(on, trader),

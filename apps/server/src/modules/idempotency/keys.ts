@@ -29,10 +29,10 @@ function keyFor({ headers }: KeyedRequest, describe: () => string): RequestKey |
   return key === undefined ? undefined : { key, fingerprint: digest(describe()) };
 }
 
-/** A fingerprint is stored, so a request that holds a password leaves its body out. */
-export function keyOf(request: KeyedRequest, { withBody = true } = {}): RequestKey | undefined {
+/** A fingerprint is stored, so a request that holds a password gives the rest as `body`, or false. */
+export function keyOf(request: KeyedRequest, { body }: { body: unknown } = request): RequestKey | undefined {
   return keyFor(request, () =>
-    JSON.stringify([request.method, request.routeOptions.url, request.params, withBody && request.body]),
+    JSON.stringify([request.method, request.routeOptions.url, request.params, body]),
   );
 }
 

@@ -1,5 +1,15 @@
-import { and, eq, getTableColumns, not, type SQL } from 'drizzle-orm';
-import { COUNT, isAmong, isOlder, newestFirst, type Position, unindexed } from '../../db/fragments';
+import { READ_NOTIFICATION_DAYS } from '@poultry-market/domain';
+import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import {
+  ago,
+  COUNT,
+  deleteSome,
+  isAmong,
+  isOlder,
+  newestFirst,
+  type Position,
+  unindexed,
+} from '../../db/fragments';
 import { notifications, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import { markEach, marking } from '../marks/queries';
@@ -65,3 +75,8 @@ export const markRead = variants(({ which }: { which: keyof typeof READ }) =>
 export const deleteInboxOf = command((v: Slots<OfUser>) =>
   db.delete(notifications).where(eq(notifications.userId, v.userId)),
 );
+
+export const deleteOldNotifications = command((v: Slots<{ most: number }>) => {
+  const isOld = sql`${notifications.createdAt} < ${ago(`${READ_NOTIFICATION_DAYS} days`)}`;
+  return deleteSome(notifications, sql`${notifications.read} and ${isOld}`, v.most);
+});

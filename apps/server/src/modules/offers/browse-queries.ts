@@ -1,11 +1,12 @@
 import type { Decimal, OfferSort, PlainDate } from '@poultry-market/domain';
 import { and, desc, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { isOlder, newestFirst, type Position } from '../../db/fragments';
-import { offers, users } from '../../db/schema';
+import { blocks, offers, users } from '../../db/schema';
 import { db, rows, type Slots, variants } from '../../db/statement';
 import { isActive, itsFarmer, offerFields } from './queries';
 
 interface BrowseValues extends Position {
+  readonly userId: string;
   readonly pricePerKgMad: Decimal;
   readonly regions: readonly string[];
   readonly scale?: string;
@@ -48,6 +49,7 @@ function ordering(sort: OfferSort, row: Record<keyof Position | 'cheapness', SQL
 export const browseOffers = variants(({ sort, filters, size }: BrowsePlan) =>
   rows((v: Slots<BrowseValues>) => {
     const inOrder = ordering(sort, { cheapness, createdAt: offers.createdAt, id: offers.id });
+    const hidden = db.select({ id: blocks.farmerId }).from(blocks).where(eq(blocks.buyerId, v.userId));
     const ofRegion = db
       .select({ id: offers.id, createdAt: offers.createdAt, cheapness: cheapness.as('cheapness') })
       .from(offers)
@@ -56,6 +58,7 @@ export const browseOffers = variants(({ sort, filters, size }: BrowsePlan) =>
           isActive,
           eq(offers.region, sql`wanted.region`),
           isAfter(sort, v),
+          sql`${offers.farmerId} <> all(array${hidden})`,
           ...filters.map((filter) => FILTERS[filter](v)),
         ),
       )

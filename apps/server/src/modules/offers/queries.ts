@@ -1,8 +1,15 @@
-import { type RegionCode, type Role, SCALE_TYPES } from '@poultry-market/domain';
-import { and, eq, getTableColumns, inArray, lte, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  type MarketLimits,
+  OPEN_OFFER_STATUSES,
+  type RegionCode,
+  type Role,
+  SCALE_TYPES,
+} from '@poultry-market/domain';
+import { and, eq, getTableColumns, inArray, lte, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   COUNT,
   isAmong,
+  isBlocked,
   newestFirst,
   newestInStatuses,
   PARTY,
@@ -11,7 +18,14 @@ import {
 } from '../../db/fragments';
 import { offers, orders, users, weightClassIn } from '../../db/schema';
 import { command, db, row, rows, type Selection, type Slots, variants } from '../../db/statement';
-import { completedDealsOf, hasOrdered, pendingKgOn, pendingOrderOf, pendingOrdersOn } from './tally-queries';
+import {
+  awaitsLoad,
+  completedDealsOf,
+  hasOrdered,
+  pendingKgOn,
+  pendingOrderOf,
+  pendingOrdersOn,
+} from './tally-queries';
 
 interface OfUser {
   userId: string;
@@ -36,6 +50,19 @@ const standingFields = {
   farmerDeals: completedDealsOf('farmer', offers.farmerId),
 };
 
+/** An accepted order outlives a block, and its buyer must still learn when the birds' date moves. */
+function isNotHiddenFrom(buyerId: SQLWrapper): SQL | undefined {
+  return or(not(isBlocked(buyerId, offers.farmerId)), awaitsLoad(buyerId, offers.id));
+}
+
+export function isSeenBy(buyerId: SQLWrapper): SQL | undefined {
+  return and(or(isActive, hasOrdered(buyerId, offers.id)), isNotHiddenFrom(buyerId));
+}
+
+export function isOpenOfferOf(farmerId: SQLWrapper): SQL | undefined {
+  return and(eq(offers.farmerId, farmerId), inArray(offers.status, [...OPEN_OFFER_STATUSES]));
+}
+
 export const findOwnOffer = row((v: Slots<OfOffer & OfUser>) =>
   db
     .select({ ...offerFields, ...farmerFields, ...standingFields })
@@ -49,7 +76,7 @@ export const findOfferForBuyer = row((v: Slots<OfOffer & OfUser>) =>
     .select({ ...offerFields, ...standingFields, myPendingOrderId: pendingOrderOf(v.userId, offers.id) })
     .from(offers)
     .innerJoin(users, itsFarmer)
-    .where(and(eq(offers.id, v.offerId), or(isActive, hasOrdered(v.userId, offers.id)))),
+    .where(and(eq(offers.id, v.offerId), isSeenBy(v.userId))),
 );
 
 export const listOwnOffers = variants(({ size }: { size: number }) =>
@@ -64,15 +91,20 @@ export const listOwnOffers = variants(({ size }: { size: number }) =>
   }),
 );
 
-/** The offers named, and those of the orders named. The caller knows that the user may see them. */
+/** The offers named, and those of the orders named. The caller knows that the user may see them, but for a block. */
 export const findOffers = variants(({ role }: { role: Role }) =>
-  rows((v: Slots<{ offerIds: string[]; orderIds: string[] }>) => {
+  rows((v: Slots<OfUser & { offerIds: string[]; orderIds: string[] }>) => {
     const ofOrders = db.select({ id: orders.offerId }).from(orders).where(isAmong(orders.id, v.orderIds));
     return db
       .select({ ...offerFields, ...(role === 'farmer' && farmerFields) })
       .from(offers)
       .innerJoin(users, itsFarmer)
-      .where(isAmong(offers.id, sql`${v.offerIds}::uuid[] || array${ofOrders}`))
+      .where(
+        and(
+          isAmong(offers.id, sql`${v.offerIds}::uuid[] || array${ofOrders}`),
+          role === 'wholesaler' ? isNotHiddenFrom(v.userId) : undefined,
+        ),
+      )
       .orderBy(...newestFirst(offers));
   }),
 );
@@ -83,6 +115,14 @@ export const countOffersOf = rows((v: Slots<OfUser>) =>
     .from(offers)
     .where(eq(offers.farmerId, v.userId))
     .groupBy(offers.status),
+);
+
+/** Reads nothing when the limit is lifted. */
+export const countOpenOffers = row((v: Slots<OfUser & MarketLimits>) =>
+  db
+    .select({ count: COUNT })
+    .from(offers)
+    .where(and(sql`${v.openOffers} > 0`, isOpenOfferOf(v.userId))),
 );
 
 const weightClass = weightClassIn(offers.avgWeightKg);
@@ -172,6 +212,10 @@ function lockingAll(which: SQL | undefined): Selection<{ id: string }> {
 }
 
 export const lockOffersOfFarmer = command((v: Slots<OfUser>) => lockingAll(eq(offers.farmerId, v.userId)));
+
+export const lockOpenOffers = command((v: Slots<{ farmerId: string }>) =>
+  lockingAll(isOpenOfferOf(v.farmerId)),
+);
 
 /** An offer that was confirmed or paused while this waited for its lock is left out. */
 export const lockForgottenOffers = rows((v: Slots<{ since: string; most: number }>) => {

@@ -1,4 +1,10 @@
-import { browseQuery, myOffersQuery, newOfferBody, offerPatchBody } from '@poultry-market/domain';
+import {
+  browseQuery,
+  type MarketLimits,
+  myOffersQuery,
+  newOfferBody,
+  offerPatchBody,
+} from '@poultry-market/domain';
 import { groupsShape, offerPageShape, offerShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Market } from '../context';
@@ -7,7 +13,10 @@ import { idParams } from '../wire';
 import { createGroupReader } from './groups';
 import { browse, changeOffer, confirmOffer, createOffer, getOffer, listMyOffers } from './service';
 
-export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
+export const offerRoutes: FastifyPluginAsyncZod<{ market: Market; limits: MarketLimits }> = async (
+  app,
+  { market, limits },
+) => {
   const { store } = market;
   const readGroups = createGroupReader(store);
 
@@ -21,7 +30,7 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
         response: { 200: offerPageShape },
       },
     },
-    (request) => browse(store, request.query),
+    (request) => browse(store, request.caller.userId, request.query),
   );
 
   app.get(
@@ -58,7 +67,7 @@ export const offerRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
     async (request, reply) =>
       reply
         .code(201)
-        .send(await createOffer(market, request.caller.userId, request.body, creationKeyOf(request))),
+        .send(await createOffer(market, limits, request.caller.userId, request.body, creationKeyOf(request))),
   );
 
   app.get(

@@ -8,6 +8,7 @@ import {
   type Decision,
   forgottenSince,
   isAvailableDateAllowed,
+  type MarketLimits,
   type MyOffersQuery,
   type NewOffer,
   type Offer,
@@ -20,7 +21,7 @@ import {
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
 import type { Store } from '../../db/store';
-import { holdUser } from '../accounts/locks';
+import { holdUser, takeTurn } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
@@ -31,6 +32,7 @@ import { cursorOf, pageOf, positionOf, pricedCursorOf } from '../paging';
 import { today } from '../wire';
 import { BROWSE_FILTERS, browseOffers } from './browse-queries';
 import {
+  countOpenOffers,
   findOfferForBuyer,
   findOwnOffer,
   listOwnOffers,
@@ -40,12 +42,12 @@ import {
 } from './queries';
 import { offerView } from './views';
 
-export async function browse(store: Store, query: BrowseQuery): Promise<Page<Offer>> {
+export async function browse(store: Store, userId: string, query: BrowseQuery): Promise<Page<Offer>> {
   const { sort, region: regions = REGION_CODES, limit } = query;
   const byPrice = sort === 'price';
   const filters = BROWSE_FILTERS.filter((filter) => query[filter] !== undefined);
   const list = browseOffers({ sort, filters, size: fetchSize(limit) });
-  const rows = await list(store, { ...query, regions, ...positionOf(query.cursor, { byPrice }) });
+  const rows = await list(store, { ...query, userId, regions, ...positionOf(query.cursor, { byPrice }) });
   return pageOf(rows, limit, offerView, byPrice ? pricedCursorOf : cursorOf);
 }
 
@@ -67,6 +69,7 @@ export async function getOffer(store: Store, { userId, role }: Trader, offerId: 
 
 export async function createOffer(
   { store, announce }: Market,
+  limits: MarketLimits,
   userId: string,
   body: NewOffer,
   key?: RequestKey,
@@ -77,9 +80,13 @@ export async function createOffer(
     repeat: (offerId) => findOwnOffer(store, { offerId, userId }),
     write: (useKey) =>
       store.transaction(async (tx) => {
-        await holdUser(tx, userId);
+        const [, open] = await Promise.all([
+          takeTurn(tx, userId),
+          countOpenOffers(tx, { ...limits, userId }),
+        ]);
         const offerId = randomUUID();
-        const outcome = allowed(decideNewOffer({ ...body, id: offerId, farmerId: userId }, today()));
+        const offer = { ...body, id: offerId, farmerId: userId };
+        const outcome = allowed(decideNewOffer(offer, today(), present(open).count, limits));
         const [, marks, created] = await tx.commitWith([
           useKey(tx, offerId),
           storeOutcome(tx, outcome),

@@ -44,6 +44,10 @@ export function hasOrdered(buyerId: SQLWrapper, offerId: SQLWrapper): SQL {
   return sql`${over(COUNT, eq(other.offerId, offerId), eq(other.buyerId, buyerId))} > 0`;
 }
 
+export function awaitsLoad(buyerId: SQLWrapper, offerId: SQLWrapper): SQL {
+  return sql`${over(COUNT, eq(other.offerId, offerId), eq(other.buyerId, buyerId), eq(other.status, 'accepted'))} > 0`;
+}
+
 /** Birds that were not collected are no deal. */
 export function completedDealsOf(role: Role, userId: SQLWrapper): SQL<number> {
   return over(

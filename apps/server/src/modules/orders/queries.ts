@@ -1,13 +1,16 @@
-import type { OrderEventType, Role } from '@poultry-market/domain';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { type MarketLimits, ORDER_STATUSES, type OrderEventType, type Role } from '@poultry-market/domain';
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import {
   COUNT,
   isAmong,
+  isBlocked,
+  isInLast,
   newestFirst,
   newestInStatuses,
   PARTY,
   scalar,
+  secondsLeftOf,
   type StatusPage,
   unindexed,
 } from '../../db/fragments';
@@ -146,12 +149,39 @@ export const countOrdersOf = variants(({ role }: { role: Role }) =>
   ),
 );
 
-export const findPendingOrder = row((v: Slots<OfUser & { offerId: string }>) =>
-  db
+/** A limit that is lifted reads no row. */
+export const findBuyerState = row((v: Slots<OfUser & MarketLimits & { offerId: string }>) => {
+  const isOwnPending = and(eq(orders.buyerId, v.userId), eq(orders.status, 'pending'));
+  const onOffer = db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.offerId, v.offerId), eq(orders.buyerId, v.userId), eq(orders.status, 'pending'))),
-);
+    .where(and(eq(orders.offerId, v.offerId), isOwnPending));
+  const seller = db.select({ id: offers.farmerId }).from(offers).where(eq(offers.id, v.offerId));
+  const pending = db
+    .select({ count: COUNT })
+    .from(orders)
+    .where(and(sql`${v.pendingOrders} > 0`, isOwnPending));
+  const recent = db
+    .select({ seconds: secondsLeftOf('1 hour', orders.createdAt) })
+    .from(orders)
+    .where(
+      and(
+        sql`${v.ordersPerHour} > 0`,
+        eq(orders.buyerId, v.userId),
+        // Naming every status lets the buyer's index go straight to the hour.
+        inArray(orders.status, [...ORDER_STATUSES]),
+        isInLast('1 hour', orders.createdAt),
+      ),
+    );
+  return db
+    .select({
+      hasPending: sql<boolean>`exists ${onOffer}`,
+      isBlocked: isBlocked(v.userId, seller),
+      pendingOrders: scalar<number>(pending),
+      recentOrders: sql<number[]>`array${recent}`,
+    })
+    .from(sql`(select) once`);
+});
 
 export const findOrderState = row((v: Slots<OfOrder>) =>
   db

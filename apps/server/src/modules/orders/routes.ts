@@ -1,6 +1,7 @@
 import {
   acceptBody,
   completeBody,
+  type MarketLimits,
   newOrderBody,
   ORDER_ACTIONS,
   ORDER_TRANSITIONS,
@@ -26,7 +27,10 @@ const ACTION_BODIES: Partial<Record<OrderAction, z.ZodType<OrderActionInput>>> =
   complete: completeBody,
 };
 
-export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app, { market }) => {
+export const orderRoutes: FastifyPluginAsyncZod<{ market: Market; limits: MarketLimits }> = async (
+  app,
+  { market, limits },
+) => {
   const { store } = market;
 
   app.get(
@@ -56,7 +60,7 @@ export const orderRoutes: FastifyPluginAsyncZod<{ market: Market }> = async (app
       const order = { ...request.body, offerId: idOf(request.body.offerId) };
       return reply
         .code(201)
-        .send(await placeOrder(market, request.trader, order, creationKeyOf(request, order)));
+        .send(await placeOrder(market, limits, request.trader, order, creationKeyOf(request, order)));
     },
   );
 

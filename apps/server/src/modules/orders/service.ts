@@ -6,6 +6,7 @@ import {
   decidePlacement,
   decideWeighing,
   type Decision,
+  type MarketLimits,
   type NewOrder,
   OFFER_STATUSES,
   type OfferStock,
@@ -23,7 +24,7 @@ import {
 import { fetchSize } from '../../db/fragments';
 import { present } from '../../db/statement';
 import type { Runner, Store } from '../../db/store';
-import { holdUser } from '../accounts/locks';
+import { holdUser, takeTurn } from '../accounts/locks';
 import { standingView } from '../accounts/views';
 import { allowed, ApiError, found } from '../api-error';
 import type { Market, Trader } from '../context';
@@ -35,9 +36,9 @@ import { cursorOf, pageOf, positionOf } from '../paging';
 import { idOf, instant, today } from '../wire';
 import {
   countOrdersOf,
+  findBuyerState,
   findOrder,
   findOrderState,
-  findPendingOrder,
   findStandings,
   listOrders,
 } from './queries';
@@ -45,6 +46,7 @@ import { orderView } from './views';
 
 export async function placeOrder(
   { store, announce }: Market,
+  limits: MarketLimits,
   { userId, role }: Trader,
   body: NewOrder,
   key?: RequestKey,
@@ -56,17 +58,17 @@ export async function placeOrder(
     repeat: (orderId) => findOrder({ role })(store, { orderId, userId }),
     write: (useKey) =>
       store.transaction(async (tx) => {
-        const [, locked, pending] = await Promise.all([
-          holdUser(tx, userId),
+        const [, locked, buyer] = await Promise.all([
+          takeTurn(tx, userId),
           lockOffer(tx, { offerId }),
-          findPendingOrder(tx, { offerId, userId }),
+          findBuyerState(tx, { ...limits, offerId, userId }),
         ]);
         // Bad input is answered before a missing offer.
         const fault = !locked && body.pickupAt && pickupProblem(body.pickupAt, today(), Date.now());
         if (fault) throw new ApiError('invalid_input', { fields: { pickupAt: fault } });
         const orderId = randomUUID();
         const request = { ...body, id: orderId, buyerId: userId };
-        const outcome = allowed(decidePlacement(found(locked), request, pending !== undefined, Date.now()));
+        const outcome = allowed(decidePlacement(found(locked), request, present(buyer), Date.now(), limits));
         const [, marks, placed] = await tx.commitWith([
           useKey(tx, orderId),
           storeOutcome(tx, outcome),

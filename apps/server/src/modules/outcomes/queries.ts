@@ -79,7 +79,7 @@ export const insertOffer = variants(({ fields }: { fields: readonly string[] }) 
   }),
 );
 
-export const updateOffers = variants((shape: Shape & Pick<OfferStep, 'confirms' | 'notice'>) =>
+export const updateOffers = variants((shape: Shape & Pick<OfferStep, 'from' | 'confirms' | 'notice'>) =>
   marking((v: Slots<Values>) => {
     const updating = db
       .update(offers)
@@ -88,7 +88,12 @@ export const updateOffers = variants((shape: Shape & Pick<OfferStep, 'confirms' 
         updatedAt: NOW,
         ...(shape.confirms && { confirmedAt: NOW }),
       })
-      .where(isDue({ ...getTableColumns(offers), offerId: offers.id }, shape, v));
+      .where(
+        and(
+          isDue({ ...getTableColumns(offers), offerId: offers.id }, shape, v),
+          shape.from && eq(offers.status, shape.from),
+        ),
+      );
     return offersWritten(db.$with('written').as(updating.returning(offerFields)), shape.notice);
   }),
 );

@@ -1,12 +1,20 @@
 // The changes to an account that other traders see.
-import { decideDeparture, type Me, patchBetween, type ProfilePatch } from '@poultry-market/domain';
+import {
+  decideDeparture,
+  type Me,
+  nameProblem,
+  patchBetween,
+  type ProfilePatch,
+} from '@poultry-market/domain';
+import { deleteKnownDevicesOf } from '../accounts/device-queries';
+import { forgetGuesses } from '../accounts/guesses';
 import { takeUser } from '../accounts/locks';
-import { forgetGuesses } from '../accounts/passwords';
-import { deleteDeviceTokensOf, eraseUser, saveProfile } from '../accounts/queries';
+import { eraseUser, saveProfile } from '../accounts/queries';
 import { getMe } from '../accounts/service';
 import { endSessionsOf } from '../accounts/session-queries';
 import { meView } from '../accounts/views';
 import { ApiError } from '../api-error';
+import { deleteBlocksBy } from '../blocks/queries';
 import type { Market } from '../context';
 import type { RequestKey } from '../idempotency/keys';
 import { deleteKeysOf } from '../idempotency/queries';
@@ -15,6 +23,7 @@ import { deleteMarksOf } from '../marks/queries';
 import { deleteInboxOf } from '../notifications/queries';
 import { lockOffersOfFarmer, lockOffersOfBuyer } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
+import { eraseReportNotesBy } from '../reports/queries';
 import { markProfile } from './queries';
 
 /** Fields that are left out stay as they are. */
@@ -34,6 +43,8 @@ export function updateProfile(
         const [account] = await Promise.all([takeUser(tx, userId), lockOffersOfFarmer(tx, { userId })]);
         const role = profile.role ?? account.role;
         if (role === null) throw new ApiError('invalid_input', { fields: { role: 'role_invalid' } });
+        const fault = profile.displayName && nameProblem(profile.displayName, account.displayName);
+        if (fault) throw new ApiError('invalid_input', { fields: { displayName: fault } });
         if (role !== (account.role ?? role)) throw new ApiError('role_fixed');
         const saved = { ...account, ...profile, role };
         const differs = Object.keys(patchBetween(account, saved)).length > 0;
@@ -71,7 +82,9 @@ export function deleteAccount({ store, announce }: Market, userId: string, key?:
           deleteInboxOf(tx, { userId }),
           deleteMarksOf(tx, { userId }),
           deleteKeysOf(tx, { userId }),
-          deleteDeviceTokensOf(tx, { userId }),
+          deleteKnownDevicesOf(tx, { userId }),
+          deleteBlocksBy(tx, { userId }),
+          eraseReportNotesBy(tx, { userId }),
           endSessionsOf(tx, { userId }),
           forgetGuesses(tx, account),
           eraseUser(tx, { userId }),

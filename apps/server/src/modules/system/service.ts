@@ -2,11 +2,12 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { command } from '../../db/statement';
 import type { Runner } from '../../db/store';
-import { deleteOldAttempts } from '../accounts/attempt-queries';
+import { deleteOldAttempts, deleteOldChecks } from '../accounts/attempt-queries';
 import { deleteDeadSessions } from '../accounts/session-queries';
 import { batched } from '../batched';
 import { deleteOldKeys } from '../idempotency/queries';
 import { deleteOldMarks } from '../marks/queries';
+import { deleteOldNotifications } from '../notifications/queries';
 
 const ping = command(() => sql`select 1`);
 
@@ -16,10 +17,17 @@ export function createHealthCheck(store: Runner): () => Promise<unknown> {
 }
 
 const ROWS_AT_A_TIME = 5000;
+const EXPIRING = [
+  deleteDeadSessions,
+  deleteOldKeys,
+  deleteOldAttempts,
+  deleteOldChecks,
+  deleteOldMarks,
+  deleteOldNotifications,
+];
 
-/** Deletes lapsed sessions, and old idempotency keys, counts of wrong passwords and marks of change. */
 export async function clearExpired(store: Runner): Promise<void> {
-  for (const deleteSome of [deleteDeadSessions, deleteOldKeys, deleteOldAttempts, deleteOldMarks]) {
+  for (const deleteSome of EXPIRING) {
     let deleted = ROWS_AT_A_TIME;
     while (deleted === ROWS_AT_A_TIME) deleted = await deleteSome(store, { most: ROWS_AT_A_TIME });
   }
