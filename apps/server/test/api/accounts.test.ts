@@ -228,12 +228,53 @@ onBothDatabases((server) => {
     test.each([
       [{ displayName: ' ' }, 'name_length'],
       [{ displayName: 'x'.repeat(61) }, 'name_length'],
+      [{ displayName: 'Deleted user' }, 'name_reserved'],
+      [{ displayName: 'UTILISATEUR  supprime.' }, 'name_reserved'],
+      [{ displayName: 'حِساب محـذوف\u200b' }, 'name_reserved'],
       [{ region: 'Casablanca' }, 'region_invalid'],
       [{ phone: '+33612345678' }, 'phone_invalid'],
       [{ role: 'admin' }, 'role_invalid'],
     ])('refuses %j', async (fields, problem) => {
       const reply = await server.testUser.send<Me>('PUT', '/me', { ...PROFILE, ...fields });
       expect(reply.body.fieldCodes).toEqual({ [Object.keys(fields)[0]!]: problem });
+    });
+
+    test.each([
+      ['Ferme\r\n  Atlas\u2028Sud', 'Ferme Atlas Sud'],
+      ['\u202eضيعة\u200f \u2066Atlas\u2069', 'ضيعة Atlas'],
+      ['Atlas\u001b[2J', 'Atlas [2J'],
+      ['Not a deleted user 👩\u200d🌾', 'Not a deleted user 👩\u200d🌾'],
+    ])('saves the name %j as one plain line', async (displayName, saved) => {
+      expect((await (await server.newcomer()).onboard('farmer', { displayName })).me.displayName).toBe(saved);
+    });
+
+    test.each(['Deleted user', 'Deleted\nuser\u202e'])(
+      'with the stored name %j can still be edited',
+      async (displayName) => {
+        const user = await server.farmer();
+        await sql('update users set display_name = $2 where id = $1', user.id, displayName);
+        expect(await ok(user.send('PATCH', '/me', { region: 'MA-01' }))).toMatchObject({ displayName });
+        expect(await answerOf(user.send('PUT', '/me', { ...PROFILE, displayName }))).toBe('200');
+      },
+    );
+
+    test('a session keeps its three latest device tokens, until it signs out', async () => {
+      const phone = await server.farmer();
+      const store = (device: Trader, token: string) =>
+        ok(device.send('PUT', '/me/device-token', { token, platform: 'ios' }));
+      const stored = async () =>
+        (await sql('select token from device_tokens where user_id = $1 order by 1', phone.id)).map(
+          ({ token }) => token,
+        );
+      await store(await secondDevice(phone), 'tablet');
+      await Promise.all([...'stuvwxyz'].map((token) => store(phone, token)));
+      for (const token of 'abcad') {
+        await sql("update device_tokens set updated_at = updated_at - interval '1 s'");
+        await store(phone, token);
+      }
+      expect(await stored()).toEqual(['a', 'c', 'd', 'tablet']);
+      await ok(phone.send('POST', '/auth/logout'));
+      expect(await stored()).toEqual(['tablet']);
     });
 
     test('a device token belongs to its latest user', async () => {

@@ -17,8 +17,9 @@ import { SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { envOf, newDataFolder, newPostgres, signIn, whileServing } from './places';
 
 const STARTED_AT = new Date().toISOString();
-/** Or they would lapse as the sample ages. */
-const RENEW = 'update sessions set refreshed_at = now(); update idempotency_keys set created_at = now()';
+/** Or they would lapse as the sample ages. The market stays long unused, so upkeep leaves its old inboxes alone. */
+const RENEW = `update sessions set refreshed_at = greatest(refreshed_at, now() - interval '100 days');
+  update idempotency_keys set created_at = now()`;
 
 /** The database as the sample's release left it: its own migrations, and no later one. */
 async function leaveAsReleased(sample: string, place: Place) {

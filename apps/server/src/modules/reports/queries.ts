@@ -43,15 +43,13 @@ export const listRecentReports = rows((v: Slots<OfUser>) =>
 
 export const insertReport = command(
   (v: Slots<Subject & Pick<NewReport, 'reason' | 'note'> & { reportedId: string }>) =>
-    db
-      .insert(reports)
-      .values({
-        reporterId: v.userId,
-        subjectId: v.subjectId,
-        reportedId: v.reportedId,
-        reason: v.reason,
-        note: v.note,
-      }),
+    db.insert(reports).values({
+      reporterId: v.userId,
+      subjectId: v.subjectId,
+      reportedId: v.reportedId,
+      reason: v.reason,
+      note: v.note,
+    }),
 );
 
 /** The reports themselves stay, since driving someone away must not clear a record. */

@@ -1,0 +1,108 @@
+import { describe, expect, test } from 'vitest';
+import { buildApp } from '../../src/app';
+import { ageOrder } from '../support/aging';
+import { onBothDatabases } from '../support/both-databases';
+import { TEST_SETTINGS } from '../support/stand-in';
+import { answerOf, ok, orderIn, withKey } from '../support/traders';
+import { contentsOf } from './contents';
+
+onBothDatabases((server) => {
+  const sql = async (text: string, ...values: unknown[]) =>
+    (await server.database.pool.query(text, values)).rows;
+
+  /** Answers with its log. */
+  async function startAndStop() {
+    let log = '';
+    const logStream = { write: (line: string) => void (log += line) };
+    await (await buildApp(server.database, { ...TEST_SETTINGS, logLevel: 'warn', logStream })).close();
+    return log;
+  }
+
+  /** The database's clock cannot be set, so every stored time moves the other way. */
+  async function moveClock(days: number) {
+    const tables = await sql(
+      `select format('update %I set %s', table_name,
+         string_agg(format('%1$I = %1$I - %2$L::interval', column_name, $1::text), ', ')) as statement
+       from information_schema.columns
+       where table_schema = 'public' and udt_name in ('date', 'timestamptz') group by table_name`,
+      `${days} days`,
+    );
+    for (const { statement } of tables) await sql(statement);
+    await sql(
+      'update password_checks set times = array(select unnest(times) - $1::interval)',
+      `${days} days`,
+    );
+  }
+
+  test('read notifications go after 90 days, and unread ones stay', async () => {
+    const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
+    const told = [];
+    for (const [days, read] of [
+      [91, true],
+      [91, false],
+      [88, true],
+    ] as const) {
+      const order = await orderIn('pending', farmer, buyer);
+      await ageOrder(server.database, order, days * 24);
+      await sql(
+        "update notifications set read = $3, created_at = now() - $2 * interval '1 day' where order_id = $1",
+        order.id,
+        days,
+        read,
+      );
+      await startAndStop();
+      told.push(await farmer.toldOf(order));
+    }
+    expect(told).toEqual([[], ['order_created'], ['order_created']]);
+  });
+
+  describe('a clock that is a year ahead', () => {
+    test.each([
+      ['any start', 'select'],
+      ['the first start after an upgrade', 'delete from calendar'],
+    ])('at %s clears nothing and pauses nothing', async (_, preparation) => {
+      const farmer = await server.farmer();
+      await orderIn('pending', farmer, await server.wholesaler());
+      await ok(farmer.send('POST', '/notifications/read', {}, withKey('k')));
+      await farmer.login(farmer.me.identifier, 'wrong');
+      const { calendar, ...before } = await contentsOf(server.database);
+      await sql(preparation);
+
+      await moveClock(365);
+      expect(await startAndStop()).toContain('Check the clock');
+      await moveClock(-365);
+      expect(await startAndStop()).toBe('');
+      expect(await contentsOf(server.database)).toMatchObject(before);
+      expect(await answerOf(farmer.refresh(farmer.session.refreshToken))).toBe('200');
+    });
+
+    test('leaves no wait behind for the wrong passwords that it dated', async () => {
+      const { identifier } = (await server.farmer()).me;
+      await moveClock(365);
+      await server.anyone.login(identifier, 'wrong');
+      await sql('update password_attempts set attempts = 20');
+      await sql('update password_checks set times = array_fill(now(), array[100])');
+      expect(await answerOf(server.anyone.login(identifier))).toBe('429 rate_limited');
+
+      await moveClock(-365);
+      expect(await answerOf(server.anyone.login(identifier))).toBe('200');
+    });
+
+    test('is believed after three days, since the server may really have been off', async () => {
+      await server.testUser.offer();
+      await server.anyone.login('nobody@example.com', 'wrong');
+      const left = () =>
+        sql(`select 'session' from sessions union select 'attempt' from password_attempts
+          union select 'check' from password_checks union select 'offer' from offers where status = 'active'`);
+      for (const [days, kinds] of [
+        [365, 4],
+        [1, 4],
+        [2, 0],
+      ] as const) {
+        await moveClock(days);
+        await startAndStop();
+        expect(await left()).toHaveLength(kinds);
+      }
+    });
+  });
+});
