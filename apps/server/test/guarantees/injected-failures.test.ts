@@ -100,6 +100,8 @@ describe.each(DATABASES)('on $name', ({ name, open }) => {
       () => stageDeal('completed'),
     ],
     ['a confirmation', ({ farmer, offer }) => farmer.confirm(offer, withKey('k'))],
+    ['a block', ({ farmer, buyer }) => farmer.block(buyer)],
+    ['a report', ({ buyer, offer }) => buyer.report({ offerId: offer.id })],
     ['a new name', ({ farmer }) => farmer.send('PATCH', '/me', { displayName: 'New' }, withKey('k'))],
     ['reading the inbox', ({ farmer }) => farmer.send('POST', '/notifications/read', {}, withKey('k'))],
     ['giving up a key', ({ farmer }) => farmer.settle('k')],
