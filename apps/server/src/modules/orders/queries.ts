@@ -1,5 +1,5 @@
 import { type MarketLimits, ORDER_STATUSES, type OrderEventType, type Role } from '@poultry-market/domain';
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import {
   COUNT,
@@ -161,18 +161,24 @@ export const findBuyerState = row((v: Slots<OfUser & MarketLimits & { offerId: s
     .select({ count: COUNT })
     .from(orders)
     .where(and(sql`${v.pendingOrders} > 0`, isOwnPending));
-  const recent = db
-    .select({ seconds: secondsLeftOf('1 hour', orders.createdAt) })
+  // Status by status, the buyer's index goes straight to the hour, however long their history.
+  const inStatus = db
+    .select({ createdAt: orders.createdAt })
     .from(orders)
     .where(
       and(
-        sql`${v.ordersPerHour} > 0`,
         eq(orders.buyerId, v.userId),
-        // Naming every status lets the buyer's index go straight to the hour.
-        inArray(orders.status, [...ORDER_STATUSES]),
+        eq(orders.status, sql`wanted.status`),
         isInLast('1 hour', orders.createdAt),
       ),
-    );
+    )
+    .orderBy(desc(orders.createdAt))
+    .limit(sql.placeholder('ordersPerHour'))
+    .as('in_status');
+  const recent = db
+    .select({ seconds: secondsLeftOf('1 hour', inStatus.createdAt) })
+    .from(sql`unnest(${`{${ORDER_STATUSES.join()}}`}::text[]) wanted(status)`)
+    .crossJoinLateral(inStatus);
   return db
     .select({
       hasPending: sql<boolean>`exists ${onOffer}`,
