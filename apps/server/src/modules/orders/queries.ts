@@ -1,13 +1,16 @@
-import type { OrderEventType, Role } from '@poultry-market/domain';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { type MarketLimits, ORDER_STATUSES, type OrderEventType, type Role } from '@poultry-market/domain';
+import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import {
   COUNT,
   isAmong,
+  isBlocked,
+  isInLast,
   newestFirst,
   newestInStatuses,
   PARTY,
   scalar,
+  secondsLeftOf,
   type StatusPage,
   unindexed,
 } from '../../db/fragments';
@@ -146,12 +149,45 @@ export const countOrdersOf = variants(({ role }: { role: Role }) =>
   ),
 );
 
-export const findPendingOrder = row((v: Slots<OfUser & { offerId: string }>) =>
-  db
+/** A limit that is lifted reads no row. */
+export const findBuyerState = row((v: Slots<OfUser & MarketLimits & { offerId: string }>) => {
+  const isOwnPending = and(eq(orders.buyerId, v.userId), eq(orders.status, 'pending'));
+  const onOffer = db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.offerId, v.offerId), eq(orders.buyerId, v.userId), eq(orders.status, 'pending'))),
-);
+    .where(and(eq(orders.offerId, v.offerId), isOwnPending));
+  const seller = db.select({ id: offers.farmerId }).from(offers).where(eq(offers.id, v.offerId));
+  const pending = db
+    .select({ count: COUNT })
+    .from(orders)
+    .where(and(sql`${v.pendingOrders} > 0`, isOwnPending));
+  // Status by status, the buyer's index goes straight to the hour, however long their history.
+  const inStatus = db
+    .select({ createdAt: orders.createdAt })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.buyerId, v.userId),
+        eq(orders.status, sql`wanted.status`),
+        isInLast('1 hour', orders.createdAt),
+      ),
+    )
+    .orderBy(desc(orders.createdAt))
+    .limit(sql.placeholder('ordersPerHour'))
+    .as('in_status');
+  const recent = db
+    .select({ seconds: secondsLeftOf('1 hour', inStatus.createdAt) })
+    .from(sql`unnest(${`{${ORDER_STATUSES.join()}}`}::text[]) wanted(status)`)
+    .crossJoinLateral(inStatus);
+  return db
+    .select({
+      hasPending: sql<boolean>`exists ${onOffer}`,
+      isBlocked: isBlocked(v.userId, seller),
+      pendingOrders: scalar<number>(pending),
+      recentOrders: sql<number[]>`array${recent}`,
+    })
+    .from(sql`(select) once`);
+});
 
 export const findOrderState = row((v: Slots<OfOrder>) =>
   db
