@@ -18,6 +18,7 @@ test('a weighed load sets what is due and what is left, for both parties', async
     await open(farmer, `/order/${order.id}`),
     await open(buyer, '/my-orders?tab=closed'),
   ];
+  await truck.calls.idle();
   await farm.tap('Mark completed');
   await farm.fill({ [WEIGHED]: '1043' });
   await expect(farm.sheet).toShow('Amount due 15,123.50 MAD', 'That leaves 1,957 kg of 3,000 kg');

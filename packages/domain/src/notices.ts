@@ -32,7 +32,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
     topics: {
       kept: {
         title: 'ما الذي يُحفظ',
-        text: 'الهاتف أو البريد الذي تدخل به، وصيغة مشفرة من كلمة السر، واسمك ومهنتك وجهتك وهاتف التواصل، وعروضك وطلباتك وإشعاراتك وبلاغاتك ومن حظرتهم، ورقم عشوائي لكل تثبيت. لا نجمع موقعك ولا جهات اتصالك، ولا توجد إعلانات.',
+        text: 'الهاتف أو البريد الذي تدخل به، وصيغة مشفرة من كلمة السر، واسمك ومهنتك وجهتك وهاتف التواصل، وعروضك وطلباتك وإشعاراتك وبلاغاتك ومن حظرتهم، ورقم عشوائي لكل تثبيت. بعد كلمة سر خاطئة تُحفظ صيغة مشفرة من عنوان الشبكة ليوم واحد. لا نجمع موقعك ولا جهات اتصالك، ولا توجد إعلانات.',
       },
       seen: {
         title: 'من يراه',
@@ -70,7 +70,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
     topics: {
       kept: {
         title: 'Ce qui est conservé',
-        text: 'Votre identifiant, une forme brouillée de votre mot de passe, votre nom, rôle, région et téléphone de contact, vos offres, commandes, notifications, signalements et blocages, et un numéro aléatoire par installation. Ni position, ni contacts, ni publicité.',
+        text: 'Votre identifiant, une forme brouillée de votre mot de passe, votre nom, rôle, région et téléphone de contact, vos offres, commandes, notifications, signalements et blocages, et un numéro aléatoire par installation. Après un mot de passe erroné, une forme brouillée de l’adresse réseau est gardée un jour. Ni position, ni contacts, ni publicité.',
       },
       seen: {
         title: 'Qui le voit',
@@ -108,7 +108,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
     topics: {
       kept: {
         title: 'What is kept',
-        text: 'The phone or e-mail you sign in with, a scrambled form of your password, your name, role, region and contact phone, your offers, orders, notifications, reports and blocks, and a random number for each install. No location, no contacts, no adverts.',
+        text: 'The phone or e-mail you sign in with, a scrambled form of your password, your name, role, region and contact phone, your offers, orders, notifications, reports and blocks, and a random number for each install. After a wrong password, a scrambled form of the network address is kept for a day. No location, no contacts, no adverts.',
       },
       seen: {
         title: 'Who sees it',

@@ -48,6 +48,13 @@ it('carries every value from the embedded database to PostgreSQL and back', asyn
   await market.pool.query(
     "INSERT INTO change_marks (user_id, kind, subject_id) SELECT id, 'party', id FROM users",
   );
+  await market.pool.query(`
+    INSERT INTO blocks SELECT buyer_id, farmer_id, buyer_id FROM orders
+      GROUP BY 1, 2 HAVING every(status <> 'pending');
+    INSERT INTO reports SELECT buyer_id, id, farmer_id, 'other', message FROM orders;
+    INSERT INTO known_devices SELECT id, user_id FROM sessions;
+    INSERT INTO password_checks VALUES ('guessed', array[now(), now() - interval '1 minute']);
+    INSERT INTO calendar (believed_on) VALUES (current_date)`);
   const before = await contentsOf(market);
   expect(Object.keys(before).filter((table) => before[table]!.length === 0)).toEqual([]);
 
@@ -72,7 +79,7 @@ it('restores everything but the sessions', async () => {
   onTestFinished(() => copy.close());
   await restore(copy, await verifyBackup(file));
   expect(before.sessions).not.toEqual([]);
-  expect(await contentsOf(copy)).toEqual({ ...before, sessions: [] });
+  expect(await contentsOf(copy)).toEqual({ ...before, sessions: [], device_tokens: [] });
 });
 
 it('has a schema of plain tables, which is all that a backup carries', async () => {
