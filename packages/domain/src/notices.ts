@@ -44,7 +44,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
       },
       withoutApp: {
         title: 'بدون التطبيق',
-        text: 'افتح هذا الموقع في المتصفح وسجل الدخول ثم افعل الشيء نفسه. إذا تعذر عليك الدخول فاطلب أولاً كلمة سر جديدة من المشرفين على هذا السوق.',
+        text: 'افتح هذا الموقع في المتصفح وسجل الدخول ثم افعل الشيء نفسه. إذا تعذر عليك الدخول فاطلب أولاً من المشرفين على هذا السوق أن يعيدوا لك الدخول.',
       },
       purpose: {
         title: 'ما هذا السوق',
@@ -82,7 +82,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
       },
       withoutApp: {
         title: "Sans l'application",
-        text: "Ouvrez ce site dans un navigateur, connectez-vous et faites de même. Si vous ne pouvez pas vous connecter, demandez d'abord un nouveau mot de passe aux responsables de ce marché.",
+        text: "Ouvrez ce site dans un navigateur, connectez-vous et faites de même. Si vous ne pouvez pas vous connecter, demandez d'abord aux responsables de ce marché de vous rendre l'accès.",
       },
       purpose: {
         title: "Ce que c'est",
@@ -120,7 +120,7 @@ export const NOTICE_WORDS: Record<Language, NoticeWords> = {
       },
       withoutApp: {
         title: 'Without the app',
-        text: 'Open this site in a browser, sign in, and do the same. If you cannot sign in, ask the people who run this market for a new password first.',
+        text: 'Open this site in a browser, sign in, and do the same. If you cannot sign in, ask the people who run this market to let you in first.',
       },
       purpose: {
         title: 'What this is',

@@ -50,14 +50,13 @@ function OrderAgainBar({ order }: { order: Order }): ReactElement | null {
   const { t } = words;
   const { offerId, offer } = order;
   const pendingId = useView((view) => ordersList({ offerId, statuses: ['pending'] }).select(view)[0]?.id);
-  const isUnlisted = useView(({ offers }) => offers.find(({ id }) => id === offerId)?.unlisted);
   if (pendingId)
     return (
       <ActionBar>
         <Button label={t('order.seePending')} onPress={() => router.push(`/order/${pendingId}`)} />
       </ActionBar>
     );
-  return offer.status !== 'active' || isUnlisted ? (
+  return offer.status !== 'active' ? (
     <BottomInset />
   ) : (
     <ActionBar writes>

@@ -88,12 +88,8 @@ export function unlisting(copy: Copy, isGone: (offer: HeldOffer) => boolean): Co
 
 /** A fresh start replaces the user's own business. Other farmers' offers stay, for Browse. */
 export function withChanges(copy: Copy, changes: Changes, userId: string): Copy {
-  // Each order comes with its offer, which lists it again, unless a block hides it.
-  const ordered = new Set(changes.orders.map(({ offerId }) => offerId));
-  const unlisted = unlisting(
-    copy,
-    ({ id, farmer }) => ordered.has(id) || (changes.fresh && farmer.id === userId),
-  );
-  const kept = changes.fresh ? { ...unlisted, orders: {}, notifications: {} } : unlisted;
+  const kept = changes.fresh
+    ? { ...unlisting(copy, (offer) => offer.farmer.id === userId), orders: {}, notifications: {} }
+    : copy;
   return { ...withRows(kept, changes), counts: changes.counts, unread: changes.unread };
 }

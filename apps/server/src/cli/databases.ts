@@ -3,7 +3,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { tableNames } from '../backup/catalog';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
-import { type EmbeddedDatabase, hasEmbeddedDatabase, InUseError, openEmbeddedDatabase } from '../db/embedded';
+import {
+  type EmbeddedDatabase,
+  hasEmbeddedDatabase,
+  InUseError,
+  isInUse,
+  openEmbeddedDatabase,
+} from '../db/embedded';
 import { joinServer } from '../db/embedded/guest';
 import { ledgerOwner } from '../db/migrate';
 import { openPostgres } from '../db/postgres';
@@ -88,6 +94,16 @@ export function withDatabase<T>(place: Place, work: Work<T>): Promise<T> {
 /** Refuses while any other process has it. */
 export function withEmbeddedAlone<T>(dataDir: string, work: Work<T, EmbeddedDatabase>): Promise<T> {
   return using({ dataDir }, openEmbeddedDatabase(dataDir), work);
+}
+
+/** Waits while a command has the embedded database, which a restart may run into. Another server is not waited for. */
+export async function outwaitCommands(dataDir: string, stopped: Promise<void>): Promise<void> {
+  for (let tries = 1; isInUse(dataDir); tries++) {
+    const served = await joinServer(dataDir);
+    if (served) return served.close();
+    if (tries === 1) console.log(`Waiting for the command that is using ${nameOf({ dataDir })}`);
+    if (!(await Promise.race([sleep(REACH_PAUSE_MS, true), stopped]))) return;
+  }
 }
 
 export async function hasTables(database: Database): Promise<boolean> {

@@ -13,7 +13,7 @@ import { hasEmbeddedDatabase } from '../db/embedded';
 import { migrate } from '../db/migrate';
 import { OperatorError, reasonOf } from '../operator-error';
 import { webDir } from '../paths';
-import { hasTables, nameOf, withDatabase, withEmbeddedAlone } from './databases';
+import { hasTables, nameOf, outwaitCommands, withDatabase, withEmbeddedAlone } from './databases';
 import { closeGracefully, stopRequested } from './shutdown';
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<string> {
@@ -63,7 +63,8 @@ async function refuseToStartOverBackups(dataDir: string): Promise<void> {
 
 async function serveEmbedded(stopped: Promise<void>, config: Config): Promise<void> {
   const { dataDir } = config;
-  if (!hasEmbeddedDatabase(dataDir)) await refuseToStartOverBackups(dataDir);
+  if (hasEmbeddedDatabase(dataDir)) await outwaitCommands(dataDir, stopped);
+  else await refuseToStartOverBackups(dataDir);
   await withEmbeddedAlone(dataDir, async (database) => {
     // A restore that failed leaves a database with no tables.
     if (!(await hasTables(database))) await refuseToStartOverBackups(dataDir);

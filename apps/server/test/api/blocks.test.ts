@@ -71,6 +71,20 @@ onBothDatabases((server) => {
       );
     });
 
+    test("shows a past order's offer as paused, and without the farmer's words", async () => {
+      const scene = await setScene(server);
+      const { farmer, wholesaler, pending } = scene;
+      await ok(scene[by].block(scene[of]));
+      const written = { label: 'An insult', note: 'A threat', status: 'active' };
+      await ok(farmer.edit({ id: pending.offerId }, written));
+
+      const hidden = { status: 'paused', label: null, note: null };
+      expect((await wholesaler.readOrder(pending)).offer).toMatchObject(hidden);
+      for (const path of ['/orders', '/me/changes'])
+        expect((await wholesaler.get(path)).text).not.toMatch(/insult|threat/);
+      expect((await farmer.readOrder(pending)).offer).toMatchObject(written);
+    });
+
     test('holds when the other lifts a block of their own', async () => {
       const scene = await setScene(server);
       await ok(scene[by].block(scene[of]));

@@ -57,6 +57,14 @@ onBothDatabases((server) => {
       },
     );
 
+    test('stored as typed can be changed to its plain spelling', async () => {
+      const user = await server.farmer();
+      const change = { currentPassword: 'hens at dawn ', newPassword: 'hens at dawn' };
+      await storeAsTyped(user.me.identifier, change.currentPassword);
+      await ok(user.send('PUT', '/me/password', change));
+      expect(await answerOf(user.login(user.me.identifier, change.newPassword))).toBe('200');
+    });
+
     test.each([PASSWORD, `${PASSWORD} `])('is not changed to itself, as "%s"', async (newPassword) => {
       const user = await server.farmer();
       const tablet = await ok(user.login(user.me.identifier));

@@ -26,7 +26,10 @@ async function allSeenBy(reader: Trader, order: { id: string; offerId: string })
   const paths = ROUTES.filter(({ method, name }) => method === 'GET' && !/events|openapi/.test(name)).map(
     (route) => route.pathOf({ id: route.name.includes('/offers') ? order.offerId : order.id }),
   );
-  return (await Promise.all(paths.map((path) => reader.get(path)))).map(({ text }) => text).join('\n');
+  const news = reader.send('POST', '/auth/news', { refreshToken: reader.session.refreshToken });
+  return (await Promise.all([news, ...paths.map((path) => reader.get(path))]))
+    .map(({ text }) => text)
+    .join('\n');
 }
 
 it.each(ORDER_STATUSES)(

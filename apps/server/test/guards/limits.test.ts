@@ -9,6 +9,7 @@ import {
   offerTerms,
   ok,
   overHttp,
+  overInject,
   PASSWORD,
   type Reply,
   Trader,
@@ -74,6 +75,9 @@ describe('calls per minute', () => {
       expect(await answerOf(user.on(from(CARRIER)).get('/me'))).toBe('200');
       expect(await answersTo(2, () => anyone.refresh(user.session.refreshToken))).toEqual(['200', LIMITED]);
     }
+    const { refreshToken } = (await server.farmer()).session;
+    const checks = await answersTo(3, () => anyone.send('POST', '/auth/news', { refreshToken }));
+    expect(checks).toEqual(['200', '200', LIMITED]);
     expect(await answersTo(3, () => anyone.get('/health'))).toEqual(['200', '200', '200']);
     expect(await answerOf(new Client(from('192.0.2.2')).get('/info'))).toBe('200');
   });
@@ -194,7 +198,7 @@ describe('wrong passwords', () => {
     expect(answers).toEqual([...Array(10).fill('403 wrong_password'), LIMITED]);
   });
 
-  it('in a flood are turned away early, while trading goes on', async () => {
+  it('in a flood are turned away early, while trading and other addresses go on', async () => {
     const buyer = await server.wholesaler();
     // The first guess waits on this lock, so the queue behind it fills however fast the machine is.
     const blocker = await server.database.pool.connect();
@@ -203,8 +207,10 @@ describe('wrong passwords', () => {
     const flood = Array.from({ length: 250 }, () => guess(identifier));
 
     const [first, browsing] = await Promise.all([Promise.race(flood), buyer.get('/offers')]);
+    const elsewhere = new Client(overInject(server.app, '192.0.2.7')).login(buyer.me.identifier);
+    await answersTo(5, () => buyer.get('/offers'));
     await blocker.query('rollback').finally(() => blocker.release());
-    expect([first.answer, browsing.answer]).toEqual([LIMITED, '200']);
+    expect([first.answer, browsing.answer, await answerOf(elsewhere)]).toEqual([LIMITED, '200', '200']);
     expect(new Set(await Promise.all(flood.map(answerOf)))).toEqual(new Set([WRONG, LIMITED]));
   });
 });

@@ -13,7 +13,8 @@ import { removeAbandonedCopies } from '../../src/db/embedded/copies';
 import { socketsFolder } from '../../src/db/embedded/sockets';
 import { createStore } from '../../src/db/store';
 import { inTransaction, READ_COMMITTED } from '../../src/db/transaction';
-import { tempDir } from '../support/server-process';
+import { waitForOutput } from '../support/processes';
+import { spawnCommand, tempDir } from '../support/server-process';
 import { type StandIn, startStandIn } from '../support/stand-in';
 import { orderIn, signUp } from '../support/traders';
 import { failsInOneLine, serving, succeeds } from './commands';
@@ -53,6 +54,16 @@ it.each([
 
   await failsInOneLine(['restore', SAMPLE, '--replace'], env, /Stop .* first/);
   expect(await server.stop()).toMatchObject({ code: 0, stderr: '' });
+});
+
+it('a server that starts during a command waits for it', async () => {
+  const place = await newDataFolder();
+  const command = await openEmbeddedDatabase(place.dataDir);
+  const { child, ended } = await spawnCommand(['serve'], envOf(place));
+  await waitForOutput(child, /Waiting for the command/);
+  await Promise.all([waitForOutput(child, /is ready at/), command.close()]);
+  child.kill();
+  expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
 
 describe('a command beside the embedded server', () => {

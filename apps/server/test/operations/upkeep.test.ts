@@ -56,6 +56,16 @@ onBothDatabases((server) => {
     expect(told).toEqual([[], ['order_created'], ['order_created']]);
   });
 
+  test('a clock that is now and then a year behind redates nothing', async () => {
+    await orderIn('completed', await server.farmer(), await server.wholesaler());
+    const before = await contentsOf(server.database);
+    for (const days of [-365, 365, -365, 365]) {
+      await moveClock(days);
+      await startAndStop();
+    }
+    expect(await contentsOf(server.database)).toEqual(before);
+  });
+
   describe('a clock that is a year ahead', () => {
     test.each([
       ['any start', 'select'],
@@ -74,6 +84,20 @@ onBothDatabases((server) => {
       expect(await startAndStop()).toBe('');
       expect(await contentsOf(server.database)).toMatchObject(before);
       expect(await answerOf(farmer.refresh(farmer.session.refreshToken))).toBe('200');
+    });
+
+    test('leaves no offer, order or notification in the future', async () => {
+      const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
+      await moveClock(365);
+      await startAndStop();
+      const misdated = await orderIn('completed', farmer, buyer);
+      await moveClock(-365);
+      await startAndStop();
+
+      const later = await orderIn('pending', farmer, buyer);
+      expect(await buyer.read('/offers?limit=1')).toMatchObject({ items: [{ id: later.offerId }] });
+      expect(await buyer.all('/orders')).toMatchObject([{ id: later.id }, { id: misdated.id }]);
+      expect((await farmer.inbox()).items[0]).toMatchObject({ orderId: later.id });
     });
 
     test('leaves no wait behind for the wrong passwords that it dated', async () => {

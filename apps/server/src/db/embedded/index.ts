@@ -52,6 +52,13 @@ function refuseAnotherUser(dataDir: string): void {
   );
 }
 
+export function isInUse(dataDir: string): boolean {
+  refuseAnotherUser(dataDir);
+  const unlock = tryLockFolder(dataDir);
+  unlock?.();
+  return !unlock;
+}
+
 function movedMark(dataDir: string): string {
   return path.join(databaseFolder(dataDir), 'moved-to-postgres');
 }

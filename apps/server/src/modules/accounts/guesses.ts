@@ -14,6 +14,8 @@ import {
 } from './attempt-queries';
 
 export interface Guesser {
+  /** The address at sign-in, and the user's id inside a session. */
+  readonly caller: string;
   /** The identifier at sign-in, and the user's id inside a session. */
   readonly at: string;
   /** An address, a known device or a session. Each has a wait of its own, so none keeps another out. */

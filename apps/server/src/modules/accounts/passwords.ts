@@ -2,17 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { canonicalPassword, identifierField, normaliseTyping } from '@poultry-market/domain';
 import { dictionary } from '@zxcvbn-ts/language-common';
-import pLimit from 'p-limit';
 import type { Runner } from '../../db/store';
 import { ApiError } from '../api-error';
 import { countedGuess, type Guesser } from './guesses';
+import { inTurn } from './hash-queue';
 
 /** The library's algorithm is Argon2id. */
 const ARGON2 = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
-
-/** Half of Node's worker threads, which leaves the rest to compress replies and serve files. */
-const hashing = pLimit(2);
-const MOST_WAITING = 200;
 
 const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 /** Such as 00000000 and 123123123, which the list leaves out. */
@@ -26,11 +22,6 @@ const EXAMPLE_PHONE = '+212612345678';
 
 /** Checked when an identifier has no account, so that the answer takes as long as for one that has. */
 let decoyHash: Promise<string> | undefined;
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (hashing.pendingCount >= MOST_WAITING) throw new ApiError('rate_limited', { retryAfterSeconds: 5 });
-  return hashing(work);
-}
 
 function isCommon(password: string): boolean {
   const plain = normaliseTyping(password);
@@ -50,8 +41,8 @@ export function refuseIfGuessable(password: string, field: string, own: (string 
   }
 }
 
-export function hashPassword(password: string): Promise<string> {
-  return inTurn(() => hash(canonicalPassword(password), ARGON2));
+export function hashPassword(password: string, caller = 'operator'): Promise<string> {
+  return inTurn(caller, () => hash(canonicalPassword(password), ARGON2));
 }
 
 async function matches(password: string, passwordHash: string | undefined): Promise<boolean> {
@@ -63,11 +54,19 @@ async function matches(password: string, passwordHash: string | undefined): Prom
   return false;
 }
 
+/** For a user who has just proved that they know it, so it is no guess. */
+export function isCurrentPassword(
+  password: string,
+  account: { id: string; passwordHash: string },
+): Promise<boolean> {
+  return inTurn(account.id, () => matches(password, account.passwordHash));
+}
+
 export function isRightPassword(
   store: Runner,
   guesser: Guesser,
   password: string,
   passwordHash: string | undefined,
 ): Promise<boolean> {
-  return inTurn(() => countedGuess(store, guesser, () => matches(password, passwordHash)));
+  return inTurn(guesser.caller, () => countedGuess(store, guesser, () => matches(password, passwordHash)));
 }

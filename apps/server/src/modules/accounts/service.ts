@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import {
-  canonicalPassword,
   type IdentifierChange,
   identifierField,
   type Me,
@@ -18,7 +17,7 @@ import { settleKey, writeOnce } from '../idempotency/service';
 import { idOf } from '../wire';
 import { forgetGuesses, type Guesser } from './guesses';
 import { holdUser, stillThere, takeUser } from './locks';
-import { hashPassword, isRightPassword, refuseIfGuessable } from './passwords';
+import { hashPassword, isCurrentPassword, isRightPassword, refuseIfGuessable } from './passwords';
 import {
   type Account,
   findAccount,
@@ -47,7 +46,7 @@ export function settleRequest(store: Store, userId: string, key: string): Promis
 }
 
 function guesserOf({ userId, sessionId }: Caller): Guesser {
-  return { at: userId, from: sessionId, isStranger: false };
+  return { caller: userId, at: userId, from: sessionId, isStranger: false };
 }
 
 export async function confirmPassword(
@@ -124,10 +123,10 @@ export function changePassword(
       // Asked after the account is read, so that a repeat's old password is never tried against the new hash.
       if (key && (await findKey(store, { ...key, userId }))) throw new ApiError('idempotency_key_reused');
       await confirmPassword(store, caller, confirmed, currentPassword);
-      if (canonicalPassword(newPassword) === canonicalPassword(currentPassword))
+      if (await isCurrentPassword(newPassword, confirmed))
         throw new ApiError('invalid_input', { fields: { newPassword: 'password_unchanged' } });
       refuseIfGuessable(newPassword, 'newPassword', [confirmed.identifier, confirmed.phone]);
-      const passwordHash = await hashPassword(newPassword);
+      const passwordHash = await hashPassword(newPassword, userId);
       await store.transaction(async (tx) => {
         const account = await takeConfirmed(tx, confirmed);
         await tx.commitWith([

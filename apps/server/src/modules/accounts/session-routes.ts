@@ -2,9 +2,9 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { loginBody, refreshBody, registerBody } from '@poultry-market/domain';
 import { sessionShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { ApiError } from '../api-error';
 import { keyHeader, keyOf } from '../idempotency/keys';
 import { noContent } from '../wire';
+import { admitByRefreshToken, BY_REFRESH_TOKEN } from './by-refresh-token';
 import type { Sessions } from './sessions';
 
 export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = async (app, { sessions }) => {
@@ -39,19 +39,11 @@ export const sessionRoutes: FastifyPluginAsyncZod<{ sessions: Sessions }> = asyn
   app.post(
     '/auth/refresh',
     {
-      // Only a valid body says whose call this is. Any other call is counted against its address as it fails.
-      config: { access: 'public', uncounted: true },
-      async errorHandler(error, request) {
-        await app.countCall(request, undefined);
-        throw error;
-      },
+      ...BY_REFRESH_TOKEN,
       schema: { summary: 'Get new tokens', body: refreshBody, response: { 200: sessionShape } },
     },
     async (request) => {
-      const claims = sessions.tokens.readRefresh(request.body.refreshToken);
-      const session = claims && (await sessions.findLive(claims.sid));
-      if (!claims || !session) throw new ApiError('unauthenticated');
-      await app.countCall(request, session.userId);
+      const { session, claims } = await admitByRefreshToken(request, sessions, request.body.refreshToken);
       return sessions.refresh(session, claims);
     },
   );

@@ -60,9 +60,10 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
   /** Answers with nothing when the identifier is taken. */
   async function createAccount(
     { identifier, password, deviceId }: Credentials,
+    address: string,
     key?: RequestKey,
   ): Promise<Session | undefined> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, address);
     const [userId, sessionId] = [randomUUID(), randomUUID()];
     return store.transaction(async (tx) => {
       const isFree = !(await findByIdentifier(tx, { identifier }));
@@ -87,7 +88,8 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
     refusal: ErrorCode,
   ): Promise<Session> {
     const isStranger = !(await isKnownDevice(store, known?.id, deviceId));
-    const guesser = { at: identifier, from: isStranger ? address : `device ${deviceId}`, isStranger };
+    const from = isStranger ? address : `device ${deviceId}`;
+    const guesser = { caller: address, at: identifier, from, isStranger };
     const isRight = await isRightPassword(store, guesser, password, known?.passwordHash);
     if (!known || !isRight) throw new ApiError(refusal);
     return store.transaction(async (tx) => {
@@ -119,7 +121,7 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
 
     async register(credentials, address, key) {
       refuseIfGuessable(credentials.password, 'password', [credentials.identifier]);
-      const session = await createAccount(credentials, key);
+      const session = await createAccount(credentials, address, key);
       if (session) return session;
       const made = key && (await findMadeWith(key, credentials.identifier));
       if (!made) throw new ApiError('identifier_taken');

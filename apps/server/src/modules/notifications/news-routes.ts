@@ -3,6 +3,7 @@ import { inboxPageShape } from '@poultry-market/domain/shapes';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Store } from '../../db/store';
+import { admitByRefreshToken, BY_REFRESH_TOKEN } from '../accounts/by-refresh-token';
 import type { Sessions } from '../accounts/sessions';
 import { ApiError } from '../api-error';
 import { findSessionOfToken } from './news-queries';
@@ -20,20 +21,19 @@ export const newsRoutes: FastifyPluginAsyncZod<{ store: Store; sessions: Session
   app.post(
     '/auth/news',
     {
-      config: { access: 'public' },
+      ...BY_REFRESH_TOKEN,
       schema: {
         summary: 'My new unread notifications, by a refresh token that stays as it is',
         body: newsBody,
         response: { 200: inboxPageShape.pick({ items: true }) },
       },
     },
-    async ({ body }) => {
-      const claims = sessions.tokens.readRefresh(body.refreshToken);
-      const session =
-        claims && (await findSessionOfToken(store, claims)) && (await sessions.findLive(claims.sid));
-      if (!session) throw new ApiError('unauthenticated');
+    async (request) => {
+      const { refreshToken, after } = request.body;
+      const { session, claims } = await admitByRefreshToken(request, sessions, refreshToken);
+      if (!(await findSessionOfToken(store, claims))) throw new ApiError('unauthenticated');
       const { items } = await getInbox(store, session.userId, { limit: DEFAULT_PAGE_SIZE });
-      const met = items.findIndex(({ id }) => id === body.after);
+      const met = items.findIndex(({ id }) => id === after);
       return { items: items.filter(({ read }, index) => !read && (met < 0 || index < met)) };
     },
   );

@@ -51,7 +51,7 @@ const standingFields = {
 };
 
 /** An accepted order outlives a block, and its buyer must still learn when the birds' date moves. */
-function isNotHiddenFrom(buyerId: SQLWrapper): SQL | undefined {
+export function isNotHiddenFrom(buyerId: SQLWrapper): SQL | undefined {
   return or(not(isBlocked(buyerId, offers.farmerId)), awaitsLoad(buyerId, offers.id));
 }
 

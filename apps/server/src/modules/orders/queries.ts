@@ -16,6 +16,7 @@ import {
 } from '../../db/fragments';
 import { closedAtOf, isClosedOrder, offers, orderEvents, orders, users } from '../../db/schema';
 import { db, row, rows, type Slots, variants } from '../../db/statement';
+import { isNotHiddenFrom } from '../offers/queries';
 import { completedDealsOf, pendingOrdersOn } from '../offers/tally-queries';
 
 interface OfUser {
@@ -64,8 +65,10 @@ const standingFields = {
 };
 
 /** A buyer is not told how many others are asking. */
-function pendingOrdersFor(role: Role): SQL<number | null> {
-  return role === 'farmer' ? pendingOrdersOn(orders.offerId) : sql<null>`null`;
+function fieldsFor(role: Role): { pendingOrders: SQL<number | null>; seesOffer: SQL<boolean> } {
+  return role === 'farmer'
+    ? { pendingOrders: pendingOrdersOn(orders.offerId), seesOffer: sql`true` }
+    : { pendingOrders: sql`null`, seesOffer: sql`${isNotHiddenFrom(orders.buyerId)}` };
 }
 
 function isOwn(role: Role, v: Slots<OfUser & OfOrder>): SQL | undefined {
@@ -79,7 +82,7 @@ const itsFarmer = eq(farmer.id, orders.farmerId);
 export const findOrder = variants(({ role }: { role: Role }) =>
   row((v: Slots<OfUser & OfOrder>) =>
     db
-      .select({ ...orderFields, pendingOrders: pendingOrdersFor(role) })
+      .select({ ...orderFields, ...fieldsFor(role) })
       .from(orders)
       .innerJoin(offers, itsOffer)
       .innerJoin(buyer, itsBuyer)
@@ -93,7 +96,7 @@ export type OrderRow = NonNullable<Awaited<ReturnType<ReturnType<typeof findOrde
 export const findOrders = variants(({ role }: { role: Role }) =>
   rows((v: Slots<OfUser & { ids: string[] }>) =>
     db
-      .select({ ...orderFields, pendingOrders: pendingOrdersFor(role) })
+      .select({ ...orderFields, ...fieldsFor(role) })
       .from(orders)
       .innerJoin(offers, itsOffer)
       .innerJoin(buyer, itsBuyer)
@@ -129,7 +132,7 @@ export const listOrders = variants(
         time,
       );
       return db
-        .select({ ...orderFields, pendingOrders: pendingOrdersFor(role) })
+        .select({ ...orderFields, ...fieldsFor(role) })
         .from(page)
         .innerJoin(orders, eq(orders.id, page.id))
         .innerJoin(offers, itsOffer)

@@ -3,6 +3,9 @@ import { partyView } from '../accounts/views';
 import { instant } from '../wire';
 import type { OrderRow } from './queries';
 
+/** The offer takes no order, and carries no words from the farmer. */
+const ACROSS_A_BLOCK = { status: 'paused', label: null, note: null } as const;
+
 export function orderView(row: OrderRow): Order {
   const showsPhones = isDeal(row.status);
   return {
@@ -22,9 +25,7 @@ export function orderView(row: OrderRow): Order {
       region: row.region,
       availableFrom: row.availableFrom,
       remainingKg: row.remainingKg,
-      status: row.offerStatus,
-      label: row.label,
-      note: row.note,
+      ...(row.seesOffer ? { status: row.offerStatus, label: row.label, note: row.note } : ACROSS_A_BLOCK),
       pendingOrders: row.pendingOrders,
     },
     orderedAvailableFrom: row.orderedAvailableFrom,

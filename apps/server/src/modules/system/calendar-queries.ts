@@ -1,7 +1,8 @@
 // What upkeep clears is gone for good, so it does not act on a date that has only just leapt far ahead.
-import { sql } from 'drizzle-orm';
-import { calendar, NOW, sessions, users } from '../../db/schema';
-import { db, present, row, type Slots } from '../../db/statement';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { calendar, notifications, NOW, offers, orderEvents, orders, sessions, users } from '../../db/schema';
+import { command, db, present, row, type Slots } from '../../db/statement';
 import type { Runner } from '../../db/store';
 
 const LONGEST_BELIEVED_GAP_DAYS = 60;
@@ -18,7 +19,8 @@ const lastSignOfLife = sql`coalesce(greatest(
 const noteToday = row((_: Slots<object>) => {
   const noted = db.$with('noted', { doubtedSince: calendar.doubtedSince }).as(sql`
     insert into ${calendar} (believed_on, doubted_since)
-    select case when believed then ${today} else last_believed end, case when not believed then doubt_began end
+    select case when believed then greatest(${today}, last_believed) else last_believed end,
+      case when not believed then doubt_began end
     from (
       select coalesce((select believed_on from ${calendar}), ${lastSignOfLife}) as last_believed,
         least((select doubted_since from ${calendar}), ${today}) as doubt_began
@@ -30,6 +32,25 @@ const noteToday = row((_: Slots<object>) => {
   return db.with(noted).select().from(noted);
 });
 
+const isSetRightAgain = sql`exists (select from ${calendar} where ${today} >= believed_on and ${today} < doubted_since)`;
+
+function redating(table: PgTable): SQL {
+  const times = Object.values(getTableColumns(table))
+    .filter(({ columnType }) => columnType === 'PgTimestampString')
+    .map(({ name }) => sql.identifier(name));
+  const changes = times.map((time) => sql`${time} = case when ${time} > ${NOW} then ${NOW} else ${time} end`);
+  return sql`update ${table} set ${sql.join(changes, sql`, `)} where ${isSetRightAgain} and greatest${times} > ${NOW}`;
+}
+
+/** What was traded under the wrong date would head every list, and never age, until that date came. */
+const redateTrade = command(() => {
+  const steps = [offers, orders, orderEvents, notifications].map(
+    (table, index) => sql`${sql.identifier(`redated_${index}`)} as (${redating(table)})`,
+  );
+  return sql`with ${sql.join(steps, sql`, `)} select`;
+});
+
 export async function isClockBelieved(store: Runner): Promise<boolean> {
+  await redateTrade(store, {});
   return present(await noteToday(store, {})).doubtedSince === null;
 }
