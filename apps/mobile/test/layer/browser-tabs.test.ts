@@ -59,7 +59,7 @@ it('signs out of the other tab too, and leaves nothing of what that tab wrote me
   second.writeAccountValue('filters', 'MA-09');
   deliverStorageEvents();
   expect(second.currentSession()).toBeNull();
-  expect(Object.keys(localStorage)).toEqual([]);
+  expect(Object.keys(localStorage)).toEqual(['poultry-market.device.preference.device-id']);
 });
 
 it("follows the other tab into another account, without the first account's data", async () => {

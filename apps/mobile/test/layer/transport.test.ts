@@ -11,11 +11,12 @@ import { stopClock, until } from '../support/time';
 jest.mock('expo-constants', () => ({ expoConfig: { version: '7.8.9' } }));
 
 const UNREACHABLE = { name: 'NetworkError' };
+const INFO = { method: 'GET', path: '/info' } as const;
 
 describe('a request', () => {
   it('gets /info without a session, and sends nothing else without one', async () => {
-    const { api } = launch();
-    await expect(api.get('/info')).resolves.toHaveProperty('version');
+    const { api, askAsAnyone } = launch();
+    await expect(askAsAnyone(INFO)).resolves.toHaveProperty('version');
     await expect(api.get('/orders')).rejects.toMatchObject({ code: 'unauthenticated' });
     expect(link.sent.map((request) => request.route)).toEqual(['GET /info']);
   });
@@ -28,7 +29,7 @@ describe('a request', () => {
 
   it('escapes its query and leaves out what is undefined', async () => {
     await launch()
-      .api.get('/info', { query: { a: 'x&y=+', b: undefined, c: 0 } })
+      .askAsAnyone({ ...INFO, query: { a: 'x&y=+', b: undefined, c: 0 } })
       .catch(() => undefined);
     expect(link.sent[0].query).toBe('a=x%26y%3D%2B&c=0');
   });
@@ -79,7 +80,7 @@ describe('a request', () => {
     const app = launch();
     intercept('GET /info', stall);
     const controller = new AbortController();
-    const reply = app.api.get('/info', { signal: controller.signal });
+    const reply = app.askAsAnyone({ ...INFO, signal: controller.signal });
     controller.abort();
     await expect(reply).rejects.toMatchObject(UNREACHABLE);
     expect(app.isOnline()).toBe(true);
@@ -107,7 +108,7 @@ describe('being offline', () => {
   it('ends by itself once the server answers again, with no word from the system', async () => {
     const app = launch();
     link.up = false;
-    await expect(app.api.get('/info')).rejects.toMatchObject(UNREACHABLE);
+    await expect(app.askAsAnyone(INFO)).rejects.toMatchObject(UNREACHABLE);
     expect(app.isOnline()).toBe(false);
     link.up = true;
     await until(() => expect(app.isOnline()).toBe(true));

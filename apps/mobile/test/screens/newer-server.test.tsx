@@ -44,6 +44,7 @@ it('shows and rings a notification of an unknown type as news', async () => {
   await act(catchUp);
 
   await waitFor(() => expect(phone.notifications.tray).toMatchObject([{ content: { title: 'News' } }]));
+  await press(en.notifications.hide);
   await nowAndAfterRestart('/notifications', async () => {
     await see('14,500.00 MAD');
     expect(count('News')).toBe(1);
