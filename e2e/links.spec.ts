@@ -1,8 +1,37 @@
 import { newPhone, ok, PASSWORD, UNKNOWN_ID } from '../apps/server/test/support/traders';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspection';
+import type { Phone } from './support/phone';
 
 const addressIn = (shared: string) => shared.split('\n').at(-1)!;
+
+/** The app itself comes only when the answer is called. */
+async function visitSlowly({ page }: Phone, address: string) {
+  let sendApp!: () => void;
+  const appSent = new Promise<void>((resolve) => (sendApp = resolve));
+  await page.context().route('**/_expo/**/*.js', (route) => appSent.then(() => route.fallback()));
+  await page.goto(address, { waitUntil: 'commit' });
+  return sendApp;
+}
+
+test('a stranger reads Welcome, and taps it, before the app has come', async ({ open, buyer }) => {
+  const phone = await open(null, '/icon-192.png');
+  const sendApp = await visitSlowly(phone, '/');
+  await phone.expectWelcome();
+  await phone.screen.getByRole('link', { name: 'Sign in' }).click();
+  sendApp();
+  await phone.submitCredentials(buyer.me.identifier, PASSWORD, 'signIn');
+  await expect(phone.title).toHaveText('Browse offers');
+});
+
+test('someone who is signed in is shown no Welcome meanwhile', async ({ open, buyer }) => {
+  const phone = await open(buyer, '/icon-192.png');
+  const sendApp = await visitSlowly(phone, '/');
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await expect(phone.screen).toHaveCount(0);
+  sendApp();
+  await expect(phone.title).toHaveText('Browse offers');
+});
 
 test('a link to an order holds through sign-in, reload and Back', async ({ open, farmer, buyer }) => {
   const order = await buyer.order(await farmer.offer(), 1000);
@@ -41,12 +70,8 @@ test('a stranger goes from a shared offer to an order, and reads the price befor
 }) => {
   const offer = await farmer.offer({ label: 'House 2', note: 'Second gate' });
   const address = addressIn(await (await open(farmer, `/offer/${offer.id}`)).share());
-  let sendApp!: () => void;
-  const appSent = new Promise<void>((resolve) => (sendApp = resolve));
-  const phone = await open(null, '/icon-192.png', {
-    prepare: (context) => context.route('**/_expo/**/*.js', (route) => appSent.then(() => route.fallback())),
-  });
-  await phone.page.goto(address, { waitUntil: 'commit' });
+  const phone = await open(null, '/icon-192.png');
+  const sendApp = await visitSlowly(phone, address);
   await expect(phone.screen).toShow(
     '14.50 MAD/kg',
     '3,000 kg',

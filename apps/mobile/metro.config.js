@@ -7,10 +7,12 @@ const config = getDefaultConfig(__dirname);
 // The web build has the app's version written into a library's module, which Metro would reuse unchanged.
 config.cacheVersion = version;
 
-/** Imported by a library but never used here: zod's 50 languages, and the icon font of expo-router's native tabs. */
+/** Its 50 languages, its compiler, and its readers and writers of stored schemas. */
+const UNUSED_OF_ZOD = /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/;
+
+/** Imported by a library but never used here. `expo-symbols` is the icon font of expo-router's native tabs. */
 function isUnused(moduleName, importer) {
-  if (moduleName === 'expo-symbols') return true;
-  return /[\\/]zod[\\/]/.test(importer) && /\/locales\/index\.c?js$/.test(moduleName);
+  return moduleName === 'expo-symbols' || (/[\\/]zod[\\/]/.test(importer) && UNUSED_OF_ZOD.test(moduleName));
 }
 
 config.resolver.resolveRequest = (context, moduleName, platform) => {

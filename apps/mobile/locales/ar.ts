@@ -1,7 +1,7 @@
-import { DELETED_USER_NAMES, NOTICE_WORDS, OFFER_WORDS } from '@poultry-market/domain';
+import { DELETED_USER_NAMES, NOTICE_WORDS, FIRST_PAGE_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
 
-const shared = OFFER_WORDS.ar;
+const shared = FIRST_PAGE_WORDS.ar;
 
 export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = {
   common: {
@@ -70,15 +70,10 @@ export const ar: Catalogue<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = 
     cancelled: 'طلبات ملغاة',
   },
   tabs: { myOffers: 'عروضي', orders: 'الطلبات', browse: 'العروض', myOrders: 'طلباتي', profile: 'حسابي' },
-  welcome: {
-    purpose: 'الدجاج الحي من الضيعة إلى تاجر الجملة مباشرة.',
-    farmers: 'المربي يعرض الفوج وثمنه.',
-    wholesalers: 'تاجر الجملة يطلب الكمية التي يحتاجها.',
-    noFees: 'بدون رسوم وبدون عمولة.',
-  },
+  welcome: shared.welcome,
   auth: {
     signIn: shared.signIn,
-    createAccount: 'إنشاء حساب',
+    createAccount: shared.createAccount,
     identifierHint: 'مثال: 0612345678',
     password: 'كلمة السر',
     passwordHint: '{{min}} أحرف أو أرقام على الأقل',

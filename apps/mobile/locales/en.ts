@@ -4,7 +4,7 @@ import {
   ERRORS,
   LIMIT_TEMPLATES,
   NOTICE_WORDS,
-  OFFER_WORDS,
+  FIRST_PAGE_WORDS,
   PROBLEM_TEMPLATES,
   REJECT_REASON_TEXT,
 } from '@poultry-market/domain';
@@ -13,7 +13,7 @@ const errors = Object.fromEntries(
   Object.entries(ERRORS).map(([code, { message }]) => [code, message]),
 ) as Record<ErrorCode, string>;
 
-const shared = OFFER_WORDS.en;
+const shared = FIRST_PAGE_WORDS.en;
 
 export const en = {
   common: {
@@ -84,15 +84,10 @@ export const en = {
     myOrders: 'My orders',
     profile: 'Profile',
   },
-  welcome: {
-    purpose: 'Live chickens, straight from the farm to the wholesaler.',
-    farmers: 'Farmers post a batch and its price.',
-    wholesalers: 'Wholesalers order the kilos they need.',
-    noFees: 'No fees and no commission.',
-  },
+  welcome: shared.welcome,
   auth: {
     signIn: shared.signIn,
-    createAccount: 'Create account',
+    createAccount: shared.createAccount,
     identifierHint: 'Example: 0612345678',
     password: 'Password',
     passwordHint: 'At least {{min}} characters',

@@ -1,7 +1,7 @@
-import { DELETED_USER_NAMES, NOTICE_WORDS, OFFER_WORDS } from '@poultry-market/domain';
+import { DELETED_USER_NAMES, NOTICE_WORDS, FIRST_PAGE_WORDS } from '@poultry-market/domain';
 import type { Catalogue } from './catalogue';
 
-const shared = OFFER_WORDS.fr;
+const shared = FIRST_PAGE_WORDS.fr;
 
 export const fr: Catalogue<'one' | 'many' | 'other'> = {
   common: {
@@ -73,15 +73,10 @@ export const fr: Catalogue<'one' | 'many' | 'other'> = {
     myOrders: 'Commandes',
     profile: 'Profil',
   },
-  welcome: {
-    purpose: 'Le poulet vif, directement de la ferme au grossiste.',
-    farmers: "L'éleveur publie son lot et son prix.",
-    wholesalers: "Le grossiste commande les kilos qu'il lui faut.",
-    noFees: 'Sans frais ni commission.',
-  },
+  welcome: shared.welcome,
   auth: {
     signIn: shared.signIn,
-    createAccount: 'Créer un compte',
+    createAccount: shared.createAccount,
     identifierHint: 'Exemple\u00a0: 0612345678',
     password: 'Mot de passe',
     passwordHint: 'Au moins {{min}} caractères',

@@ -12,6 +12,8 @@
       // The key of context/theme.tsx. The app takes seconds to arrive, and must not be white until then.
       if (localStorage.getItem('poultry-market.device.preference.theme') === 'dark')
         document.documentElement.style.colorScheme = 'dark';
+      // Someone who has been here may be signed in, or have chosen another language.
+      document.documentElement.classList.toggle('returning', localStorage.length > 0);
     </script>
     <style>
       /* Screens scroll inside themselves, as on a phone. */
@@ -40,8 +42,8 @@
         all: revert;
         accent-color: currentColor;
       }
-      /* The server writes an offer's figures here, for whoever follows its link. */
-      #offer {
+      /* The server writes Welcome here, or an offer's figures for whoever follows its link. */
+      #first {
         display: grid;
         flex: 1;
         gap: 12px;
@@ -53,48 +55,52 @@
         font: 16px/1.6 sans-serif;
         text-align: center;
       }
-      #offer h1,
-      #offer dd,
-      #offer a {
+      #first h1,
+      #first dd,
+      #first a {
         font-weight: bold;
       }
-      #offer h1 {
+      #first h1 {
         font-size: 20px;
       }
-      #offer strong {
+      #first strong {
         color: #117d39;
         color: light-dark(#117d39, #22c55e);
         font-size: 32px;
       }
-      #offer dl {
+      #first dl {
         display: grid;
         grid-template-columns: auto auto;
         gap: 12px;
         margin: 12px 0;
         text-align: start;
       }
-      #offer dd {
+      #first dd {
         text-align: end;
       }
-      #offer a {
+      #first a {
         padding: 14px;
         border: 1px solid gray;
         border-radius: 16px;
       }
-      #offer #sign-up {
+      #first #sign-up {
         border-color: #117d39;
         background: #117d39;
         color: white;
       }
-      #offer progress {
+      #first progress {
         width: 100%;
         color: #117d39;
       }
-      #offer + #starting,
-      #offer progress {
+      .returning #first.welcome,
+      #first + #starting,
+      #first progress {
         display: none;
       }
-      #offer :target ~ progress {
+      .returning #first.welcome + #starting {
+        display: grid;
+      }
+      #first :target ~ progress {
         display: block;
       }
     </style>

@@ -4,10 +4,11 @@ import type { Database } from './db/database';
 import { createStore } from './db/store';
 import { appLinks, type AppLinkSettings } from './pages/app-links';
 import { noticePages } from './pages/notice-pages';
-import { offerPage } from './pages/offer-page';
+import { firstPages } from './pages/first-pages';
 import { api, type ApiSettings } from './plugins/api';
 import { answerError, answerNotFound, describeError } from './plugins/errors';
 import { API_HEADERS, pageHeaders } from './plugins/headers';
+import { rateLimit } from './plugins/rate-limit';
 import { webBuild } from './plugins/web-build';
 
 export interface AppSettings extends ApiSettings, AppLinkSettings {
@@ -58,7 +59,8 @@ export async function buildApp(database: Database, settings: AppSettings): Promi
   if (webDir !== undefined) {
     await app.register(async (site) => {
       await site.register(pageHeaders, { dir: webDir });
-      await site.register(offerPage, { dir: webDir, store: createStore(database.pool) });
+      await site.register(rateLimit, { perMinute: settings.rateLimitPerMinute });
+      await site.register(firstPages, { dir: webDir, store: createStore(database.pool) });
       await site.register(noticePages, { supportContact: settings.supportContact });
       await site.register(webBuild, { dir: webDir });
     });

@@ -13,7 +13,7 @@ export * from './number-format';
 export * from './notices';
 export * from './offer-age';
 export * from './offer-rules';
-export * from './offer-words';
+export * from './first-page-words';
 export * from './order-rules';
 export * from './outcomes';
 export * from './patch';

@@ -1,5 +1,5 @@
 // The public pages that the app stores ask for. They need no script and no account.
-import { contactLink, NOTICE_NAMES, NOTICE_WORDS, OFFER_WORDS, topicsOf } from '@poultry-market/domain';
+import { contactLink, NOTICE_NAMES, NOTICE_WORDS, FIRST_PAGE_WORDS, topicsOf } from '@poultry-market/domain';
 import type { FastifyInstance } from 'fastify';
 import Mustache from 'mustache';
 import { sendPage } from './language';
@@ -33,7 +33,7 @@ export async function noticePages(
         const { titles, contact } = NOTICE_WORDS[reader.language];
         return Mustache.render(PAGE, {
           ...reader,
-          appName: OFFER_WORDS[reader.language].appName,
+          appName: FIRST_PAGE_WORDS[reader.language].appName,
           heading: titles[page],
           topics: topicsOf(page, reader.language),
           others: NOTICE_NAMES.filter((name) => name !== page).map((name) => ({ name, title: titles[name] })),

@@ -58,12 +58,27 @@ it("gives the bare page at any other offer's address, and at an order's", async 
   for (const status of ['paused', 'closed'])
     ids.push((await ok(farmer.edit(await farmer.offer(), { status }))).id);
   const order = await (await server.wholesaler()).order(await farmer.offer(), 100);
-  const bare = (await get('/')).body;
+  const bare = (await get('/index.html')).body;
 
   expect((await get(`/order/${order.id}`)).body).toBe(bare);
   for (const id of ids) {
     expect((await get(`/offer/${id}`)).body).toBe(bare);
     expect(await answerOf(server.anyone.get(`/offers/${id}/figures`))).toBe('404 not_found');
+  }
+});
+
+it('writes Welcome into the home page', async () => {
+  expect((await get('/')).body).toContain('إنشاء حساب');
+  expect((await get('/', { 'accept-language': 'fr' })).body).toContain('Sans frais ni commission.');
+});
+
+it('reads no figures for an address that is over its limit, and still gives it the app', async () => {
+  const limited = await startGuardedServer({ webDir, rateLimitPerMinute: 2 });
+  onTestFinished(() => limited.close());
+  const url = `/offer/${(await limited.testUser.offer()).id}`;
+  for (const showsPrice of [true, true, false]) {
+    const { statusCode, body } = await limited.app.inject({ url });
+    expect([statusCode, body.includes('14,50')]).toEqual([200, showsPrice]);
   }
 });
 

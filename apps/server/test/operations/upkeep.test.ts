@@ -87,9 +87,9 @@ onBothDatabases((server) => {
     });
 
     test('leaves no offer, order or notification in the future', async () => {
-      const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
       await moveClock(365);
       await startAndStop();
+      const [farmer, buyer] = [await server.farmer(), await server.wholesaler()];
       const misdated = await orderIn('completed', farmer, buyer);
       await moveClock(-365);
       await startAndStop();

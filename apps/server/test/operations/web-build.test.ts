@@ -44,8 +44,8 @@ it.each(['/', '/offer/5d1f0c52', '/browse?minKg=1.8', '/apiary'])(
 );
 
 it('answers 304 while the page is unchanged', async () => {
-  const { headers } = await get('/');
-  expect((await get('/', { 'if-none-match': headers.etag })).statusCode).toBe(304);
+  const { headers } = await get('/browse');
+  expect((await get('/browse', { 'if-none-match': headers.etag })).statusCode).toBe(304);
 });
 
 it.each([

@@ -1,11 +1,13 @@
-// The words of an offer's link, which both the server's page and the app show.
+// The words of Welcome and of an offer's link, which the server's page shows until the app has arrived.
 import type { Language } from './number-format';
 import type { ScaleType } from './vocabulary';
 
 type Fact = 'price' | 'avgWeight' | 'remaining' | 'scale' | 'region' | 'availableFrom';
 
-export interface OfferWords {
+export interface FirstPageWords {
   readonly appName: string;
+  readonly welcome: Record<'purpose' | 'farmers' | 'wholesalers' | 'noFees', string>;
+  readonly createAccount: string;
   readonly link: Record<'heading' | 'signUp', string>;
   readonly signIn: string;
   readonly units: Record<'kg' | 'madPerKg', string>;
@@ -13,9 +15,16 @@ export interface OfferWords {
   readonly facts: Record<Fact, string>;
 }
 
-export const OFFER_WORDS: Record<Language, OfferWords> = {
+export const FIRST_PAGE_WORDS: Record<Language, FirstPageWords> = {
   ar: {
     appName: 'سوق الدواجن',
+    welcome: {
+      purpose: 'الدجاج الحي من الضيعة إلى تاجر الجملة مباشرة.',
+      farmers: 'المربي يعرض الفوج وثمنه.',
+      wholesalers: 'تاجر الجملة يطلب الكمية التي يحتاجها.',
+      noFees: 'بدون رسوم وبدون عمولة.',
+    },
+    createAccount: 'إنشاء حساب',
     link: { heading: 'دجاج حي للبيع', signUp: 'أنشئ حساباً لتطلب' },
     signIn: 'تسجيل الدخول',
     units: { kg: 'كلغ', madPerKg: 'درهم/كلغ' },
@@ -35,6 +44,13 @@ export const OFFER_WORDS: Record<Language, OfferWords> = {
   },
   fr: {
     appName: 'Marché Avicole',
+    welcome: {
+      purpose: 'Le poulet vif, directement de la ferme au grossiste.',
+      farmers: "L'éleveur publie son lot et son prix.",
+      wholesalers: "Le grossiste commande les kilos qu'il lui faut.",
+      noFees: 'Sans frais ni commission.',
+    },
+    createAccount: 'Créer un compte',
     link: { heading: 'Poulet vif à vendre', signUp: 'Créer un compte pour commander' },
     signIn: 'Se connecter',
     units: { kg: 'kg', madPerKg: 'DH/kg' },
@@ -54,6 +70,13 @@ export const OFFER_WORDS: Record<Language, OfferWords> = {
   },
   en: {
     appName: 'Poultry Market',
+    welcome: {
+      purpose: 'Live chickens, straight from the farm to the wholesaler.',
+      farmers: 'Farmers post a batch and its price.',
+      wholesalers: 'Wholesalers order the kilos they need.',
+      noFees: 'No fees and no commission.',
+    },
+    createAccount: 'Create account',
     link: { heading: 'Live chickens for sale', signUp: 'Create an account to order' },
     signIn: 'Sign in',
     units: { kg: 'kg', madPerKg: 'MAD/kg' },
