@@ -11,7 +11,8 @@ import {
 } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import pg, { type CustomTypesConfig, type QueryArrayResult } from 'pg';
+import pg, { type CustomTypesConfig } from 'pg';
+import type { Answer } from './batch';
 import type { Runner } from './store';
 
 /** Builds SQL. It has no connection. */
@@ -36,7 +37,7 @@ function slots<Values>(): Slots<Values> {
   return new Proxy({} as Slots<Values>, { get: (_, name: string) => sql`${sql.placeholder(name)}` });
 }
 
-function prepare<Values extends object>(query: SQLWrapper): Statement<Values, QueryArrayResult> {
+function prepare<Values extends object>(query: SQLWrapper): Statement<Values, Answer> {
   // Constants go into the text, where the planner can match them to a partial index or a small limit.
   const { sql: text, params } = new PgDialect().sqlToQuery(query.getSQL().inlineParams());
   const name = createHash('sha256').update(text).digest('base64url').slice(0, 12);

@@ -1,9 +1,11 @@
 import { Socket } from 'node:net';
-import type { Pool, PoolClient, QueryArrayConfig, QueryArrayResult } from 'pg';
+import type { Pool, PoolClient, QueryArrayConfig } from 'pg';
+import pgUtils from 'pg/lib/utils.js';
+import { type Answer, type Call, sendTogether } from './batch';
 
 /** Where a statement runs: on any free connection, or in one transaction. */
 export interface Runner {
-  run(query: QueryArrayConfig): Promise<QueryArrayResult>;
+  run(query: QueryArrayConfig): Promise<Answer>;
 }
 
 /**
@@ -47,6 +49,11 @@ const SILENCE_MS = 10_000;
 /** SQLSTATE classes: connection failure, no resources left, shutdown. */
 const OUTAGE_STATE = /^(08|53|57)/;
 
+const BEGIN: QueryArrayConfig = { name: 'begin', text: 'begin', rowMode: 'array' };
+const COMMIT: QueryArrayConfig = { name: 'commit', text: 'commit', rowMode: 'array' };
+/** With no name it joins no batch, where a failure before it would skip it. */
+const ROLLBACK: QueryArrayConfig = { text: 'rollback', rowMode: 'array' };
+
 const configured = new WeakSet<PoolClient>();
 
 function rethrow(error: Error & { severity?: string; code?: string }): never {
@@ -54,33 +61,46 @@ function rethrow(error: Error & { severity?: string; code?: string }): never {
   throw isSqlError ? error : new DatabaseUnavailableError(error);
 }
 
+/** The embedded database has none. */
+function socketOf({ connection }: PoolClient): Socket | undefined {
+  return connection.stream instanceof Socket ? connection.stream : undefined;
+}
+
+/** Gives `send` the statements that are started together, and makes one write of all that it sends. */
+function gathering(client: PoolClient, send: (calls: Call[]) => void): Runner {
+  const calls: Call[] = [];
+  function flush(): void {
+    socketOf(client)?.cork();
+    send(calls.splice(0));
+    socketOf(client)?.uncork();
+  }
+  return {
+    run: (query) =>
+      new Promise<Answer>((resolve, reject) => {
+        const values = query.values?.map(pgUtils.prepareValue);
+        // The second tick lets a COMMIT, which waits for the first, join in.
+        if (calls.length === 0) process.nextTick(() => process.nextTick(flush));
+        calls.push({ query: { ...query, values }, resolve, reject });
+      }).catch(rethrow),
+  };
+}
+
 async function withConnection<Result>(
   pool: Pool,
-  work: (runner: Runner) => Promise<Result>,
+  work: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch((error: unknown) => {
     throw new DatabaseUnavailableError(error);
   });
-  // The embedded database has no socket.
-  const socket = client.connection.stream instanceof Socket ? client.connection.stream : undefined;
+  const socket = socketOf(client);
   const deadline = socket && setTimeout(() => socket.destroy(), SILENCE_MS);
-  const runner: Runner = {
-    run(query) {
-      if (socket?.writableCorked === 0) {
-        socket.cork();
-        // The second tick lets a COMMIT, which waits for the first, join the same write.
-        process.nextTick(() => process.nextTick(() => socket.uncork()));
-      }
-      return client.query(query).catch(rethrow);
-    },
-  };
   let lost = false;
   try {
     if (!configured.has(client)) {
       await client.query(SESSION_SETTINGS).catch(rethrow);
       configured.add(client);
     }
-    return await work(runner);
+    return await work(client);
   } catch (error) {
     lost = socket !== undefined && error instanceof DatabaseUnavailableError;
     throw error;
@@ -90,11 +110,14 @@ async function withConnection<Result>(
   }
 }
 
-async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
-  const send = (text: string): Promise<QueryArrayResult> => runner.run({ text, rowMode: 'array' });
-  const begun = send('begin');
+async function transact<Result>(
+  client: PoolClient,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const runner = gathering(client, (calls) => sendTogether(client, calls));
+  const begun = runner.run(BEGIN);
   let isOpen = true;
-  let committing: Promise<QueryArrayResult> | undefined;
+  let committing: Promise<Answer> | undefined;
   let lateStatement: Error | undefined;
 
   const tx: Transaction = {
@@ -114,7 +137,7 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
       finishing.catch(() => (hasFailed = true));
       // By the next tick, every failure that needs no reply has shown, and PostgreSQL would know of none.
       committing = new Promise((resolve) => {
-        process.nextTick(() => resolve(send(hasFailed || lateStatement ? 'rollback' : 'commit')));
+        process.nextTick(() => resolve(runner.run(hasFailed || lateStatement ? ROLLBACK : COMMIT)));
       });
       const [results] = await Promise.all([finishing, committing]);
       return results;
@@ -126,7 +149,7 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
   await Promise.allSettled([begun, working]);
   isOpen = false;
   const ending = await committing?.catch(() => undefined);
-  if (!ending) await send('rollback');
+  if (!ending) await runner.run(ROLLBACK);
 
   const result = await working;
   if (lateStatement) throw lateStatement;
@@ -137,7 +160,7 @@ async function transact<Result>(runner: Runner, work: (tx: Transaction) => Promi
 
 interface Waiting {
   readonly query: QueryArrayConfig;
-  resolve(result: QueryArrayResult): void;
+  resolve(result: Answer): void;
   reject(error: unknown): void;
 }
 
@@ -153,8 +176,9 @@ function shareConnections(pool: Pool): Runner['run'] {
     const stopFilling = (): void => {
       if (filling === group) filling = undefined;
     };
-    withConnection(pool, (runner) => {
+    withConnection(pool, (client) => {
       stopFilling();
+      const runner = gathering(client, (calls) => calls.forEach((call) => sendTogether(client, [call])));
       const answered = group.map(({ query, resolve, reject }) =>
         runner.run(query).then(resolve, (error: unknown) => {
           if (error instanceof DatabaseUnavailableError) throw error;
@@ -179,6 +203,6 @@ function shareConnections(pool: Pool): Runner['run'] {
 export function createStore(pool: Pool): Store {
   return {
     run: shareConnections(pool),
-    transaction: (work) => withConnection(pool, (runner) => transact(runner, work)),
+    transaction: (work) => withConnection(pool, (client) => transact(client, work)),
   };
 }

@@ -3,6 +3,7 @@ import type { Order } from '@poultry-market/domain';
 import fc from 'fast-check';
 import pg, { type PoolClient } from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { Batch } from '../../src/db/batch';
 import { auditDatabase } from '../../src/audit/audit-database';
 import { openPostgres } from '../../src/db/postgres';
 import { PATIENTLY } from '../support/event-stream';
@@ -160,6 +161,8 @@ it('a write that commits between any two statements of a poll is not missed', as
       statement: { text?: string },
       ...rest: unknown[]
     ) => {
+      if (statement instanceof Batch)
+        return statement.calls.map((call) => client.query(call.query).then(call.resolve, call.reject));
       const isRead = /^(select|with)/.test(statement.text ?? '') && !statement.text?.includes('pg_notify');
       if (isRead && --statementsLeft === 0) query(`select pg_advisory_xact_lock(${GATE})`);
       return query(statement, ...rest);

@@ -1,4 +1,4 @@
-import type { PoolClient } from 'pg';
+import type { Connection, PoolClient } from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { auditDatabase } from '../../src/audit/audit-database';
 import type { Database } from '../../src/db/database';
@@ -24,14 +24,19 @@ function sabotage(database: Database, currentFault: () => Fault | undefined) {
   database.pool.on('acquire', (client) => {
     if (wrapped.has(client)) return;
     wrapped.add(client);
-    const query = client.query.bind(client) as (...args: unknown[]) => unknown;
-    client.query = ((statement: string | { text: string }, ...rest: unknown[]) => {
+    const connection = client.connection as Connection &
+      Record<'parsedStatements' | 'submittedNamedStatements', Record<string, string>>;
+    const bind = connection.bind.bind(connection);
+    connection.bind = (config) => {
       const fault = currentFault();
-      // Events go out after the reply, and a new connection's settings are no step of the request.
-      const isStep = typeof statement !== 'string' && !statement.text.includes('count(pg_notify(');
-      const isStruck = fault && isStep && fault.seen.push(statement.text) === fault.at;
-      return isStruck ? query(fault.sql) : query(statement, ...rest);
-    }) as typeof client.query;
+      const name = config?.statement ?? '';
+      const text = connection.parsedStatements[name] ?? connection.submittedNamedStatements[name];
+      // Events go out after the reply, and are no step of the request.
+      const isStep = text !== undefined && !text.includes('count(pg_notify(');
+      const isStruck = fault && isStep && fault.seen.push(text) === fault.at;
+      if (isStruck) connection.parse({ name: '', text: fault.sql, types: [] }, true);
+      bind(isStruck ? {} : config, true);
+    };
   });
 }
 

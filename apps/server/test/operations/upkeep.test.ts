@@ -98,6 +98,7 @@ onBothDatabases((server) => {
       expect(await buyer.read('/offers?limit=1')).toMatchObject({ items: [{ id: later.offerId }] });
       expect(await buyer.all('/orders')).toMatchObject([{ id: later.id }, { id: misdated.id }]);
       expect((await farmer.inbox()).items[0]).toMatchObject({ orderId: later.id });
+      for (const user of [farmer, buyer]) await ok(user.send('DELETE', '/me'));
     });
 
     test('leaves no wait behind for the wrong passwords that it dated', async () => {
