@@ -90,6 +90,7 @@ const DAMAGE: (readonly [rule: string, namedRow: string, sql: string])[] = [
   ['one pending order', ...set('orders', 'accepted', "status = 'pending'")],
   ['order timeline', ...set('orders', 'accepted', 'decided_at = null')],
   ['order timeline', ...set('orders', 'completed', 'completed_at = null')],
+  ['order history', 'open', "insert into order_events values (@open, 0, 'placed')"],
   ['rejection reason', ...set('orders', 'accepted', "reject_note = 'No'")],
   ['rejection reason', ...set('orders', 'rejected', "reject_code = 'sold_out'")],
   ['rejection reason', ...set('orders', 'pending', "status = 'rejected', reject_code = 'offer_closed'")],

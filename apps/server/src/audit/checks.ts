@@ -115,6 +115,12 @@ const ORDERS = [
        when 'completed' then 'placed accepted completed( weighed)*' else 'placed ' || status end)`,
   ),
   check(
+    'order history',
+    'Order %s does not exist, but has the event %s',
+    'order_id, type',
+    'order_events where not exists (select from orders where id = order_id)',
+  ),
+  check(
     'rejection reason',
     'Order %s is %s on an offer that is %s with %s kg left, which its rejection reason does not fit',
     'o.id, o.status, f.status, f.remaining_kg',

@@ -3,7 +3,8 @@ import pg from 'pg';
 import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 
-const POOL_SIZE = 20;
+/** More would only take turns on the database's cores. */
+const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 const RECONNECT_MS = 100;
 const PING_MS = 10_000;

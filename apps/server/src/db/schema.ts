@@ -303,13 +303,14 @@ export const orders = pgTable(
   ],
 );
 
+// The next three tables copy their ids from the order or offer that the same statement writes, and no order,
+// offer or user is ever removed. So no write pays for a foreign key there.
+
 /** An order's history. Rows are only ever added. */
 export const orderEvents = pgTable(
   'order_events',
   {
-    orderId: uuid('order_id')
-      .notNull()
-      .references(() => orders.id),
+    orderId: uuid('order_id').notNull(),
     /** How many events of the order came before. */
     position: integer('position').notNull(),
     type: text('type', { enum: ORDER_EVENTS }).notNull(),
@@ -327,14 +328,11 @@ export const notifications = pgTable(
   'notifications',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    userId: uuid('user_id')
-      .notNull()
-      .references(() => users.id),
-    orderId: uuid('order_id').references(() => orders.id),
+    userId: uuid('user_id').notNull(),
+    orderId: uuid('order_id'),
     type: text('type', { enum: NOTIFICATION_TYPES }).notNull(),
     read: boolean('read').notNull().default(false),
     createdAt: timestamp('created_at', INSTANT).notNull().default(NOW),
-    // No offer or user is ever removed, so the audit checks these two and no write pays for a foreign key.
     offerId: uuid('offer_id').notNull(),
     fromId: uuid('from_id'),
     requestedKg: integer('requested_kg'),

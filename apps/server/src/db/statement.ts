@@ -61,25 +61,22 @@ function decoderOf(name: string, field: unknown): Decoder {
   throw new Error(`The field "${name}" is nested. Select a flat list of columns and SQL expressions.`);
 }
 
-/** A SELECT with a flat list of fields. Drizzle's own row mapper is left out, as it costs more than the query. */
+/** Drizzle's own costs more than the query. This is compiled to one object literal, which V8 fills fastest. */
+function rowMapper<Row>(fields: object): (cells: unknown[]) => Row {
+  const decoders = Object.entries(fields).map(([name, field]) => decoderOf(name, field));
+  const members = Object.keys(fields).map(
+    (name, at) => `${JSON.stringify(name)}: cells[${at}] === null ? null : decoders[${at}].mapFromDriverValue(cells[${at}])`,
+  );
+  return new Function('decoders', `return (cells) => ({ ${members.join()} })`)(decoders) as (cells: unknown[]) => Row;
+}
+
+/** A SELECT with a flat list of fields. */
 export function rows<Values extends object, Row>(
   build: (values: Slots<Values>) => Selection<Row>,
 ): Statement<Values, Row[]> {
   const query = build(slots());
-  const fields = Object.entries(query._.config.fields).map(([name, field]) => {
-    const decoder = decoderOf(name, field);
-    return { name, decode: decoder.mapFromDriverValue.bind(decoder) };
-  });
+  const toRow = rowMapper<Row>(query._.config.fields);
   const run = prepare<Values>(query);
-  const toRow = (cells: unknown[]): Row => {
-    const row: Record<string, unknown> = {};
-    let index = 0;
-    for (const { name, decode } of fields) {
-      const cell = cells[index++];
-      row[name] = cell === null ? null : decode(cell);
-    }
-    return row as Row;
-  };
   return (on, values) => run(on, values).then((result) => result.rows.map(toRow));
 }
 

@@ -9,7 +9,7 @@ import { type StandIn, startStandIn } from '../support/stand-in';
 import { dayFromNow, ok, PASSWORD, type Reply, withKey } from '../support/traders';
 
 const SQL_ERROR = 'select 1 / 0';
-const LOST_CONNECTION = 'select pg_terminate_backend(pg_backend_pid())';
+const LOST_CONNECTION = 'select where not pg_terminate_backend(pg_backend_pid())';
 
 interface Fault {
   /** Which statement of the request is replaced, from 1. */

@@ -39,6 +39,7 @@ function reader<Claims>(
     ignoreExpiration: true,
     requiredClaims,
     cache,
+    cacheKeyBuilder: (token) => token,
   });
   return (token) => {
     try {

@@ -30,6 +30,7 @@ export const BROWSE_FILTERS = Object.keys(FILTERS) as (keyof typeof FILTERS)[];
 interface BrowsePlan {
   readonly sort: OfferSort;
   readonly filters: typeof BROWSE_FILTERS;
+  readonly isOneRegion: boolean;
   readonly size: number;
 }
 
@@ -46,22 +47,31 @@ function ordering(sort: OfferSort, row: Record<keyof Position | 'cheapness', SQL
 }
 
 /** Reads each region's index in order until it has a page, and takes the first of all those. */
-export const browseOffers = variants(({ sort, filters, size }: BrowsePlan) =>
+export const browseOffers = variants(({ sort, filters, isOneRegion, size }: BrowsePlan) =>
   rows((v: Slots<BrowseValues>) => {
     const inOrder = ordering(sort, { cheapness, createdAt: offers.createdAt, id: offers.id });
     const hidden = db.select({ id: blocks.farmerId }).from(blocks).where(eq(blocks.buyerId, v.userId));
+    const matchesIn = (region: SQL): SQL | undefined =>
+      and(
+        isActive,
+        eq(offers.region, region),
+        isAfter(sort, v),
+        sql`${offers.farmerId} <> all(array${hidden})`,
+        ...filters.map((filter) => FILTERS[filter](v)),
+      );
+    if (isOneRegion)
+      return db
+        .select(offerFields)
+        .from(offers)
+        .innerJoin(users, itsFarmer)
+        .where(matchesIn(sql`(${v.regions}::region[])[1]`))
+        .orderBy(...inOrder)
+        .limit(size);
+
     const ofRegion = db
       .select({ id: offers.id, createdAt: offers.createdAt, cheapness: cheapness.as('cheapness') })
       .from(offers)
-      .where(
-        and(
-          isActive,
-          eq(offers.region, sql`wanted.region`),
-          isAfter(sort, v),
-          sql`${offers.farmerId} <> all(array${hidden})`,
-          ...filters.map((filter) => FILTERS[filter](v)),
-        ),
-      )
+      .where(matchesIn(sql`wanted.region`))
       .orderBy(...inOrder)
       .limit(size)
       .as('of_region');

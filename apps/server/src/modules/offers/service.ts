@@ -46,7 +46,7 @@ export async function browse(store: Store, userId: string, query: BrowseQuery): 
   const { sort, region: regions = REGION_CODES, limit } = query;
   const byPrice = sort === 'price';
   const filters = BROWSE_FILTERS.filter((filter) => query[filter] !== undefined);
-  const list = browseOffers({ sort, filters, size: fetchSize(limit) });
+  const list = browseOffers({ sort, filters, isOneRegion: regions.length === 1, size: fetchSize(limit) });
   const rows = await list(store, { ...query, userId, regions, ...positionOf(query.cursor, { byPrice }) });
   return pageOf(rows, limit, offerView, byPrice ? pricedCursorOf : cursorOf);
 }
