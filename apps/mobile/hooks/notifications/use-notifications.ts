@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useOnline } from '@/context/connectivity';
 import { api } from '@/lib/api';
-import { catchUp } from '@/lib/copy/catch-up';
+import { catchUpAfterWrite } from '@/lib/copy/catch-up';
 import { isVisible, onVisibilityChange } from '@/lib/device/visibility';
 import { screenOf, type Tap } from '@/lib/push/tap';
 import { useView } from '../copy/use-view';
@@ -13,7 +13,7 @@ export function useUnreadCount(): number {
 }
 
 function markRead(path: string, body?: { orderId: string }): Promise<void> {
-  return api.send('POST', path, { body }).then(() => catchUp());
+  return api.send('POST', path, { body }).then(catchUpAfterWrite);
 }
 
 /** It stays unread, which the inbox shows. */

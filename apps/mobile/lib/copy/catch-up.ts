@@ -10,8 +10,10 @@ import { changeCopy, currentCopy, showCopy } from './store';
 /** Starts the key of each query that adds the user's own past to the copy. */
 export const HISTORY = 'history';
 const CAUGHT_UP_AT = 'caught-up-at';
+const OWN_EVENT_MS = 250;
 
 let askAgain = false;
+let ownEventWait: ReturnType<typeof setTimeout> | undefined;
 
 async function takeChanges(signal: AbortSignal): Promise<void> {
   const query = { since: currentCopy().cursor ?? undefined };
@@ -39,8 +41,15 @@ export const catchUpQuery = queryOptions({
 
 /** Never rejects. An answer that is already on its way may predate the news, so one more request follows it. */
 export function catchUp({ dropEarlier = false } = {}): Promise<void> {
+  clearTimeout(ownEventWait);
   askAgain = true;
   return queryClient.refetchQueries({ queryKey: catchUpQuery.queryKey }, { cancelRefetch: dropEarlier });
+}
+
+/** The write's own event is about to ask, and one request does for both. An answer under way may undo the write. */
+export function catchUpAfterWrite(): void {
+  if (queryClient.isFetching(catchUpQuery) > 0) return void catchUp({ dropEarlier: true });
+  ownEventWait = setTimeout(() => void catchUp(), OWN_EVENT_MS);
 }
 
 export function caughtUpAt(): number {

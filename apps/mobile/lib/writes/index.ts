@@ -2,7 +2,7 @@
 import type { Me, Settled } from '@poultry-market/domain';
 import { api } from '../api';
 import { ApiError, hasCode, isOutcomeUnknown } from '../api/failures';
-import { catchUp, HISTORY } from '../copy/catch-up';
+import { catchUp, catchUpAfterWrite, HISTORY } from '../copy/catch-up';
 import { fetchDetail } from '../copy/details';
 import { MARKET } from '../copy/lists';
 import { queryClient } from '../copy/query-client';
@@ -116,7 +116,7 @@ export async function sendWrite<Kind extends WriteKind>(
   recordWrite(write);
   try {
     end(write, { state: 'done', resultId: await deliver(write, body) });
-    void catchUp({ dropEarlier: true });
+    catchUpAfterWrite();
   } catch (error) {
     if (hasCode(error, 'request_abandoned')) return end(write, { state: 'unsent' });
     if (!isOutcomeUnknown(error)) return refuse(write, error as Error);

@@ -45,7 +45,7 @@ it.for(DATABASES)(
     let taken = 0;
 
     const agrees = fc.asyncProperty(runs, async (steps) => {
-      await server.database.pool.query('truncate users cascade');
+      await server.database.pool.query('truncate users, order_events, notifications cascade');
       const run = new ModelRun(server, met);
       for (const role of ['farmer', 'farmer', 'wholesaler', 'wholesaler', 'wholesaler'] as const)
         await run.join(role);

@@ -80,7 +80,7 @@ describe('restore', () => {
 
 it('check names a violation and fails', async () => {
   const env = await sampleOnPostgres();
-  await sql(env.DATABASE_URL, 'UPDATE offers SET remaining_kg = 1 WHERE total_kg = 8000');
+  await sql(env.DATABASE_URL, "UPDATE offers SET remaining_kg = 1 WHERE label = 'Bâtiment B'");
   expect(await runQuietly(['check'], env)).toMatchObject({
     code: 1,
     stdout: expect.stringMatching(/^stock.*: .*[0-9a-f-]{36}/),

@@ -23,6 +23,26 @@ const RELEASED = [
     when: 1799220797888,
     sha256: '61c00b85a8b3d7cba073b06bfcc615ba70ab9a803956c678bb6081e95f22967c',
   },
+  {
+    tag: '0001_history_and_marks',
+    when: 1799253940193,
+    sha256: 'b77878b4be87af0329ab3227d1e18fee4e10fd5cf72ddb9bd67e462c9235a1cd',
+  },
+  {
+    tag: '0002_loads_and_ages',
+    when: 1799257779615,
+    sha256: '2cfafff3f1774d8ad890fd64ca1d4c6a9f45047b46f088c6126633dd996a1122',
+  },
+  {
+    tag: '0003_fair_market',
+    when: 1799269258815,
+    sha256: '57fa37968e6b2daa836e8d97685143ed15be0b372e44755a100f577c4537eb50',
+  },
+  {
+    tag: '0004_lighter_writes',
+    when: 1799273130662,
+    sha256: 'b0fa0aa13a804c5034d01132b4617536a1e20d0553ae2cda870e87ec925fe794',
+  },
 ];
 
 // Its ES module build does not load.

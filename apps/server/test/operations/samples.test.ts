@@ -14,6 +14,17 @@ import { Client, ok, overInject, Trader } from '../support/traders';
 import { SAMPLE, SAMPLE_NAMES, SAMPLES_DIR } from './contents';
 import { addMigration } from './migrations-folder';
 
+/** The demo farmer's orders in each sample, the one of 2,500 kg, and what accepting it leaves. */
+const HELD: Record<string, { count: number; totalMad: string; message: string; remainingKg: number }> = {
+  '0.1.0.jsonl.gz': {
+    count: 10,
+    totalMad: '38750.00',
+    message: 'هل يمكن التحميل غدا فجرا؟',
+    remainingKg: 2000,
+  },
+  '0.2.0.jsonl.gz': { count: 22, totalMad: '38750.00', message: 'هل يمكن التحميل فجرا؟', remainingKg: 2000 },
+};
+
 it('has a sample of this release', () => {
   expect(SAMPLE_NAMES).toContain(path.basename(SAMPLE));
 });
@@ -37,15 +48,12 @@ describe.each(DATABASES)('on $name', ({ open }) => {
       await ok(new Client(transport).login('0600000001', 'souk-djaj-demo')),
     );
 
+    const { count, remainingKg, ...asked } = HELD[name]!;
     const orders = await farmer.all<Order>('/orders');
-    expect(orders).toHaveLength(10);
+    expect(orders).toHaveLength(count);
     const waiting = orders.find((order) => order.requestedKg === 2500)!;
-    expect(waiting).toMatchObject({
-      status: 'pending',
-      totalMad: '38750.00',
-      message: 'هل يمكن التحميل غدا فجرا؟',
-    });
-    expect((await ok(farmer.act(waiting, 'accept'))).offer.remainingKg).toBe(2000);
+    expect(waiting).toMatchObject({ status: 'pending', ...asked });
+    expect((await ok(farmer.act(waiting, 'accept'))).offer.remainingKg).toBe(remainingKg);
     expect(await auditDatabase(database)).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ import { openMemoryDatabase } from '../../src/db/embedded';
 import { migrate } from '../../src/db/migrate';
 import { seedDemo } from '../../src/demo/seed';
 import { version } from '../../src/paths';
-import { Client, ok, overInject, signUp, withKey } from '../support/traders';
+import { Client, ok, overInject, PASSWORD, signUp, withKey } from '../support/traders';
 import { writeRecording } from './recording';
 
 const config = readConfig({ LOG_LEVEL: 'error' });
@@ -27,6 +27,14 @@ await ok(farmer.act(await leaver.order(offer, 100), 'accept'));
 await ok(leaver.send('DELETE', '/me'));
 await ok(farmer.send('PUT', '/me/device-token', { token: 'sample', platform: 'android' }));
 await new Client(transport).login('nobody@example.com');
+const buyer = await signUp(transport, 'wholesaler');
+const weighed = await buyer.order(offer, 200, { pickupAt: `${offer.availableFrom}T23:30:00Z` });
+await ok(farmer.act(weighed, 'accept'));
+await ok(farmer.act(weighed, 'complete', { loadedKg: 204 }));
+await ok(farmer.weigh(weighed, 190));
+await ok(farmer.report({ orderId: weighed.id, note: 'Came late' }));
+await ok(farmer.block(leaver));
+await ok(buyer.login(buyer.me.identifier, PASSWORD, 'the-phone-of-the-sample'));
 
 const file = path.join(import.meta.dirname, version + BACKUP_EXTENSION);
 console.log(`Saved ${await backUp(database, file)} rows to ${file}`);

@@ -39,7 +39,6 @@ function reader<Claims>(
     ignoreExpiration: true,
     requiredClaims,
     cache,
-    cacheKeyBuilder: (token) => token,
   });
   return (token) => {
     try {
