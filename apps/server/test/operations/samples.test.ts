@@ -22,7 +22,7 @@ const HELD: Record<string, { count: number; totalMad: string; message: string; r
     message: 'هل يمكن التحميل غدا فجرا؟',
     remainingKg: 2000,
   },
-  '0.2.0.jsonl.gz': { count: 22, totalMad: '38750.00', message: 'هل يمكن التحميل فجرا؟', remainingKg: 2000 },
+  '0.2.0.jsonl.gz': { count: 22, totalMad: '38750.00', message: 'هل يمكن التحميل فجرا؟', remainingKg: 4389 },
 };
 
 it('has a sample of this release', () => {
