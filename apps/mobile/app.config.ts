@@ -5,7 +5,7 @@ import { version } from '../../package.json';
 /** The server takes the same setting, to name the app that may open its links. */
 const IDENTIFIER = process.env.APP_ID || 'ma.poultrymarket.app';
 /** Raise it for each upload to a store. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const GREEN = '#117D39';
 const NAMES = { ar: 'سوق الدواجن', fr: 'Marché Avicole', en: 'Poultry Market' };
 

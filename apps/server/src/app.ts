@@ -1,4 +1,5 @@
 import { maxHeaderSize } from 'node:http';
+import fastifyCompress from '@fastify/compress';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import type { Database } from './db/database';
 import { createStore } from './db/store';
@@ -59,6 +60,7 @@ export async function buildApp(database: Database, settings: AppSettings): Promi
   if (webDir !== undefined) {
     await app.register(async (site) => {
       await site.register(pageHeaders, { dir: webDir });
+      await site.register(fastifyCompress, { globalDecompression: false });
       await site.register(rateLimit, { perMinute: settings.rateLimitPerMinute });
       await site.register(firstPages, { dir: webDir, store: createStore(database.pool) });
       await site.register(noticePages, { supportContact: settings.supportContact });

@@ -43,6 +43,5 @@ export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-ale
 export { default as Truck } from 'lucide-react-native/icons/truck';
 export { default as User } from 'lucide-react-native/icons/user';
 export { default as Warehouse } from 'lucide-react-native/icons/warehouse';
-export { default as Weight } from 'lucide-react-native/icons/weight';
 export { default as WifiOff } from 'lucide-react-native/icons/wifi-off';
 export { default as X } from 'lucide-react-native/icons/x';

@@ -49,6 +49,7 @@ export function catchUp({ dropEarlier = false } = {}): Promise<void> {
 /** The write's own event is about to ask, and one request does for both. An answer under way may undo the write. */
 export function catchUpAfterWrite(): void {
   if (queryClient.isFetching(catchUpQuery) > 0) return void catchUp({ dropEarlier: true });
+  clearTimeout(ownEventWait);
   ownEventWait = setTimeout(() => void catchUp(), OWN_EVENT_MS);
 }
 

@@ -97,12 +97,12 @@ export function withEmbeddedAlone<T>(dataDir: string, work: Work<T, EmbeddedData
 }
 
 /** Waits while a command has the embedded database, which a restart may run into. Another server is not waited for. */
-export async function outwaitCommands(dataDir: string, stopped: Promise<void>): Promise<void> {
+export async function outwaitCommands(dataDir: string): Promise<void> {
   for (let tries = 1; isInUse(dataDir); tries++) {
     const served = await joinServer(dataDir);
     if (served) return served.close();
     if (tries === 1) console.log(`Waiting for the command that is using ${nameOf({ dataDir })}`);
-    if (!(await Promise.race([sleep(REACH_PAUSE_MS, true), stopped]))) return;
+    await sleep(REACH_PAUSE_MS);
   }
 }
 

@@ -63,8 +63,9 @@ async function refuseToStartOverBackups(dataDir: string): Promise<void> {
 
 async function serveEmbedded(stopped: Promise<void>, config: Config): Promise<void> {
   const { dataDir } = config;
-  if (hasEmbeddedDatabase(dataDir)) await outwaitCommands(dataDir, stopped);
-  else await refuseToStartOverBackups(dataDir);
+  if (!hasEmbeddedDatabase(dataDir)) await refuseToStartOverBackups(dataDir);
+  const isStopped = await Promise.race([outwaitCommands(dataDir), stopped.then(() => true)]);
+  if (isStopped) return;
   await withEmbeddedAlone(dataDir, async (database) => {
     // A restore that failed leaves a database with no tables.
     if (!(await hasTables(database))) await refuseToStartOverBackups(dataDir);

@@ -25,6 +25,8 @@ const parsersOf = new Map<string | undefined, Parser[]>();
 /** Prepared statements with one answer for them all. If one fails, PostgreSQL skips the rest, and all fail. */
 export class Batch extends pg.Query {
   private readonly answers: Answer[] = [];
+  /** pg sets it under a `query_timeout`, to stop its timer. */
+  declare callback?: () => void;
   private found: unknown[][] = [];
 
   constructor(readonly calls: readonly Call[]) {
@@ -52,10 +54,12 @@ export class Batch extends pg.Query {
   }
 
   handleReadyForQuery(): void {
+    this.callback?.();
     this.calls.forEach(({ resolve }, index) => resolve(this.answers[index]!));
   }
 
   handleError(error: Error): void {
+    this.callback?.();
     for (const { reject } of this.calls) reject(error);
   }
 }

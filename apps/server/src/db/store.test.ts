@@ -76,6 +76,16 @@ describe.each(DATABASES)('a transaction on $name', ({ open }) => {
     }
   });
 
+  it('leaves no transaction open when it throws at once', async () => {
+    const refuse = () => {
+      throw new Error('Refused');
+    };
+    await expect(store.transaction(refuse)).rejects.toThrow('Refused');
+    await write(store, 1);
+    await expect(store.transaction(async () => refuse())).rejects.toThrow('Refused');
+    expect(await marks()).toEqual([1]);
+  });
+
   it('rolls back when it throws just after starting a statement that fails', async () => {
     for (const mark of [1, 2]) {
       const done = store.transaction(async (tx) => {
@@ -98,6 +108,24 @@ describe.each(DATABASES)('a transaction on $name', ({ open }) => {
     await expect(write(kept!, 1)).rejects.toThrow('after commitWith');
     expect(await marks()).toEqual([]);
   });
+});
+
+it('keeps a connection whose statements were answered within a query_timeout', async () => {
+  const database = await openPostgres(`${await createTestDatabase()}?query_timeout=30000`);
+  onTestFinished(() => database.close());
+  const query = { name: 'backend', text: 'select pg_backend_pid()', rowMode: 'array' } as const;
+  const backend = async () => {
+    const { rows } = await createStore(database.pool).run(query);
+    // By then its connection is back in the pool.
+    await new Promise(setImmediate);
+    return rows;
+  };
+  const first = await backend();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldClearNativeTimers: true });
+  onTestFinished(() => void vi.useRealTimers());
+  await backend();
+  await vi.advanceTimersByTimeAsync(31_000);
+  expect(await backend()).toEqual(first);
 });
 
 it('sends COMMIT in the same write as the last statements', async () => {

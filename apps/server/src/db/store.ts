@@ -144,7 +144,7 @@ async function transact<Result>(
     },
   };
 
-  const working = work(tx);
+  const working = (async () => work(tx))();
   // All must have settled before the connection goes back to the pool.
   await Promise.allSettled([begun, working]);
   isOpen = false;

@@ -83,6 +83,8 @@ onBothDatabases((server) => {
       for (const path of ['/orders', '/me/changes'])
         expect((await wholesaler.get(path)).text).not.toMatch(/insult|threat/);
       expect((await farmer.readOrder(pending)).offer).toMatchObject(written);
+      await ok(farmer.edit({ id: pending.offerId }, { status: 'closed' }));
+      expect((await wholesaler.readOrder(pending)).offer).toMatchObject({ ...hidden, status: 'closed' });
     });
 
     test('holds when the other lifts a block of their own', async () => {

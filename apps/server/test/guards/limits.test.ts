@@ -198,8 +198,10 @@ describe('wrong passwords', () => {
     expect(answers).toEqual([...Array(10).fill('403 wrong_password'), LIMITED]);
   });
 
-  it('in a flood are turned away early, while trading and other addresses go on', async () => {
+  it('in a flood are turned away early, while trading, other addresses and known devices go on', async () => {
     const buyer = await server.wholesaler();
+    const onOwnPhone = () => buyer.login(buyer.me.identifier, PASSWORD, 'the-phone-of-the-buyer');
+    await ok(onOwnPhone());
     // The first guess waits on this lock, so the queue behind it fills however fast the machine is.
     const blocker = await server.database.pool.connect();
     await blocker.query('begin; lock table password_attempts');
@@ -208,9 +210,11 @@ describe('wrong passwords', () => {
 
     const [first, browsing] = await Promise.all([Promise.race(flood), buyer.get('/offers')]);
     const elsewhere = new Client(overInject(server.app, '192.0.2.7')).login(buyer.me.identifier);
+    const atHome = onOwnPhone();
     await answersTo(5, () => buyer.get('/offers'));
     await blocker.query('rollback').finally(() => blocker.release());
     expect([first.answer, browsing.answer, await answerOf(elsewhere)]).toEqual([LIMITED, '200', '200']);
+    expect(await answerOf(atHome)).toBe('200');
     expect(new Set(await Promise.all(flood.map(answerOf)))).toEqual(new Set([WRONG, LIMITED]));
   });
 });

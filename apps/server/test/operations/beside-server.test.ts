@@ -56,9 +56,14 @@ it.each([
   expect(await server.stop()).toMatchObject({ code: 0, stderr: '' });
 });
 
-it('a server that starts during a command waits for it', async () => {
+it('a server that starts during a command waits for it, or for a stop', async () => {
   const place = await newDataFolder();
   const command = await openEmbeddedDatabase(place.dataDir);
+  const impatient = await spawnCommand(['serve'], envOf(place));
+  await waitForOutput(impatient.child, /Waiting for the command/);
+  impatient.child.kill();
+  expect(await impatient.ended).toMatchObject({ code: 0, stderr: '' });
+
   const { child, ended } = await spawnCommand(['serve'], envOf(place));
   await waitForOutput(child, /Waiting for the command/);
   await Promise.all([waitForOutput(child, /is ready at/), command.close()]);

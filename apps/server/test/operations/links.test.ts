@@ -69,6 +69,7 @@ it("gives the bare page at any other offer's address, and at an order's", async 
 
 it('writes Welcome into the home page', async () => {
   expect((await get('/')).body).toContain('إنشاء حساب');
+  expect((await get('/', { 'accept-encoding': 'br' })).headers['content-encoding']).toBe('br');
   expect((await get('/', { 'accept-language': 'fr' })).body).toContain('Sans frais ni commission.');
 });
 

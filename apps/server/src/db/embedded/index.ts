@@ -53,6 +53,7 @@ function refuseAnotherUser(dataDir: string): void {
 }
 
 export function isInUse(dataDir: string): boolean {
+  if (!hasEmbeddedDatabase(dataDir)) return false;
   refuseAnotherUser(dataDir);
   const unlock = tryLockFolder(dataDir);
   unlock?.();

@@ -14,7 +14,7 @@ import {
 } from './attempt-queries';
 
 export interface Guesser {
-  /** The address at sign-in, and the user's id inside a session. */
+  /** A stranger's address, or else the user's id. */
   readonly caller: string;
   /** The identifier at sign-in, and the user's id inside a session. */
   readonly at: string;

@@ -89,7 +89,7 @@ export function createSessions(store: Store, tokens: Tokens): Sessions {
   ): Promise<Session> {
     const isStranger = !(await isKnownDevice(store, known?.id, deviceId));
     const from = isStranger ? address : `device ${deviceId}`;
-    const guesser = { caller: address, at: identifier, from, isStranger };
+    const guesser = { caller: known && !isStranger ? known.id : address, at: identifier, from, isStranger };
     const isRight = await isRightPassword(store, guesser, password, known?.passwordHash);
     if (!known || !isRight) throw new ApiError(refusal);
     return store.transaction(async (tx) => {

@@ -3,8 +3,17 @@ import { partyView } from '../accounts/views';
 import { instant } from '../wire';
 import type { OrderRow } from './queries';
 
-/** The offer takes no order, and carries no words from the farmer. */
-const ACROSS_A_BLOCK = { status: 'paused', label: null, note: null } as const;
+/** Across a block, the offer takes no order and carries no words from the farmer. */
+function asSeen({
+  seesOffer,
+  offerStatus: status,
+  label,
+  note,
+}: OrderRow): Pick<Order['offer'], 'status' | 'label' | 'note'> {
+  return seesOffer
+    ? { status, label, note }
+    : { status: status === 'active' ? 'paused' : status, label: null, note: null };
+}
 
 export function orderView(row: OrderRow): Order {
   const showsPhones = isDeal(row.status);
@@ -25,7 +34,7 @@ export function orderView(row: OrderRow): Order {
       region: row.region,
       availableFrom: row.availableFrom,
       remainingKg: row.remainingKg,
-      ...(row.seesOffer ? { status: row.offerStatus, label: row.label, note: row.note } : ACROSS_A_BLOCK),
+      ...asSeen(row),
       pendingOrders: row.pendingOrders,
     },
     orderedAvailableFrom: row.orderedAvailableFrom,

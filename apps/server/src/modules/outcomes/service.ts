@@ -6,7 +6,7 @@ import { insertOffer, insertOrder, updateOffers, updateOrders } from './queries'
 const { keys } = Object;
 
 /**
- * The only writer of offers, orders, their history and new notifications. The caller holds the offers' locks.
+ * Every trade writes its offers, orders, history and notifications here. The caller holds the offers' locks.
  * Every statement is started before this returns, so it can be given to `commitWith`.
  */
 export async function storeOutcome(tx: Transaction, outcome: Outcome): Promise<Mark[]> {

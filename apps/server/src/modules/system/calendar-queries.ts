@@ -19,8 +19,7 @@ const lastSignOfLife = sql`coalesce(greatest(
 const noteToday = row((_: Slots<object>) => {
   const noted = db.$with('noted', { doubtedSince: calendar.doubtedSince }).as(sql`
     insert into ${calendar} (believed_on, doubted_since)
-    select case when believed then greatest(${today}, last_believed) else last_believed end,
-      case when not believed then doubt_began end
+    select case when believed then ${today} else last_believed end, case when not believed then doubt_began end
     from (
       select coalesce((select believed_on from ${calendar}), ${lastSignOfLife}) as last_believed,
         least((select doubted_since from ${calendar}), ${today}) as doubt_began
@@ -32,11 +31,17 @@ const noteToday = row((_: Slots<object>) => {
   return db.with(noted).select().from(noted);
 });
 
-const isSetRightAgain = sql`exists (select from ${calendar} where ${today} >= believed_on and ${today} < doubted_since)`;
+/** A clock that is behind the sign-ups and offers from before the leap is no more right than the leap was. */
+const isSetRightAgain = sql`exists (select from ${calendar} where doubted_since - ${today} > ${DOUBT_DAYS} and ${NOW} >= greatest(
+  (select max(created_at) from ${users} where created_at < doubted_since),
+  (select max(created_at) from ${offers} where created_at < doubted_since)))`;
+
+/** The times that the clock wrote. A pickup is the buyer's, and rightly in the future. */
+const STAMPS = ['created_at', 'updated_at', 'confirmed_at', 'decided_at', 'completed_at'];
 
 function redating(table: PgTable): SQL {
   const times = Object.values(getTableColumns(table))
-    .filter(({ columnType }) => columnType === 'PgTimestampString')
+    .filter(({ name }) => STAMPS.includes(name))
     .map(({ name }) => sql.identifier(name));
   const changes = times.map((time) => sql`${time} = case when ${time} > ${NOW} then ${NOW} else ${time} end`);
   return sql`update ${table} set ${sql.join(changes, sql`, `)} where ${isSetRightAgain} and greatest${times} > ${NOW}`;
