@@ -19,6 +19,9 @@ async function enter(open: Open, kind: WriteKind, scene: Scene, language: Langua
   return { phone, call, sent: record(phone.page, call) };
 }
 
+// Installing it is a good part of a short test's time.
+test.use({ serviceWorkers: 'block' });
+
 const pathOf = (address: string) => new URL(address, 'http://app').pathname;
 
 for (const language of ['ar', 'en'] as const) {

@@ -37,10 +37,13 @@ interface Fixtures {
 /** Chromium logs each refused or dropped request, and a vibration before any tap. The app is meant to meet both. */
 const EXPECTED = /^Failed to load resource: (net::|the server responded)|^Blocked call to navigator.vibrate/;
 
-function deviceStorage(session: Session | null, theme = 'light') {
+function deviceStorage(session: Session | null, theme?: string) {
   const values = {
-    'preference.theme': theme,
-    ...(session && { session: JSON.stringify({ ...session, id: randomUUID(), renewAt: null }) }),
+    ...(theme && { 'preference.theme': theme }),
+    ...(session && {
+      session: JSON.stringify({ ...session, id: randomUUID(), renewAt: null }),
+      'preference.device-id': randomUUID(),
+    }),
   };
   return Object.entries(values).map(([key, value]) => [`poultry-market.device.${key}`, value] as const);
 }

@@ -65,9 +65,12 @@ function decoderOf(name: string, field: unknown): Decoder {
 function rowMapper<Row>(fields: object): (cells: unknown[]) => Row {
   const decoders = Object.entries(fields).map(([name, field]) => decoderOf(name, field));
   const members = Object.keys(fields).map(
-    (name, at) => `${JSON.stringify(name)}: cells[${at}] === null ? null : decoders[${at}].mapFromDriverValue(cells[${at}])`,
+    (name, at) =>
+      `${JSON.stringify(name)}: cells[${at}] === null ? null : decoders[${at}].mapFromDriverValue(cells[${at}])`,
   );
-  return new Function('decoders', `return (cells) => ({ ${members.join()} })`)(decoders) as (cells: unknown[]) => Row;
+  return new Function('decoders', `return (cells) => ({ ${members.join()} })`)(decoders) as (
+    cells: unknown[],
+  ) => Row;
 }
 
 /** A SELECT with a flat list of fields. */

@@ -11,6 +11,8 @@ import { waitForOutput } from './processes';
 type Env = Record<string, string | undefined>;
 
 const inRepository = (file: string) => fileURLToPath(new URL(`../../../../${file}`, import.meta.url));
+/** A test's process ends before optimising the embedded database has paid off. A benchmark's does not. */
+const V8_FLAGS = process.env.VITEST ? ['--liftoff-only'] : [];
 let built: Promise<unknown> | undefined;
 
 /** A new folder that goes away with the test run. */
@@ -19,7 +21,7 @@ export const tempDir = () => mkdtempSync(path.join(process.env.TEST_SCRATCH_DIR 
 /** Starts the shipped bundle, rebuilt if stale. It inherits none of the developer's own settings or data. */
 export async function spawnCommand(args: string[], env: Env = {}, root = inRepository('')) {
   await (built ??= promisify(execFile)(process.execPath, [inRepository('scripts/build.mjs'), 'server']));
-  const child = spawn(process.execPath, [path.join(root, 'apps/server/dist/main.js'), ...args], {
+  const child = spawn(process.execPath, [...V8_FLAGS, path.join(root, 'apps/server/dist/main.js'), ...args], {
     env: { HOME: tempDir(), PORT: '0', ...env },
   });
   const printed = { stdout: '', stderr: '' };
