@@ -25,7 +25,7 @@ async function bundle(output) {
 
 /**
  * Each stage keeps two cores busy, longest step first. The browser's tests tap against the clock,
- * so only the light checks run beside them.
+ * so they run alone.
  * @type {Record<string, Step>[]}
  */
 const STAGES = [
@@ -33,17 +33,17 @@ const STAGES = [
     bundles: bundle,
     server: (output) => run(tool('vitest'), ['run'], output),
     app: (output) => run(tool('jest'), ['--ci'], { ...output, cwd: inRoot('apps/mobile') }),
+    async types(output) {
+      for (const project of PROJECTS) await run(TSC, ['-p', project], output);
+    },
+    lint: (output) => run(tool('eslint'), ['--max-warnings', '0'], output),
+    format: (output) => run(tool('prettier'), ['--check', '.'], output),
   },
   {
     async browser(output) {
       await run(process.execPath, ['scripts/build.mjs', 'web'], output);
       await run(tool('playwright'), ['test'], output);
     },
-    async types(output) {
-      for (const project of PROJECTS) await run(TSC, ['-p', project], output);
-    },
-    lint: (output) => run(tool('eslint'), ['--max-warnings', '0'], output),
-    format: (output) => run(tool('prettier'), ['--check', '.'], output),
   },
 ];
 const STEP_NAMES = STAGES.flatMap((stage) => Object.keys(stage));
