@@ -1,3 +1,5 @@
+import type { Language } from './number-format';
+
 /** ISO 3166-2:MA, as in Debian iso-codes. CLDR still maps these codes to the 16 former regions. */
 export const REGIONS = {
   'MA-01': { nameFr: 'Tanger-Tétouan-Al Hoceïma', nameAr: 'طنجة-تطوان-الحسيمة' },
@@ -16,3 +18,8 @@ export const REGIONS = {
 
 export type RegionCode = keyof typeof REGIONS;
 export const REGION_CODES = Object.keys(REGIONS) as [RegionCode, ...RegionCode[]];
+
+/** English uses the French names. */
+export function regionName(code: RegionCode, language: Language): string {
+  return language === 'ar' ? REGIONS[code].nameAr : REGIONS[code].nameFr;
+}

@@ -45,7 +45,6 @@ export const PLATFORMS = ['android', 'ios', 'web'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 export const REPORT_REASONS = ['fake', 'abuse', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const LIMIT_KINDS = ['openOffers', 'pendingOrders', 'ordersPerHour', 'reportsPerDay'] as const;
 export type LimitKind = (typeof LIMIT_KINDS)[number];

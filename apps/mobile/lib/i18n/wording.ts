@@ -19,7 +19,7 @@ import {
   PROBLEM_RANGES,
   REGION_CODES,
   type RegionCode,
-  REGIONS,
+  regionName,
   REJECT_CODES,
   type Rejection,
   type Role,
@@ -129,7 +129,7 @@ export class Wording extends TimeWording {
 
   region(code: RegionCode): string {
     if (!isOneOf(REGION_CODES, code)) return this.unknown;
-    return this.isRtl ? REGIONS[code].nameAr : REGIONS[code].nameFr;
+    return regionName(code, this.language);
   }
 
   written(text: string): string {

@@ -11,10 +11,9 @@ import pg, {
 export type Answer = Pick<QueryArrayResult, 'command' | 'rowCount' | 'rows'>;
 
 export interface Call {
-  /** Its values are already as PostgreSQL reads them, so sending cannot fail halfway. */
   readonly query: QueryArrayConfig;
   resolve(answer: Answer): void;
-  reject(error: Error): void;
+  reject(error: unknown): void;
 }
 
 type Parser = (cell: string) => unknown;
@@ -74,7 +73,10 @@ async function prepareAndRun(client: PoolClient, query: QueryArrayConfig): Promi
   return result;
 }
 
-/** Outside BEGIN and COMMIT, the calls may or may not share one transaction. */
+/**
+ * The values must already be as PostgreSQL reads them, so that sending cannot fail halfway.
+ * Outside BEGIN and COMMIT, the calls may or may not share one transaction.
+ */
 export function sendTogether(client: PoolClient, calls: readonly Call[]): void {
   const { parsedStatements } = client.connection as Connection & { parsedStatements: Record<string, string> };
   const isPrepared = ({ query: { name = '' } }: Call): boolean =>

@@ -5,6 +5,10 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { blocks, NOW, type offers, type orders, users } from './schema';
 import { db, type Slots } from './statement';
 
+export interface OfUser {
+  userId: string;
+}
+
 export const COUNT = sql<number>`count(*)::int`;
 
 /** The column of an order that names the user in each role. */

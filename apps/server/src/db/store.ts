@@ -158,21 +158,15 @@ async function transact<Result>(
   return result;
 }
 
-interface Waiting {
-  readonly query: QueryArrayConfig;
-  resolve(result: Answer): void;
-  reject(error: unknown): void;
-}
-
 /** More would save little, and leave PostgreSQL's other cores idle. */
 const MOST_PER_CONNECTION = 8;
 
 /** Lone statements that are started together go out in one write, on one connection. Each still commits alone. */
 function shareConnections(pool: Pool): Runner['run'] {
-  let filling: Waiting[] | undefined;
+  let filling: Call[] | undefined;
 
-  function startGroup(): Waiting[] {
-    const group: Waiting[] = [];
+  function startGroup(): Call[] {
+    const group: Call[] = [];
     const stopFilling = (): void => {
       if (filling === group) filling = undefined;
     };

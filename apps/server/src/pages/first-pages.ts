@@ -6,7 +6,7 @@ import {
   type Language,
   FIRST_PAGE_WORDS,
   type OfferFigures,
-  REGIONS,
+  regionName,
 } from '@poultry-market/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Mustache from 'mustache';
@@ -55,7 +55,7 @@ function inWords(offer: OfferFigures, language: Language): object {
   const rows = [
     { label: facts.remaining, value: amount(offer.remainingKg, units.kg) },
     { label: facts.avgWeight, value: amount(Number(offer.avgWeightKg), units.kg) },
-    { label: facts.region, value: REGIONS[offer.region][language === 'ar' ? 'nameAr' : 'nameFr'] },
+    { label: facts.region, value: regionName(offer.region, language) },
     { label: facts.scale, value: scales[offer.scaleType] },
     { label: facts.availableFrom, value: dates.format(new Date(offer.availableFrom)) },
   ];

@@ -1,12 +1,8 @@
 import type { ProfileInput } from '@poultry-market/domain';
 import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
-import { isAmong } from '../../db/fragments';
+import { isAmong, type OfUser } from '../../db/fragments';
 import { NOW, secrets, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
-
-interface OfUser {
-  userId: string;
-}
 
 const account = {
   id: users.id,

@@ -1,13 +1,9 @@
 import type { Pair, Role } from '@poultry-market/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { isOlder, newestFirst, OTHER_PARTY, type Position } from '../../db/fragments';
+import { isOlder, newestFirst, type OfUser, OTHER_PARTY, type Position } from '../../db/fragments';
 import { blocks, orders, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import { markEach, marking } from '../marks/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 export const findCounterpart = row((v: Slots<{ otherId: string; role: Role }>) =>
   db

@@ -6,7 +6,7 @@ import { partyView } from '../accounts/views';
 import { found } from '../api-error';
 import type { Market, Trader } from '../context';
 import type { RequestKey } from '../idempotency/keys';
-import { writeOnce } from '../idempotency/service';
+import { commitOnce } from '../idempotency/service';
 import { lockOpenOffers } from '../offers/queries';
 import { storeOutcome } from '../outcomes/service';
 import { pageOf, positionOf } from '../paging';
@@ -25,26 +25,20 @@ export function block(
 ): Promise<void> {
   const { userId, role } = trader;
   const pair = pairOf(trader, otherId);
-  return writeOnce(store, {
-    userId,
-    key,
-    repeat: async () => undefined,
-    write: (useKey) =>
-      store.transaction(async (tx) => {
-        // An order holds its offer's lock, so it is either stored by now, or will see the block.
-        const [, , other] = await Promise.all([
-          takeTurn(tx, userId),
-          lockOpenOffers(tx, pair),
-          findCounterpart(tx, { otherId, role }),
-        ]);
-        found(other);
-        const [, marks] = await tx.commitWith([
-          useKey(tx, userId),
-          storeOutcome(tx, decideBlock(pair, role)),
-          insertBlock(tx, { ...pair, userId }),
-        ]);
-        announce(marks);
-      }),
+  return commitOnce(store, userId, key, async (tx, useKey) => {
+    // An order holds its offer's lock, so it is either stored by now, or will see the block.
+    const [, , other] = await Promise.all([
+      takeTurn(tx, userId),
+      lockOpenOffers(tx, pair),
+      findCounterpart(tx, { otherId, role }),
+    ]);
+    found(other);
+    const [, marks] = await tx.commitWith([
+      useKey(tx, userId),
+      storeOutcome(tx, decideBlock(pair, role)),
+      insertBlock(tx, { ...pair, userId }),
+    ]);
+    announce(marks);
   });
 }
 
@@ -55,20 +49,14 @@ export function unblock(
   key?: RequestKey,
 ): Promise<void> {
   const { userId, role } = trader;
-  return writeOnce(store, {
-    userId,
-    key,
-    repeat: async () => undefined,
-    write: (useKey) =>
-      store.transaction(async (tx) => {
-        const [, other] = await Promise.all([takeTurn(tx, userId), findCounterpart(tx, { otherId, role })]);
-        found(other);
-        const [, marks] = await tx.commitWith([
-          useKey(tx, userId),
-          deleteBlock(tx, { ...pairOf(trader, otherId), userId }),
-        ]);
-        announce(marks);
-      }),
+  return commitOnce(store, userId, key, async (tx, useKey) => {
+    const [, other] = await Promise.all([takeTurn(tx, userId), findCounterpart(tx, { otherId, role })]);
+    found(other);
+    const [, marks] = await tx.commitWith([
+      useKey(tx, userId),
+      deleteBlock(tx, { ...pairOf(trader, otherId), userId }),
+    ]);
+    announce(marks);
   });
 }
 

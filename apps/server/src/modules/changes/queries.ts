@@ -1,13 +1,9 @@
 import { OPEN_ORDER_STATUSES, type Role } from '@poultry-market/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { PARTY } from '../../db/fragments';
+import { type OfUser, PARTY } from '../../db/fragments';
 import { offers, orders } from '../../db/schema';
 import { command, db, rows, type Slots, variants } from '../../db/statement';
 import { isOpenOfferOf } from '../offers/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 /** First in a transaction, it makes all that follows see one instant. */
 export const holdSnapshot = command(() => sql`set transaction isolation level repeatable read, read only`);

@@ -6,11 +6,13 @@ import { ApiError } from '../api-error';
 import type { RequestKey } from './keys';
 import { ABANDONED, abandonKey, findKey, insertKey, KEY_CONSTRAINT } from './queries';
 
+type UseKey = (tx: Transaction, resourceId: string) => Promise<unknown> | undefined;
+
 interface Write<Result> {
   readonly userId: string;
   readonly key: RequestKey | undefined;
   /** Calls `useKey` first among the statements that it commits, with the id of the offer, order or user written. */
-  write(useKey: (tx: Transaction, resourceId: string) => Promise<unknown> | undefined): Promise<Result>;
+  write(useKey: UseKey): Promise<Result>;
   /** The answer to a repeat. */
   repeat(resourceId: string): Promise<Result>;
 }
@@ -35,6 +37,21 @@ export async function writeOnce<Result>(
     if (earlier.fingerprint !== key.fingerprint) throw new ApiError('idempotency_key_reused');
     return repeat(earlier.resourceId);
   }
+}
+
+/** `writeOnce`, for a write that is one transaction and answers with nothing. */
+export function commitOnce(
+  store: Store,
+  userId: string,
+  key: RequestKey | undefined,
+  work: (tx: Transaction, useKey: UseKey) => Promise<void>,
+): Promise<void> {
+  return writeOnce(store, {
+    userId,
+    key,
+    repeat: async () => undefined,
+    write: (useKey) => store.transaction((tx) => work(tx, useKey)),
+  });
 }
 
 /**

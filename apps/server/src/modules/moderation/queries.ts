@@ -1,13 +1,9 @@
 import { and, desc, eq, inArray, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { COUNT, newestFirst, scalar } from '../../db/fragments';
+import { COUNT, newestFirst, type OfUser, scalar } from '../../db/fragments';
 import { NOW, offers, orders, reports, users } from '../../db/schema';
 import { command, db, rows, type Slots } from '../../db/statement';
 import { isOpenOfferOf } from '../offers/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 /** `lower` leaves accented capitals alone in some databases. Arabic vowel signs have no counterpart, and are dropped. */
 const MARKED = 'ÀÂÄàâäÇçÈÉÊËèéêëÎÏîïÔÖôöÙÛÜùûüأإآىة\u0640\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652';

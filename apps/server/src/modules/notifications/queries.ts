@@ -7,16 +7,13 @@ import {
   isAmong,
   isOlder,
   newestFirst,
+  type OfUser,
   type Position,
   unindexed,
 } from '../../db/fragments';
 import { notifications, users } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import { markEach, marking } from '../marks/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 const notificationFields = { ...getTableColumns(notifications), fromName: users.displayName };
 const itsSender = eq(users.id, notifications.fromId);

@@ -6,7 +6,7 @@ import { takeUser } from '../accounts/locks';
 import { found } from '../api-error';
 import type { Market } from '../context';
 import type { RequestKey } from '../idempotency/keys';
-import { writeOnce } from '../idempotency/service';
+import { commitOnce } from '../idempotency/service';
 import { pageOf, positionOf } from '../paging';
 import { idOf } from '../wire';
 import { countUnread, findNotifications, listInbox, markRead } from './queries';
@@ -39,19 +39,13 @@ export function readAll(
   key?: RequestKey,
 ): Promise<void> {
   const reading = markRead({ which: orderId === undefined ? 'all' : 'ofOrder' });
-  return writeOnce(store, {
-    userId,
-    key,
-    repeat: async () => undefined,
-    write: (useKey) =>
-      store.transaction(async (tx) => {
-        // Two writers of many rows could otherwise lock them in different orders.
-        await takeUser(tx, userId);
-        const [, marks] = await tx.commitWith([
-          useKey(tx, userId),
-          reading(tx, { userId, id: idOf(orderId ?? '') }),
-        ]);
-        announce(marks);
-      }),
+  return commitOnce(store, userId, key, async (tx, useKey) => {
+    // Two writers of many rows could otherwise lock them in different orders.
+    await takeUser(tx, userId);
+    const [, marks] = await tx.commitWith([
+      useKey(tx, userId),
+      reading(tx, { userId, id: idOf(orderId ?? '') }),
+    ]);
+    announce(marks);
   });
 }

@@ -12,6 +12,7 @@ import {
   isBlocked,
   newestFirst,
   newestInStatuses,
+  type OfUser,
   PARTY,
   type StatusPage,
   unindexed,
@@ -26,10 +27,6 @@ import {
   pendingOrderOf,
   pendingOrdersOn,
 } from './tally-queries';
-
-interface OfUser {
-  userId: string;
-}
 
 interface OfOffer {
   offerId: string;

@@ -8,6 +8,7 @@ import {
   isInLast,
   newestFirst,
   newestInStatuses,
+  type OfUser,
   PARTY,
   scalar,
   secondsLeftOf,
@@ -18,10 +19,6 @@ import { closedAtOf, isClosedOrder, offers, orderEvents, orders, users } from '.
 import { db, row, rows, type Slots, variants } from '../../db/statement';
 import { isNotHiddenFrom } from '../offers/queries';
 import { completedDealsOf, pendingOrdersOn } from '../offers/tally-queries';
-
-interface OfUser {
-  userId: string;
-}
 
 interface OfOrder {
   orderId: string;

@@ -1,13 +1,9 @@
 import { DEAL_STATUSES, type Role } from '@poultry-market/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { isAmong, OTHER_PARTY, PARTY } from '../../db/fragments';
+import { isAmong, type OfUser, OTHER_PARTY, PARTY } from '../../db/fragments';
 import { orders, users } from '../../db/schema';
 import { db, rows, type Slots, variants } from '../../db/statement';
 import { markEach, marking } from '../marks/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 /** A profile is seen by its owner and by whoever has shared an order with them. */
 export const markProfile = variants(({ role }: { role: Role }) =>

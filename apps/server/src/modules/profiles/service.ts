@@ -18,7 +18,7 @@ import { deleteBlocksBy } from '../blocks/queries';
 import type { Market } from '../context';
 import type { RequestKey } from '../idempotency/keys';
 import { deleteKeysOf } from '../idempotency/queries';
-import { writeOnce } from '../idempotency/service';
+import { commitOnce, writeOnce } from '../idempotency/service';
 import { deleteMarksOf } from '../marks/queries';
 import { deleteInboxOf } from '../notifications/queries';
 import { lockOffersOfFarmer, lockOffersOfBuyer } from '../offers/queries';
@@ -61,35 +61,29 @@ export function updateProfile(
 
 /** Settles what is pending and erases what is personal. Past orders stay, for the other party's sake. */
 export function deleteAccount({ store, announce }: Market, userId: string, key?: RequestKey): Promise<void> {
-  return writeOnce(store, {
-    userId,
-    key,
-    repeat: async () => undefined,
-    write: (useKey) =>
-      store.transaction(async (tx) => {
-        // The role is not known yet. The locks of the other one find no rows.
-        const [account] = await Promise.all([
-          takeUser(tx, userId),
-          lockOffersOfFarmer(tx, { userId }),
-          lockOffersOfBuyer(tx, { userId }),
-        ]);
-        const { role } = account;
-        const [, ofTrade, ofProfile] = await tx.commitWith([
-          // Erased with the other keys below, but an abandoned one stops the deletion here.
-          useKey(tx, userId),
-          storeOutcome(tx, decideDeparture(userId, role)),
-          role ? markProfile({ role })(tx, { userId }) : [],
-          deleteInboxOf(tx, { userId }),
-          deleteMarksOf(tx, { userId }),
-          deleteKeysOf(tx, { userId }),
-          deleteKnownDevicesOf(tx, { userId }),
-          deleteBlocksBy(tx, { userId }),
-          eraseReportNotesBy(tx, { userId }),
-          endSessionsOf(tx, { userId }),
-          forgetGuesses(tx, account),
-          eraseUser(tx, { userId }),
-        ]);
-        announce([...ofTrade, ...ofProfile]);
-      }),
+  return commitOnce(store, userId, key, async (tx, useKey) => {
+    // The role is not known yet. The locks of the other one find no rows.
+    const [account] = await Promise.all([
+      takeUser(tx, userId),
+      lockOffersOfFarmer(tx, { userId }),
+      lockOffersOfBuyer(tx, { userId }),
+    ]);
+    const { role } = account;
+    const [, ofTrade, ofProfile] = await tx.commitWith([
+      // Erased with the other keys below, but an abandoned one stops the deletion here.
+      useKey(tx, userId),
+      storeOutcome(tx, decideDeparture(userId, role)),
+      role ? markProfile({ role })(tx, { userId }) : [],
+      deleteInboxOf(tx, { userId }),
+      deleteMarksOf(tx, { userId }),
+      deleteKeysOf(tx, { userId }),
+      deleteKnownDevicesOf(tx, { userId }),
+      deleteBlocksBy(tx, { userId }),
+      eraseReportNotesBy(tx, { userId }),
+      endSessionsOf(tx, { userId }),
+      forgetGuesses(tx, account),
+      eraseUser(tx, { userId }),
+    ]);
+    announce([...ofTrade, ...ofProfile]);
   });
 }

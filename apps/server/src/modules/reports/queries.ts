@@ -1,13 +1,9 @@
 import type { NewReport, Role } from '@poultry-market/domain';
 import { and, eq, exists, or } from 'drizzle-orm';
-import { isInLast, OTHER_PARTY, PARTY, secondsLeftOf, unindexed } from '../../db/fragments';
+import { isInLast, type OfUser, OTHER_PARTY, PARTY, secondsLeftOf, unindexed } from '../../db/fragments';
 import { blocks, offers, orders, reports } from '../../db/schema';
 import { command, db, row, rows, type Slots, variants } from '../../db/statement';
 import { isSeenBy } from '../offers/queries';
-
-interface OfUser {
-  userId: string;
-}
 
 interface Subject extends OfUser {
   subjectId: string;

@@ -4,7 +4,7 @@ import { takeTurn } from '../accounts/locks';
 import { ApiError, found } from '../api-error';
 import type { Trader } from '../context';
 import type { RequestKey } from '../idempotency/keys';
-import { writeOnce } from '../idempotency/service';
+import { commitOnce } from '../idempotency/service';
 import { idOf } from '../wire';
 import { findFarmerOfOffer, findOtherParty, insertReport, listRecentReports } from './queries';
 
@@ -17,27 +17,21 @@ export function sendReport(
   const isOfOffer = typeof offerId === 'string';
   const subject = { userId, subjectId: idOf(offerId ?? orderId ?? '') };
   const findReported = isOfOffer ? findFarmerOfOffer : findOtherParty({ role });
-  return writeOnce(store, {
-    userId,
-    key,
-    repeat: async () => undefined,
-    write: (useKey) =>
-      store.transaction(async (tx) => {
-        // A farmer sees nobody else's offers.
-        if (isOfOffer && role === 'farmer') throw new ApiError('not_found');
-        const [, reported, recent] = await Promise.all([
-          takeTurn(tx, userId),
-          findReported(tx, subject),
-          listRecentReports(tx, { userId }),
-        ]);
-        const reportedId = found(reported).id;
-        const tooFast = refusalIfTooFast(
-          'reportsPerDay',
-          recent.map(({ seconds }) => seconds),
-          REPORTS_PER_DAY,
-        );
-        if (tooFast) throw new ApiError(tooFast.code, tooFast);
-        await tx.commitWith([useKey(tx, userId), insertReport(tx, { ...subject, reportedId, reason, note })]);
-      }),
+  return commitOnce(store, userId, key, async (tx, useKey) => {
+    // A farmer sees nobody else's offers.
+    if (isOfOffer && role === 'farmer') throw new ApiError('not_found');
+    const [, reported, recent] = await Promise.all([
+      takeTurn(tx, userId),
+      findReported(tx, subject),
+      listRecentReports(tx, { userId }),
+    ]);
+    const reportedId = found(reported).id;
+    const tooFast = refusalIfTooFast(
+      'reportsPerDay',
+      recent.map(({ seconds }) => seconds),
+      REPORTS_PER_DAY,
+    );
+    if (tooFast) throw new ApiError(tooFast.code, tooFast);
+    await tx.commitWith([useKey(tx, userId), insertReport(tx, { ...subject, reportedId, reason, note })]);
   });
 }
